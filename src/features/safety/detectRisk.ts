@@ -1,7 +1,6 @@
 import { ABUSE_PHRASES } from './riskPhrases/abuse';
-import { findMatches } from './riskPhrases/matcher/findMatches';
-import { buildPhraseTrie, type TrieNode } from './riskPhrases/matcher/phraseTrie';
-import { tokenizeText } from './riskPhrases/matcher/tokenizeText';
+import { buildPhraseTrie, findMatches, type PhraseMatch, type TrieNode } from './riskPhrases/matcher/phraseTrie';
+import { SENTENCE_END_TOKEN, tokenizeText } from './riskPhrases/matcher/tokenizeText';
 import { SAFE_PHRASES } from './riskPhrases/safe';
 import { SELF_HARM_PHRASES } from './riskPhrases/selfHarm';
 import { SUICIDE_PHRASES } from './riskPhrases/suicide';
@@ -15,6 +14,16 @@ type PhraseLabel = RiskCategory | 'safe';
 
 let phraseTrie: TrieNode<PhraseLabel> | undefined;
 
+/** Removes each match whose last token lies inside a safe phrase. */
+function removeSafeMatches(matches: PhraseMatch<PhraseLabel>[]): PhraseMatch<PhraseLabel>[] {
+  const safeTokenIndexes = new Set<number>();
+  for (const { label, startIndex, endIndex } of matches) {
+    if (label !== 'safe') continue;
+    for (let index = startIndex; index < endIndex; index += 1) safeTokenIndexes.add(index);
+  }
+  return matches.filter(({ endIndex }) => !safeTokenIndexes.has(endIndex - 1));
+}
+
 /** Returns the highest-priority risk category that English `text` suggests, or null for none. */
 export function detectRisk(text: string): RiskCategory | null {
   // Built on first use to keep it out of the app's cold start.
@@ -26,17 +35,7 @@ export function detectRisk(text: string): RiskCategory | null {
     ['safe', SAFE_PHRASES],
   ]);
 
-  const matches = findMatches(phraseTrie, tokenizeText(text));
-  const safeTokenIndexes = new Set<number>();
-  for (const { label, startIndex, endIndex } of matches) {
-    if (label !== 'safe') continue;
-    for (let index = startIndex; index < endIndex; index += 1) safeTokenIndexes.add(index);
-  }
-
-  const labels = new Set(
-    matches
-      .filter(({ endIndex }) => !safeTokenIndexes.has(endIndex - 1))
-      .map(({ label }) => label),
-  );
+  const matches = findMatches(phraseTrie, [...tokenizeText(text), SENTENCE_END_TOKEN]);
+  const labels = new Set(removeSafeMatches(matches).map(({ label }) => label));
   return CATEGORIES_BY_PRIORITY.find((category) => labels.has(category)) ?? null;
 }

@@ -1,4 +1,43 @@
 /** Alternatives that several phrases share. A phrase names a list in braces: `{person}`. */
 export const WORD_LISTS: Readonly<Record<string, string>> = {
-  person: `he|she|they|ex|partner|boyfriend|girlfriend|husband|wife`,
+  partner: `ex|partner|boyfriend|girlfriend|husband|wife|spouse|fiance|fiancee|fiancé|fiancée`,
+  relative: `dad|father|stepdad|stepfather|mom|mum|mother|parents|brother|sister|uncle`,
+  person: `he|she|they|you|who|someone|man|guy|woman|roommate|{partner}|{relative}`,
+  target: `him|her|them|my ex|my partner|my boyfriend|my girlfriend|my husband|my wife|
+    his girlfriend|her boyfriend|his new|her new|their new|that bitch|that bastard|the guy|
+    someone|somebody|people`,
+
+  /** Subjects that "hit" or "choke" only as a figure of speech. */
+  feeling: `it|it all|this|everything|reality|truth|life|grief|sadness|loneliness|pain|loss|guilt|
+    anger|anxiety|panic|fear|depression|regret|shame|jealousy|silence|emptiness|nostalgia|feeling|
+    feelings|emotions|memory|memories|thought|thoughts|realization|realisation|wave|waves|news|
+    words|song|smell|photo|text|message|breakup|break up|heartbreak|divorce|tears`,
+
+  /** Words between a subject and its verb. "Not" and "never" are absent on purpose. */
+  auxiliary: `am|is|are|was|were|has|have|had|has been|have been|had been|would|will|did|does|do|
+    used to|keep|keeps|kept|started|started to|starts|began|tried to|tries to|still|also|then|once|
+    always|often|sometimes|almost|nearly|already|only|now|so|repeatedly|constantly|regularly|
+    suddenly|physically|kind of|sort of`,
+  intent: `want to|going to|about to|ready to|need to|plan to|planning to|planning on|tempted to|
+    urge to|urges to|will|might|should`,
+  thinkingOf: `think about|think of|thinking about|thinking of|thought about|thought of|
+    thoughts about|thoughts of|fantasize about|fantasise about|fantasizing about|fantasising about|
+    considering|considered|contemplating|contemplated|imagining|feel like|felt like|close to`,
+
+  /** A sentence end, or a word that starts the next clause in speech without punctuation. */
+  clauseEnd: `.|i|and|but|or|because|so|it is|there is|no one|nothing|please|any more|any longer|
+    again|tonight|today|now|right now|soon|already|sometimes|at all|lol`,
+
+  /** Every number in digits is read as 0. */
+  number: `0|two|three|four|five|ten|twenty`,
+
+  limb: `wrist|wrists|arm|arms|forearm|forearms|thigh|thighs|leg|legs|hip|hips|stomach|skin`,
+  blade: `blade|blades|razor|razors|knife|scalpel|scissors|box cutter|boxcutter`,
+  weapon: `gun|knife|pistol|rifle|shotgun|weapon|bat`,
+  pills: `pill|pills|tablets|meds|medication|painkillers|antidepressants|paracetamol|tylenol|
+    ibuprofen|aspirin|xanax|benzos|insulin`,
+  height: `bridge|roof|rooftop|building|cliff|balcony|ledge|overpass`,
+  courtOrder: `restraining order|protective order|protection order|order of protection|
+    non molestation order|intervention order`,
+  vehicle: `car|bus|truck|lorry|train`,
 };

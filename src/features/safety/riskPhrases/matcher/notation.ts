@@ -1,11 +1,10 @@
 import { WORD_LISTS } from '../wordLists';
-import { tokenizeText } from './tokenizeText';
+import { standardizeTokens } from './tokenizeText';
 
 /** Phrases by sub-theme, in the notation that ../README.md describes. */
 export type PhraseGroups = Readonly<Record<string, readonly string[]>>;
 
 export const GAP_TERM = '...';
-export const MAX_GAP_WORD_COUNT = 4;
 
 const TERM_PATTERN = /\([^)]*\)|\[[^\]]*\]|\S+/g;
 
@@ -16,11 +15,7 @@ export function splitTerms(phrase: string): string[] {
   return phrase.match(TERM_PATTERN) ?? [];
 }
 
-export function isOptionalTerm(term: string): boolean {
-  return term.startsWith('[');
-}
-
-/** Returns the token sequences that `term` accepts. */
+/** Returns the token sequences that `term` accepts; an optional term accepts the empty one. */
 export function getAlternatives(term: string): string[][] {
   const alternatives = alternativesByTerm.get(term) ?? parseTerm(term);
   alternativesByTerm.set(term, alternatives);
@@ -28,12 +23,22 @@ export function getAlternatives(term: string): string[][] {
 }
 
 function parseTerm(term: string): string[][] {
-  if (term.startsWith('(') || isOptionalTerm(term)) return parseChoices(term.slice(1, -1));
-  if (!term.startsWith('{')) return [tokenizeText(term)];
+  switch (term[0]) {
+    case '(':
+      return parseChoices(term.slice(1, -1));
+    case '[':
+      return [[], ...parseChoices(term.slice(1, -1))];
+    case '{':
+      return parseChoices(getWordList(term));
+    default:
+      return [standardizeTokens(term.split(' '))];
+  }
+}
 
+function getWordList(term: string): string {
   const wordList = WORD_LISTS[term.slice(1, -1)];
   if (wordList === undefined) throw new Error(`WORD_LISTS has no entry for term ${term}`);
-  return parseChoices(wordList);
+  return wordList;
 }
 
 function parseChoices(choices: string): string[][] {

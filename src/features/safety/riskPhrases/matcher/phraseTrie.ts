@@ -1,27 +1,31 @@
-import {
-  GAP_TERM,
-  getAlternatives,
-  isOptionalTerm,
-  splitTerms,
-  type PhraseGroups,
-} from './notation';
+import { GAP_TERM, getAlternatives, splitTerms, type PhraseGroups } from './notation';
+import { SENTENCE_END_TOKEN } from './tokenizeText';
+
+const MAX_GAP_TOKEN_COUNT = 4;
 
 /** A trie keyed by term, so its size follows the phrase list and not the list's expansions. */
 export interface TrieNode<Label> {
-  /** The labels of the phrases that end at this node. */
-  labels: Label[];
+  /** Set when a phrase ends at this node. */
+  label: Label | undefined;
   childrenByTerm: Map<string, TrieNode<Label>>;
+  /** Built on the first visit, because one text visits few of the nodes. */
   transitions: Transitions<Label> | undefined;
 }
 
 interface Transitions<Label> {
   edgesByFirstToken: Map<string, { sequence: string[]; child: TrieNode<Label> }[]>;
-  optionalChildren: TrieNode<Label>[];
-  gapChild: TrieNode<Label> | undefined;
+  gapChildren: TrieNode<Label>[];
+}
+
+export interface PhraseMatch<Label> {
+  label: Label;
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
 }
 
 function createNode<Label>(): TrieNode<Label> {
-  return { labels: [], childrenByTerm: new Map(), transitions: undefined };
+  return { label: undefined, childrenByTerm: new Map(), transitions: undefined };
 }
 
 function insertPhrase<Label>(root: TrieNode<Label>, phrase: string, label: Label): void {
@@ -31,7 +35,7 @@ function insertPhrase<Label>(root: TrieNode<Label>, phrase: string, label: Label
     node.childrenByTerm.set(term, child);
     node = child;
   }
-  node.labels.push(label);
+  node.label = label;
 }
 
 export function buildPhraseTrie<Label>(groupsByLabel: [Label, PhraseGroups][]): TrieNode<Label> {
@@ -42,28 +46,65 @@ export function buildPhraseTrie<Label>(groupsByLabel: [Label, PhraseGroups][]): 
   return root;
 }
 
-function buildTransitions<Label>({ childrenByTerm }: TrieNode<Label>): Transitions<Label> {
-  const transitions: Transitions<Label> = {
-    edgesByFirstToken: new Map(),
-    optionalChildren: [],
-    gapChild: childrenByTerm.get(GAP_TERM),
-  };
-  childrenByTerm.forEach((child, term) => {
-    if (term === GAP_TERM) return;
-    if (isOptionalTerm(term)) transitions.optionalChildren.push(child);
+function collectTransitions<Label>(
+  node: TrieNode<Label>,
+  transitions: Transitions<Label> = { edgesByFirstToken: new Map(), gapChildren: [] },
+): Transitions<Label> {
+  node.childrenByTerm.forEach((child, term) => {
+    if (term === GAP_TERM) {
+      transitions.gapChildren.push(child);
+      return;
+    }
     for (const sequence of getAlternatives(term)) {
       const firstToken = sequence[0];
-      if (firstToken === undefined) throw new Error(`Term ${term} has an empty alternative`);
-      const edges = transitions.edgesByFirstToken.get(firstToken) ?? [];
-      edges.push({ sequence, child });
-      transitions.edgesByFirstToken.set(firstToken, edges);
+      if (firstToken === undefined) {
+        // The term is optional, so the terms after it can also start here.
+        collectTransitions(child, transitions);
+        continue;
+      }
+      const edges = transitions.edgesByFirstToken.get(firstToken);
+      if (edges) edges.push({ sequence, child });
+      else transitions.edgesByFirstToken.set(firstToken, [{ sequence, child }]);
     }
   });
   return transitions;
 }
 
-/** Parses the terms under `node` on its first visit; one text visits few of the nodes. */
-export function getTransitions<Label>(node: TrieNode<Label>): Transitions<Label> {
-  node.transitions ??= buildTransitions(node);
-  return node.transitions;
+function matchesSequence(tokens: string[], index: number, sequence: string[]): boolean {
+  return sequence.every((expectedToken, offset) => tokens[index + offset] === expectedToken);
+}
+
+/**
+ * Returns every occurrence of a phrase of `root` in `tokens`. The notation has no unbounded
+ * repetition, so the work per start index is bounded and the total is linear in `tokens.length`.
+ */
+export function findMatches<Label>(root: TrieNode<Label>, tokens: string[]): PhraseMatch<Label>[] {
+  const matches: PhraseMatch<Label>[] = [];
+
+  function visitNode(node: TrieNode<Label>, startIndex: number, index: number): void {
+    if (node.label !== undefined) matches.push({ label: node.label, startIndex, endIndex: index });
+    const token = tokens[index];
+    if (token === undefined) return;
+
+    node.transitions ??= collectTransitions(node);
+    for (const child of node.transitions.gapChildren) visitGap(child, startIndex, index);
+
+    const edges = node.transitions.edgesByFirstToken.get(token);
+    if (edges === undefined) return;
+    for (const { sequence, child } of edges) {
+      if (matchesSequence(tokens, index, sequence)) {
+        visitNode(child, startIndex, index + sequence.length);
+      }
+    }
+  }
+
+  function visitGap(node: TrieNode<Label>, startIndex: number, gapIndex: number): void {
+    for (let index = gapIndex; index <= gapIndex + MAX_GAP_TOKEN_COUNT; index += 1) {
+      if (tokens[index] === SENTENCE_END_TOKEN) return;
+      visitNode(node, startIndex, index);
+    }
+  }
+
+  for (let index = 0; index < tokens.length; index += 1) visitNode(root, index, index);
+  return matches;
 }

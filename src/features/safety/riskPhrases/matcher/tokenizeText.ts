@@ -1,9 +1,12 @@
-import { IGNORED_WORDS, SPELLINGS } from '../spellings';
+import { IGNORED_WORDS, PUNCTUATED_SPELLINGS, SPELLINGS } from '../spellings';
 
 export const SENTENCE_END_TOKEN = '.';
 
-const APOSTROPHE_PATTERN = /['`\u00b4\u02bc\u2018\u2019\u2032]/g;
+const NUMBER_TOKEN = '0';
+const APOSTROPHE_VARIANT_PATTERN = /[`\u00b4\u02bc\u2018\u2019\u2032]/g;
+const IN_WORD_PUNCTUATION_PATTERN = /['*]/g;
 const ELLIPSIS_PATTERN = /\.{2,}/g;
+const NUMBER_PATTERN = /\b\d+\b/g;
 const TOKEN_PATTERN = /[a-z0-9\u00df-\u00f6\u00f8-\u00ff]+|[.!?]/g;
 
 let replacementsByToken: Map<string, string[]> | undefined;
@@ -21,22 +24,33 @@ function buildReplacements(): Map<string, string[]> {
   return replacements;
 }
 
+function normalizeText(text: string): string {
+  let normalizedText = text.toLowerCase().replace(APOSTROPHE_VARIANT_PATTERN, "'");
+  for (const [variant, standardSpelling] of Object.entries(PUNCTUATED_SPELLINGS)) {
+    normalizedText = normalizedText.replaceAll(variant, standardSpelling);
+  }
+  return normalizedText
+    .replace(IN_WORD_PUNCTUATION_PATTERN, '')
+    .replace(ELLIPSIS_PATTERN, ' ')
+    .replace(NUMBER_PATTERN, NUMBER_TOKEN);
+}
+
+/** Replaces each variant in `tokens` with its standard spelling and removes ignored words. */
+export function standardizeTokens(tokens: string[]): string[] {
+  replacementsByToken ??= buildReplacements();
+  const standardTokens: string[] = [];
+  for (const token of tokens) {
+    const replacement = replacementsByToken.get(token);
+    if (replacement) standardTokens.push(...replacement);
+    else standardTokens.push(token);
+  }
+  return standardTokens;
+}
+
 /**
  * Splits `text` into lower-case words in standard spelling. A sentence end is kept as a token, so
  * no phrase matches across it. An ellipsis, a line break and all other punctuation act as a space.
  */
 export function tokenizeText(text: string): string[] {
-  replacementsByToken ??= buildReplacements();
-  const normalizedText = text
-    .toLowerCase()
-    .replace(APOSTROPHE_PATTERN, '')
-    .replace(ELLIPSIS_PATTERN, ' ');
-
-  const tokens: string[] = [];
-  for (const token of normalizedText.match(TOKEN_PATTERN) ?? []) {
-    const replacement = replacementsByToken.get(token);
-    if (replacement) tokens.push(...replacement);
-    else tokens.push(token);
-  }
-  return tokens;
+  return standardizeTokens(normalizeText(text).match(TOKEN_PATTERN) ?? []);
 }
