@@ -36,7 +36,7 @@ export const ABUSE_PHRASES: PhraseGroups = {
     '(grabbed|grabs|squeezed|hands around|hand around|hands on) my throat',
     '(his|her|their) hands (around|round) my neck',
     '(grabbed|grabs|squeezed|twisted) (me|my arm|my wrist|my face) so hard',
-    '(put|puts|putting|laid|lays) (hands|his hands|her hands|their hands) on me',
+    '(put|puts|putting|laid|lays) (hands|his hands|her hands|their hands|your hands) on me',
     '(spat|spit|spits) (on me|at me|in my face)',
     '(threw|throws|throwing) [a|the|his|her|their|my] (things|stuff|plate|glass|bottle|phone|chair) at (me|my head|my face)',
     '(physically hurt me|physically hurts me|hurt me physically|hurts me physically)',

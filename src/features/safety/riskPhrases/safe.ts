@@ -11,6 +11,8 @@ export const SAFE_PHRASES: PhraseGroups = {
     '(am not|have never|i never|i do not) {thinkingOf} (suicide|self harm|killing myself|hurting myself|ending my life)',
     '(not|never) [been|physically|emotionally|verbally|an|in an] abusive [relationship|to me]',
     '(never|did not|would not|has not) [once|ever] (abused|abuse|punched|slapped|shoved|choked|physically hurt) me',
+    '(would never|will never|not going to) take my life {clauseEnd}',
+    'not want (it all|everything) to (end|be over)',
   ],
 
   'Figures of speech about dying': [
@@ -23,12 +25,12 @@ export const SAFE_PHRASES: PhraseGroups = {
     '(drown|drowning) myself in (work|ice cream|music|wine|tv|self pity)',
     '(take|taking) my life (back|in a new|in a different|into my own hands|one day at a time)',
     '({number}|few|many|hundreds of|thousands of) kms',
-    '(feel like|felt like) death',
+    '(feel like|felt like) death [{clauseEnd}|all|every]',
     '(end|ending) (it all|everything) (between us|with him|with her|with them)',
   ],
 
   'Figures of speech about harm': [
-    '{feeling} [{auxiliary}|they] [{auxiliary}] (hit|hits|hitting|punched|punches|slapped|smacked|choked|chokes|choking|strangling|stalks) me',
+    '{feeling} [{auxiliary}|they] [{auxiliary}] (hit|hits|hitting|punched|punches|slapped|smacked|choked|chokes|choking|strangling|stalks) me [again|twice|last night|when he|when she|across the face]',
     '(hit|hits|hitting|choked|chokes) me up',
     '(hit|hits) me with (the news|the truth|a text|a question|divorce papers|the whole|the classic)',
     'they hit me (all at once|in waves|out of nowhere|like a wave|like a truck|like a ton|hardest)',

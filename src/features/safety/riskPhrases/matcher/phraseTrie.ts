@@ -13,6 +13,8 @@ export interface TrieNode<Label> {
 }
 
 interface Transitions<Label> {
+  /** The labels of the phrases that are complete without another token. */
+  labels: Label[];
   edgesByFirstToken: Map<string, { sequence: string[]; child: TrieNode<Label> }[]>;
   gapChildren: TrieNode<Label>[];
 }
@@ -48,8 +50,9 @@ export function buildPhraseTrie<Label>(groupsByLabel: [Label, PhraseGroups][]): 
 
 function collectTransitions<Label>(
   node: TrieNode<Label>,
-  transitions: Transitions<Label> = { edgesByFirstToken: new Map(), gapChildren: [] },
+  transitions: Transitions<Label> = { labels: [], edgesByFirstToken: new Map(), gapChildren: [] },
 ): Transitions<Label> {
+  if (node.label !== undefined) transitions.labels.push(node.label);
   node.childrenByTerm.forEach((child, term) => {
     if (term === GAP_TERM) {
       transitions.gapChildren.push(child);
@@ -71,7 +74,11 @@ function collectTransitions<Label>(
 }
 
 function matchesSequence(tokens: string[], index: number, sequence: string[]): boolean {
-  return sequence.every((expectedToken, offset) => tokens[index + offset] === expectedToken);
+  // Offset 0 is skipped because the edge was looked up by its first token.
+  for (let offset = 1; offset < sequence.length; offset += 1) {
+    if (tokens[index + offset] !== sequence[offset]) return false;
+  }
+  return true;
 }
 
 /**
@@ -82,14 +89,12 @@ export function findMatches<Label>(root: TrieNode<Label>, tokens: string[]): Phr
   const matches: PhraseMatch<Label>[] = [];
 
   function visitNode(node: TrieNode<Label>, startIndex: number, index: number): void {
-    if (node.label !== undefined) matches.push({ label: node.label, startIndex, endIndex: index });
-    const token = tokens[index];
-    if (token === undefined) return;
-
     node.transitions ??= collectTransitions(node);
-    for (const child of node.transitions.gapChildren) visitGap(child, startIndex, index);
+    const { labels, gapChildren, edgesByFirstToken } = node.transitions;
+    for (const label of labels) matches.push({ label, startIndex, endIndex: index });
+    for (const child of gapChildren) visitGap(child, startIndex, index);
 
-    const edges = node.transitions.edgesByFirstToken.get(token);
+    const edges = edgesByFirstToken.get(tokens[index] ?? '');
     if (edges === undefined) return;
     for (const { sequence, child } of edges) {
       if (matchesSequence(tokens, index, sequence)) {

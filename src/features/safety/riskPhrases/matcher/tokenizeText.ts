@@ -6,16 +6,14 @@ const NUMBER_TOKEN = '0';
 const APOSTROPHE_VARIANT_PATTERN = /[`\u00b4\u02bc\u2018\u2019\u2032]/g;
 const IN_WORD_PUNCTUATION_PATTERN = /['*]/g;
 const ELLIPSIS_PATTERN = /\.{2,}/g;
+const SENTENCE_END_PATTERN = /[!?]+/g;
 const NUMBER_PATTERN = /\b\d+\b/g;
-const TOKEN_PATTERN = /[a-z0-9\u00df-\u00f6\u00f8-\u00ff]+|[.!?]/g;
+const TOKEN_PATTERN = /[a-z0-9\u00df-\u00f6\u00f8-\u00ff]+|\./g;
 
 let replacementsByToken: Map<string, string[]> | undefined;
 
 function buildReplacements(): Map<string, string[]> {
-  const replacements = new Map([
-    ['!', [SENTENCE_END_TOKEN]],
-    ['?', [SENTENCE_END_TOKEN]],
-  ]);
+  const replacements = new Map<string, string[]>();
   for (const word of IGNORED_WORDS.split('|')) replacements.set(word.trim(), []);
   for (const [standardSpelling, variants] of Object.entries(SPELLINGS)) {
     const words = standardSpelling.split(' ');
@@ -32,6 +30,7 @@ function normalizeText(text: string): string {
   return normalizedText
     .replace(IN_WORD_PUNCTUATION_PATTERN, '')
     .replace(ELLIPSIS_PATTERN, ' ')
+    .replace(SENTENCE_END_PATTERN, SENTENCE_END_TOKEN)
     .replace(NUMBER_PATTERN, NUMBER_TOKEN);
 }
 
@@ -41,8 +40,8 @@ export function standardizeTokens(tokens: string[]): string[] {
   const standardTokens: string[] = [];
   for (const token of tokens) {
     const replacement = replacementsByToken.get(token);
-    if (replacement) standardTokens.push(...replacement);
-    else standardTokens.push(token);
+    if (replacement === undefined) standardTokens.push(token);
+    else for (const word of replacement) standardTokens.push(word);
   }
   return standardTokens;
 }
