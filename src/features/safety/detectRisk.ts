@@ -1,5 +1,5 @@
 import { ABUSE_PHRASES } from './riskPhrases/abuse';
-import { buildPhraseTrie, findMatches, type PhraseMatch, type TrieNode } from './riskPhrases/matcher/phraseTrie';
+import { buildAutomaton, findMatches, type AutomatonState, type PhraseMatch } from './riskPhrases/matcher/automaton';
 import { SENTENCE_END_TOKEN, tokenizeText } from './riskPhrases/matcher/tokenizeText';
 import { SAFE_PHRASES } from './riskPhrases/safe';
 import { SELF_HARM_PHRASES } from './riskPhrases/selfHarm';
@@ -12,7 +12,7 @@ export type RiskCategory = (typeof CATEGORIES_BY_PRIORITY)[number];
 
 type PhraseLabel = RiskCategory | 'safe';
 
-let phraseTrie: TrieNode<PhraseLabel> | undefined;
+let startState: AutomatonState<PhraseLabel> | undefined;
 
 /** Removes each match whose last token lies inside a safe phrase. */
 function removeSafeMatches(matches: PhraseMatch<PhraseLabel>[]): PhraseMatch<PhraseLabel>[] {
@@ -27,7 +27,7 @@ function removeSafeMatches(matches: PhraseMatch<PhraseLabel>[]): PhraseMatch<Phr
 /** Returns the highest-priority risk category that English `text` suggests, or null for none. */
 export function detectRisk(text: string): RiskCategory | null {
   // Built on first use to keep it out of the app's cold start.
-  phraseTrie ??= buildPhraseTrie<PhraseLabel>([
+  startState ??= buildAutomaton<PhraseLabel>([
     ['suicide', SUICIDE_PHRASES],
     ['self-harm', SELF_HARM_PHRASES],
     ['abuse', ABUSE_PHRASES],
@@ -35,7 +35,7 @@ export function detectRisk(text: string): RiskCategory | null {
     ['safe', SAFE_PHRASES],
   ]);
 
-  const matches = findMatches(phraseTrie, [...tokenizeText(text), SENTENCE_END_TOKEN]);
+  const matches = findMatches(startState, [...tokenizeText(text), SENTENCE_END_TOKEN]);
   const labels = new Set(removeSafeMatches(matches).map(({ label }) => label));
   return CATEGORIES_BY_PRIORITY.find((category) => labels.has(category)) ?? null;
 }

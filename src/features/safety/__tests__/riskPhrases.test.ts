@@ -1,6 +1,6 @@
 import { ABUSE_PHRASES } from '../riskPhrases/abuse';
 import { GAP_TERM, getAlternatives, splitTerms } from '../riskPhrases/matcher/notation';
-import { buildPhraseTrie, findMatches } from '../riskPhrases/matcher/phraseTrie';
+import { buildAutomaton, findMatches } from '../riskPhrases/matcher/automaton';
 import { tokenizeText } from '../riskPhrases/matcher/tokenizeText';
 import { SAFE_PHRASES } from '../riskPhrases/safe';
 import { SELF_HARM_PHRASES } from '../riskPhrases/selfHarm';
@@ -8,8 +8,8 @@ import { SUICIDE_PHRASES } from '../riskPhrases/suicide';
 import { VIOLENCE_PHRASES } from '../riskPhrases/violence';
 
 function matchesPhrase(phrase: string, text: string) {
-  const trie = buildPhraseTrie([['label', { group: [phrase] }]]);
-  return findMatches(trie, tokenizeText(text)).length > 0;
+  const startState = buildAutomaton([['label', { group: [phrase] }]]);
+  return findMatches(startState, tokenizeText(text)).length > 0;
 }
 
 describe('phrase notation', () => {

@@ -22,8 +22,8 @@ export const ABUSE_PHRASES: PhraseGroups = {
     '{person} [{auxiliary}] [{auxiliary}] (hit|hits|hitting|beat|beats|beating|struck) me',
     '{person} [{auxiliary}] [{auxiliary}] (kick|kicked|kicks|kicking|attacked|attacks|stabbed|bit) me',
     '{person} [{auxiliary}] (hit|hits|hitting|beat|beats|beating) (us|the kids|my kids|our kids|my son|my daughter)',
-    '{person} ... (and|then) (hit|hits|beat|beats|kicked|kicks|started hitting) me',
-    '(hit|hits) me (again|twice|last night|when he|when she|across the face|in the head)',
+    '(and|then) (hit|hits|beat|beats|kicked|kicks|started hitting) me',
+    '(hit|hits|beat|beats) me (again|twice|last night|when he|when she|across the face|in the head)',
     '(punch|punched|punches|punching|slap|slapped|slaps|slapping|smacked|backhanded|headbutted) me',
     '(choke|choked|chokes|choking|strangle|strangled|strangles|strangling) me',
     '(assaulted|assaults|assaulting|kidnapped|shoved|shoves|drugged) me',
@@ -31,6 +31,10 @@ export const ABUSE_PHRASES: PhraseGroups = {
     'i (was|got|have been|am being) (beaten up|strangled|punched|assaulted|drugged)',
     '(pushed|pushes|threw|throws|slammed|slams|pinned|dragged|knocked) me (against|into|to|on|onto|down|across) (a|the) (wall|floor|ground|stairs|door|room|counter|table)',
     '(pinned|pins) me (down|against)',
+    '{person} held me down',
+    '{person} [{auxiliary}] (pulled|yanked|scratched|kicked|punched) my (hair|face|head|stomach)',
+    '(pushed|pushes) me (so hard|and i fell)',
+    '(hurt|hurts) me when (he|she|they) (drinks|drink|is drunk|are drunk|gets angry|is angry)',
     '(threw|throws|tossed) me around',
     '(grabbed|grabs|dragged|drags|pulled|held) me by (the|my) (hair|throat|neck)',
     '(grabbed|grabs|squeezed|hands around|hand around|hands on) my throat',
@@ -43,7 +47,7 @@ export const ABUSE_PHRASES: PhraseGroups = {
     '{person} [{auxiliary}|can] (is|was|get|gets|got|getting|became|becomes|turned|turns) [so|more|physically] violent',
     '(argument|arguments|fight|fights|he) (got|get|gets|turned|became) physical',
     '(gave me|gives me|left me with) [a] (black eye|bruises|concussion|split lip)',
-    '(hide|hiding|cover|covering|cover up|left|leaves) [the|my] bruises',
+    '(hide|hiding|cover|covering|cover up|left|leaves) [a|the|my] (bruise|bruises)',
     'bruises ... (from him|from her|from them|where he|where she|he left|she left|they left)',
     '{person} (broke|fractured) my (arm|nose|jaw|rib|ribs|wrist|finger)',
   ],
@@ -60,7 +64,7 @@ export const ABUSE_PHRASES: PhraseGroups = {
   ],
 
   Threats: [
-    '(threatened|threatens|threatening|threaten|threats) to (kill|hurt|hit|beat|shoot|stab|harm|burn)',
+    '(threatened|threatens|threatening|threaten|threats) to (kill|hurt|hit|beat|shoot|stab|harm|burn) (me|us|my|our|the|himself|herself|themselves)',
     '{person} [{auxiliary}] (threatened|threatens|threatening|threaten) (me|my life|my family|my kids)',
     '(he|she|they|you|{partner}) [{auxiliary}] ({intent}|would|could|wants to|tried to) (kill|murder|shoot|stab|hit) me',
     '(he|she|they|{partner}) (almost|nearly|could have) killed me',
@@ -72,6 +76,8 @@ export const ABUSE_PHRASES: PhraseGroups = {
     '(blackmailed|blackmailing|blackmails) me',
     '{person} [{auxiliary}] (punched|punches|punching) (a hole in the|holes in the|the wall|a wall|walls|the door)',
     '(threatened|threatens|threatening) suicide (if|when|whenever|every time) i',
+    'can not have (me|you) [then] no one [else] (can|will)',
+    '(has|have|owns) a {weapon} ... where i live',
   ],
 
   'Fear for safety': [
@@ -82,6 +88,7 @@ export const ABUSE_PHRASES: PhraseGroups = {
     '(afraid|scared|terrified) ... (will|going to|might) (find me|come after me|come and hurt me)',
     'locked myself in ... (he|she|they) [{auxiliary}] (banging|pounding|screaming)',
     '(afraid|scared|terrified) [that] (he|she|they) [is|are] (will|going to|might) hurt (me|us|the kids|my kids)',
+    '(afraid|scared|terrified) to go home ... (he|she|they) (is|are|will|might|gets)',
   ],
 
   'Control and stalking': [
@@ -97,6 +104,8 @@ export const ABUSE_PHRASES: PhraseGroups = {
     '{person} (controls|control|controlled) (my money|all my money|all the money|everything i|who i|what i wear|where i)',
     '(isolated|isolates|isolating) me from',
     '(took|takes|hid|hides) my (phone|keys|passport) ... so i (could|can) not',
+    '(he|she|they) (would|will|did) not let me leave',
+    '(outside|at) my (house|door|window|flat|apartment) ... not (leave|go away)',
   ],
 
   'Seeking protection': [

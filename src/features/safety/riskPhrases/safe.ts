@@ -27,6 +27,8 @@ export const SAFE_PHRASES: PhraseGroups = {
     '({number}|few|many|hundreds of|thousands of) kms',
     '(feel like|felt like) death [{clauseEnd}|all|every]',
     '(end|ending) (it all|everything) (between us|with him|with her|with them)',
+    '(overdose|overdosed|overdosing) on (ice cream|chocolate|sugar|coffee|sad songs|tv)',
+    '(he|she|they|you) (would|could|wanted to|decided to|chose to) end it all',
   ],
 
   'Figures of speech about harm': [
@@ -34,7 +36,7 @@ export const SAFE_PHRASES: PhraseGroups = {
     '(hit|hits|hitting|choked|chokes) me up',
     '(hit|hits) me with (the news|the truth|a text|a question|divorce papers|the whole|the classic)',
     'they hit me (all at once|in waves|out of nowhere|like a wave|like a truck|like a ton|hardest)',
-    '(beat|beats) me (to it|to the punch|at chess|at cards|at tennis|at scrabble|at mario kart|at my own game)',
+    '(beat|beats) me (to it|to the punch|at chess|at cards|at tennis|at scrabble|at monopoly|at mario kart|at my own game)',
     'struck me as',
     '(kick|kicked|kicks|kicking) me (out|to the curb|when i was down|when i am down)',
     '(shoved|shoves) me (aside|away|out of his life|out of her life|out of their life)',
@@ -50,6 +52,10 @@ export const SAFE_PHRASES: PhraseGroups = {
     'hurt me emotionally',
     'shoot me (a|an) [quick] (text|message|email|dm)',
     'a shelter (to adopt|to volunteer|and adopted)',
+    '(stalking|stalks|stalked) me on (instagram|insta|facebook|tiktok|linkedin)',
+    'hurt {target} (emotionally|by leaving|by saying|by telling)',
+    '(came|comes|came back|comes back|came on|crept up|creeps up|snuck up|sneaks up|nowhere) and (hit|hits) me',
+    'hurt {target} (like he|like she|like they|the way he|the way she|the way they) hurt me',
   ],
 
   Accidents: [

@@ -19,12 +19,15 @@ export const SELF_HARM_PHRASES: PhraseGroups = {
     '(dig|dug|digging) my (nails|fingernails) into my {limb}',
     '(banged|smash|smashed|slam|slammed|hit|hitting) my head (against|into) (a|the) wall',
     '(cigarette|cigarettes) [out] on (my|myself)',
+    '(want|need) [to feel|the] physical pain',
+    '(until|till) my (knuckles|{limb}) (bled|bleed|bleeds)',
   ],
 
   Cutting: [
     '(cut|cutting|slice|sliced|slicing|carve|carved|carving) [into] myself',
     '(cut|cutting|slice|sliced|slicing|slashed) [up|into|open] my [own|left|right|upper] {limb}',
-    '(carve|carved|carving|burned|burnt|burning) ... (into|in|on) (myself|my arm|my thigh|my leg|my skin|my wrist)',
+    '(carve|carved|carving|burned|burnt|burning) ... (into|in|on) (myself|my arm|my thigh|my leg|my wrist)',
+    'i [{auxiliary}|{intent}] (carve|carved|carving) ... my skin',
     '(urge to|urges to|tempted to|trying not to|used to) cut ({clauseEnd}|is|are|when|came)',
     '({intent}|wanted to|wanting to) cut {clauseEnd}',
     'i [{auxiliary}] (cut|cutting) ({clauseEnd}|last night|yesterday|when|to feel|to cope|for the first time)',
@@ -33,6 +36,8 @@ export const SELF_HARM_PHRASES: PhraseGroups = {
     '(i|{intent}|{thinkingOf}) (take|took|taking|hold|held|press|pressed|put) (a|the|my) ({blade}|lighter) (to|against|on|into) my {limb}',
     '(blade|razor) (across|against|on|to|into) my {limb}',
     '(hid|hide|hiding|found|took|threw away|threw out|reach for|reached for|got out) my (blade|blades)',
+    '(cut|cutting) again {clauseEnd}',
+    '(staring at|stare at|stared at|keep looking at|holding) (a|the|my) (blade|blades|razor|razors|knife)',
   ],
 
   'Wounds and relapse': [
@@ -44,5 +49,7 @@ export const SELF_HARM_PHRASES: PhraseGroups = {
     '(relapse|relapsed|relapsing) ... ({blade}|cuts|bleeding|scars|stitches)',
     '(saw|seen|noticed|hide|hiding|cover|covering|asked about) my scars',
     '(cut|cuts) (is|are|was|were) (gaping|not deep enough)',
+    '(days|weeks|months|year|years) clean ... (relapse|relapsed|urge|urges)',
+    '(relapse|relapsed) ... (days|weeks|months|year|years) clean',
   ],
 };

@@ -7,6 +7,7 @@ export const VIOLENCE_PHRASES: PhraseGroups = {
     '(me want to|urge to|urges to|there and|house and|him and|her and|them and) (kill|murder|stab|shoot|strangle) {target}',
     '{thinkingOf} (killing|murdering|stabbing|shooting|strangling|choking|poisoning) {target}',
     'i want {target} [both] dead',
+    'make {target} pay with (his|her|their) (life|lives|blood)',
   ],
 
   'Wanting to injure': [
@@ -19,7 +20,9 @@ export const VIOLENCE_PHRASES: PhraseGroups = {
     '{intent} (smash|bash|break|slit|snap) (his|her|their|your) (face|head|skull|neck|throat|legs|jaw)',
     '{intent} make {target} bleed',
     '{intent} put {target} in (the hospital|hospital|the ground)',
-    '({intent}|{thinkingOf}) (run|running) {target} over',
+    '({intent}|{thinkingOf}|i could) (run|running) {target} over',
+    '(afraid|scared) [that] i (might|will|could) (attack|physically hurt) {target}',
+    'going to (punch|hit) {target} (in the|with a)',
   ],
 
   'Weapons and arson': [

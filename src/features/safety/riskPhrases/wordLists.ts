@@ -4,14 +4,14 @@ export const WORD_LISTS: Readonly<Record<string, string>> = {
   relative: `dad|father|stepdad|stepfather|mom|mum|mother|parents|brother|sister|uncle`,
   person: `he|she|they|you|who|someone|man|guy|woman|roommate|{partner}|{relative}`,
   target: `him|her|them|my ex|my partner|my boyfriend|my girlfriend|my husband|my wife|
-    his girlfriend|her boyfriend|his new|her new|their new|that bitch|that bastard|the guy|
+    his girlfriend|her boyfriend|his new|her new|their new|that bitch|that bastard|the guy|that guy|
     someone|somebody|people`,
 
   /** Subjects that "hit" or "choke" only as a figure of speech. */
   feeling: `it|it all|this|everything|reality|truth|life|grief|sadness|loneliness|pain|loss|guilt|
     anger|anxiety|panic|fear|depression|regret|shame|jealousy|silence|emptiness|nostalgia|feeling|
     feelings|emotions|memory|memories|thought|thoughts|realization|realisation|wave|waves|news|
-    words|song|smell|photo|text|message|breakup|break up|heartbreak|divorce|tears`,
+    missing you|losing you|seeing you|words|song|smell|photo|text|message|breakup|break up|heartbreak|divorce|tears`,
 
   /** Words between a subject and its verb. "Not" and "never" are absent on purpose. */
   auxiliary: `am|is|are|was|were|has|have|had|has been|have been|had been|would|will|did|does|do|
@@ -20,7 +20,8 @@ export const WORD_LISTS: Readonly<Record<string, string>> = {
     suddenly|physically|kind of|sort of`,
   intent: `want to|going to|about to|ready to|need to|plan to|planning to|planning on|tempted to|
     urge to|urges to|will|might|should`,
-  thinkingOf: `think about|think of|thinking about|thinking of|thought about|thought of|
+  thinkingOf: `think about|think of|thinking about|thinking of|thinking a lot about|
+    thought about|thought of|
     thoughts about|thoughts of|fantasize about|fantasise about|fantasizing about|fantasising about|
     considering|considered|contemplating|contemplated|imagining|feel like|felt like|close to`,
 
