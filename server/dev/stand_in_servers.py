@@ -1,0 +1,18 @@
+"""Local HTTP servers that replace the model servers of a deployment."""
+
+from dataclasses import dataclass
+
+
+@dataclass(frozen=True, kw_only=True)
+class StandInServer:
+    name: str
+    # A function that returns the ASGI app, as `module:function`.
+    app_factory: str
+    # The server listens on the API's port plus this offset.
+    port_offset: int
+    # Receives the server's origin plus `url_path`. If it is already set, no stand-in starts.
+    url_variable: str
+    url_path: str = ""
+
+
+STAND_IN_SERVERS: list[StandInServer] = []

@@ -1,0 +1,42 @@
+from fastapi import APIRouter, Request
+
+from mossrose.accounts import service
+from mossrose.accounts.dependencies import CurrentUser
+from mossrose.accounts.schemas import Profile, ProfileUpdate, Session, SessionRequest
+from mossrose.accounts.tokens import create_token
+from mossrose.core.dependencies import ResourcesDep, SessionDep
+from mossrose.core.rate_limits import RateLimit, enforce_rate_limit, get_client_address
+
+router = APIRouter(tags=["accounts"])
+
+
+@router.post("/auth/session")
+async def create_session(
+    body: SessionRequest, request: Request, resources: ResourcesDep, session: SessionDep
+) -> Session:
+    """Exchange a credential for a token, and store the device's time zone."""
+    address = get_client_address(request)
+    if body.birth_year is None:
+        await enforce_rate_limit(resources, limit=RateLimit.RECOVERY_ATTEMPTS, subject=address)
+    else:
+        await enforce_rate_limit(resources, limit=RateLimit.ACCOUNT_CREATIONS, subject=address)
+        await service.ensure_account(
+            session,
+            credential=body.credential,
+            birth_year=body.birth_year,
+            time_zone=body.time_zone,
+        )
+    user = await service.authenticate_credential(session, credential=body.credential)
+    user.time_zone = body.time_zone
+    return Session(token=create_token(resources.settings, user), user=Profile.model_validate(user))
+
+
+@router.get("/me")
+async def get_profile(user: CurrentUser) -> Profile:
+    return Profile.model_validate(user)
+
+
+@router.patch("/me")
+async def update_profile(body: ProfileUpdate, user: CurrentUser) -> Profile:
+    user.sqlmodel_update(body.model_dump(by_alias=False))
+    return Profile.model_validate(user)

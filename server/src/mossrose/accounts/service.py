@@ -1,0 +1,39 @@
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from mossrose.accounts.credentials import compute_auth_id
+from mossrose.accounts.errors import InvalidTokenError, UnderageError, UnknownCredentialError
+from mossrose.accounts.models import User
+from mossrose.accounts.tokens import decode_token
+from mossrose.core.clock import get_local_date
+from mossrose.settings import Settings
+
+MIN_AGE_YEARS = 18
+
+
+async def ensure_account(
+    session: AsyncSession, *, credential: str, birth_year: int, time_zone: str
+) -> None:
+    """Create the account of `credential` unless it exists. Concurrent calls create one."""
+    if get_local_date(time_zone).year - birth_year < MIN_AGE_YEARS:
+        raise UnderageError
+    user = User(auth_id=compute_auth_id(credential), birth_year=birth_year, time_zone=time_zone)
+    await session.exec(
+        insert(User).values(user.model_dump()).on_conflict_do_nothing(index_elements=["auth_id"])
+    )
+
+
+async def authenticate_credential(session: AsyncSession, *, credential: str) -> User:
+    user = await session.scalar(select(User).where(User.auth_id == compute_auth_id(credential)))
+    if user is None:
+        raise UnknownCredentialError
+    return user
+
+
+async def authenticate_token(session: AsyncSession, *, settings: Settings, token: str) -> User:
+    claims = decode_token(settings, token)
+    user = await session.get(User, claims.user_id)
+    if user is None or user.deleted_at is not None or user.token_version != claims.token_version:
+        raise InvalidTokenError
+    return user

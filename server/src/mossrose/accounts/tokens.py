@@ -1,0 +1,38 @@
+"""Signs and verifies session tokens."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from pydantic import BaseModel, Field, ValidationError
+
+from mossrose.accounts.errors import InvalidTokenError
+from mossrose.accounts.models import User
+from mossrose.core.clock import get_current_time
+from mossrose.settings import Settings
+
+SIGNING_ALGORITHM = "HS256"
+TOKEN_LIFETIME = timedelta(days=30)
+
+
+class TokenClaims(BaseModel):
+    user_id: UUID = Field(alias="sub")
+    token_version: int = Field(alias="ver")
+
+
+def create_token(settings: Settings, user: User, *, lifetime: timedelta = TOKEN_LIFETIME) -> str:
+    claims = {"sub": str(user.id), "ver": user.token_version, "exp": get_current_time() + lifetime}
+    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), SIGNING_ALGORITHM)
+
+
+def decode_token(settings: Settings, token: str) -> TokenClaims:
+    try:
+        claims = jwt.decode(
+            token,
+            settings.jwt_secret.get_secret_value(),
+            algorithms=[SIGNING_ALGORITHM],
+            options={"require": ["exp"]},
+        )
+        return TokenClaims.model_validate(claims)
+    except (jwt.InvalidTokenError, ValidationError) as error:
+        raise InvalidTokenError from error

@@ -1,0 +1,54 @@
+"""The ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+from starlette.types import Lifespan
+
+from mossrose.adapters import Adapters, create_adapters
+from mossrose.core.body_limit import BodyLimitMiddleware
+from mossrose.core.discovery import import_feature_modules
+from mossrose.core.error_handling import register_error_handler
+from mossrose.core.logs import RequestLogMiddleware, configure_logging
+from mossrose.core.resources import open_resources
+from mossrose.core.schemas import ErrorResponse
+from mossrose.settings import Settings, load_settings
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    """Assemble the routes and middleware, which need no settings."""
+    app = FastAPI(
+        title="Mossrose API",
+        version=version("mossrose"),
+        lifespan=lifespan,
+        docs_url=None,
+        redoc_url=None,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    for module in import_feature_modules("router"):
+        app.include_router(module.router)
+    register_error_handler(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    @asynccontextmanager
+    async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+        async with open_resources(settings, adapters) as resources:
+            app.state.resources = resources
+            yield
+
+    return create_api(manage_resources)
+
+
+def create_production_app() -> FastAPI:
+    """The factory that each uvicorn worker process calls."""
+    settings = load_settings()
+    configure_logging(settings)
+    return create_app(settings, create_adapters(settings))

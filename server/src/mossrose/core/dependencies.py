@@ -1,0 +1,47 @@
+"""Route dependencies. All are async, because FastAPI runs a sync dependency in a thread."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from redis.asyncio import Redis
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from mossrose.adapters import Adapters
+from mossrose.core.resources import Resources
+from mossrose.settings import Settings
+
+
+async def get_resources(connection: HTTPConnection) -> Resources:
+    resources: Resources = connection.app.state.resources
+    return resources
+
+
+ResourcesDep = Annotated[Resources, Depends(get_resources)]
+
+
+async def get_settings(resources: ResourcesDep) -> Settings:
+    return resources.settings
+
+
+async def get_adapters(resources: ResourcesDep) -> Adapters:
+    return resources.adapters
+
+
+async def get_redis(resources: ResourcesDep) -> Redis:
+    return resources.redis
+
+
+async def open_session(resources: ResourcesDep) -> AsyncIterator[AsyncSession]:
+    """Wrap the route in one transaction, which rolls back if the route raises."""
+    async with resources.session_factory() as session:
+        yield session
+        await session.commit()
+
+
+SettingsDep = Annotated[Settings, Depends(get_settings)]
+AdaptersDep = Annotated[Adapters, Depends(get_adapters)]
+RedisDep = Annotated[Redis, Depends(get_redis)]
+# The function scope commits before the response, so a failed commit is never acknowledged.
+SessionDep = Annotated[AsyncSession, Depends(open_session, scope="function")]

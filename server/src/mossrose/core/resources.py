@@ -1,0 +1,63 @@
+"""The connections and configuration that routes, tasks and commands share."""
+
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import AsyncExitStack, asynccontextmanager
+from dataclasses import dataclass
+from typing import TypeVar
+
+from redis.asyncio import Redis
+from sqlalchemy.ext.asyncio import async_sessionmaker
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from mossrose.adapters import Adapters, create_adapters
+from mossrose.core.database import create_database_engine
+from mossrose.encryption.columns import EncryptedType
+from mossrose.encryption.key_ring import KeyRing, parse_key_ring
+from mossrose.settings import Settings
+
+# The longest that a request waits for Redis before it continues without it.
+REDIS_TIMEOUT_SEC = 0.5
+
+ResultT = TypeVar("ResultT")
+
+
+@dataclass(frozen=True, kw_only=True)
+class Resources:
+    settings: Settings
+    adapters: Adapters
+    session_factory: async_sessionmaker[AsyncSession]
+    redis: Redis
+    key_ring: KeyRing
+
+
+@asynccontextmanager
+async def open_resources(settings: Settings, adapters: Adapters) -> AsyncIterator[Resources]:
+    """Create the connection pools, which connect on first use, and close them on exit."""
+    key_ring = parse_key_ring(settings.encryption_keys.get_secret_value())
+    EncryptedType.key_ring = key_ring
+    engine = create_database_engine(settings)
+    redis = Redis.from_url(str(settings.redis_url), socket_connect_timeout=REDIS_TIMEOUT_SEC)
+    async with AsyncExitStack() as exit_stack:
+        exit_stack.push_async_callback(engine.dispose)
+        exit_stack.push_async_callback(redis.aclose)
+        exit_stack.push_async_callback(adapters.aclose)
+        yield Resources(
+            settings=settings,
+            adapters=adapters,
+            session_factory=async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False),
+            redis=redis,
+            key_ring=key_ring,
+        )
+
+
+def run_with_resources(
+    settings: Settings, operation: Callable[[Resources], Awaitable[ResultT]]
+) -> ResultT:
+    """Run an async `operation` from a task or command, on its own event loop and pools."""
+
+    async def run_operation() -> ResultT:
+        async with open_resources(settings, create_adapters(settings)) as resources:
+            return await operation(resources)
+
+    return asyncio.run(run_operation())

@@ -1,0 +1,15 @@
+import typer
+
+from mossrose.core.resources import run_with_resources
+from mossrose.encryption.rotation import reencrypt_database
+from mossrose.settings import load_settings
+
+cli = typer.Typer()
+
+
+@cli.command()
+def rotate_keys() -> None:
+    """Re-encrypt all stored data under the first key of ENCRYPTION_KEYS."""
+    settings = load_settings()
+    value_count = run_with_resources(settings, reencrypt_database)
+    typer.echo(f"Re-encrypted database values: {value_count}")

@@ -1,0 +1,33 @@
+import asyncio
+from typing import Literal
+
+from fastapi import APIRouter
+from redis import RedisError
+from sqlmodel import select
+
+from mossrose.core.dependencies import RedisDep, SessionDep
+from mossrose.core.resources import REDIS_TIMEOUT_SEC
+from mossrose.core.schemas import ApiModel
+
+router = APIRouter(prefix="/health", tags=["health"])
+
+
+class Health(ApiModel):
+    status: Literal["ok", "degraded"]
+
+
+@router.get("/live")
+async def get_liveness() -> Health:
+    return Health(status="ok")
+
+
+@router.get("/ready")
+async def get_readiness(session: SessionDep, redis: RedisDep) -> Health:
+    """Answer 503 without PostgreSQL. Without Redis, records still sync: the status is degraded."""
+    await session.exec(select(1))
+    try:
+        async with asyncio.timeout(REDIS_TIMEOUT_SEC):
+            await redis.ping()
+    except (RedisError, TimeoutError):
+        return Health(status="degraded")
+    return Health(status="ok")

@@ -1,0 +1,14 @@
+"""Runs Alembic without a configuration file, so that an installed wheel can migrate."""
+
+from alembic import command
+from alembic.config import Config
+
+
+def create_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "mossrose:migrations")
+    return config
+
+
+def apply_migrations(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "heads")

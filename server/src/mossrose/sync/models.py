@@ -1,0 +1,41 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import BigInteger, Index, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import Field
+from typing_extensions import TypedDict
+
+from mossrose.core.database import TableModel, create_enum_type
+from mossrose.encryption.columns import EncryptedJson
+from mossrose.sync.registry import RecordType
+
+
+class DeviceWrite(TypedDict):
+    edit_version: int
+    revision: int
+
+
+class RecordRow(TableModel, table=True):
+    """One synced record of any type, or its deletion marker.
+
+    The server never queries the fields of a record, so it stores them as one encrypted document.
+    A page of changes is then one index scan, however many record types exist.
+    """
+
+    __tablename__ = "records"
+    __table_args__ = (
+        UniqueConstraint("user_id", "revision"),
+        Index("ix_records_parent_id", "parent_id", postgresql_where="parent_id IS NOT NULL"),
+    )
+
+    id: UUID = Field(primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE")
+    parent_id: UUID | None = Field(default=None, foreign_key="records.id", ondelete="CASCADE")
+    record_type: RecordType = Field(sa_type=create_enum_type(RecordType))
+    revision: int = Field(default=0, sa_type=BigInteger)
+    is_deleted: bool = False
+    # The last accepted write of each device, by device id.
+    device_writes: dict[str, DeviceWrite] = Field(default_factory=dict, sa_type=JSONB)
+    # The record as the API returns it; a `DeletionMarker` if `is_deleted`.
+    document: dict[str, Any] = Field(default_factory=dict, sa_type=EncryptedJson, repr=False)

@@ -1,0 +1,116 @@
+"""Reads, writes and deletes synced records. `schema` selects the record type."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from mossrose.core.clock import get_current_time
+from mossrose.core.errors import NotFoundError
+from mossrose.sync.change_schemas import DeletionMarker
+from mossrose.sync.errors import RevisionConflictError
+from mossrose.sync.models import DeviceWrite, RecordRow
+from mossrose.sync.registry import RECORD_TYPE_BY_SCHEMA
+from mossrose.sync.schemas import RecordT, RecordWrite, SyncedRecord
+from mossrose.sync.storage import allocate_revision, find_row, parse_row, save_row
+
+# Fields that keep the value of the first write.
+IMMUTABLE_FIELDS = {"local_date", "created_at"}
+
+
+def is_already_applied(row: RecordRow, write: RecordWrite) -> bool:
+    last_write = row.device_writes.get(str(write.device_id))
+    return last_write is not None and write.edit_version <= last_write["edit_version"]
+
+
+def has_conflict(row: RecordRow, write: RecordWrite) -> bool:
+    return any(
+        last_write["revision"] > (write.base_revision or 0)
+        for device_id, last_write in row.device_writes.items()
+        if device_id != str(write.device_id)
+    )
+
+
+async def find_record(
+    session: AsyncSession, schema: type[RecordT], *, user_id: UUID, record_id: UUID
+) -> RecordT | None:
+    """Return None for an unused id. Raise 404 for another user's id and 410 for a deleted one."""
+    record_type = RECORD_TYPE_BY_SCHEMA[schema]
+    row = await find_row(session, user_id=user_id, record_type=record_type, record_id=record_id)
+    return None if row is None else parse_row(row, schema)
+
+
+async def get_record(
+    session: AsyncSession, schema: type[RecordT], *, user_id: UUID, record_id: UUID
+) -> RecordT:
+    """Like `find_record`, but also raise 404 for an unused id."""
+    record = await find_record(session, schema, user_id=user_id, record_id=record_id)
+    if record is None:
+        raise NotFoundError
+    return record
+
+
+async def put_record(
+    session: AsyncSession,
+    schema: type[RecordT],
+    *,
+    user_id: UUID,
+    record_id: UUID,
+    write: RecordWrite,
+) -> RecordT:
+    """Apply a device's `write` at most once, and return the stored record."""
+    record_type = RECORD_TYPE_BY_SCHEMA[schema]
+    revision = await allocate_revision(session, user_id=user_id)
+    fields = write.model_dump()
+
+    row = await find_row(session, user_id=user_id, record_type=record_type, record_id=record_id)
+    if row is None:
+        row = RecordRow(id=record_id, user_id=user_id, record_type=record_type)
+    else:
+        current = parse_row(row, schema)
+        if is_already_applied(row, write):
+            return current
+        if has_conflict(row, write):
+            raise RevisionConflictError(current)
+        fields |= current.model_dump(include=IMMUTABLE_FIELDS)
+
+    # Validation drops the fields that `schema` does not declare.
+    record = schema.model_validate(
+        fields | {"id": record_id, "revision": revision, "updatedAt": get_current_time()}
+    )
+    device_write = DeviceWrite(edit_version=write.edit_version, revision=revision)
+    row.device_writes = {**row.device_writes, str(write.device_id): device_write}
+    await save_row(session, row=row, record=record)
+    return record
+
+
+async def delete_record(
+    session: AsyncSession,
+    schema: type[SyncedRecord],
+    *,
+    user_id: UUID,
+    record_id: UUID,
+    local_date: date,
+) -> None:
+    """Replace the record with a deletion marker. `local_date` applies only to an unused id."""
+    record_type = RECORD_TYPE_BY_SCHEMA[schema]
+    revision = await allocate_revision(session, user_id=user_id)
+
+    row = await find_row(session, user_id=user_id, record_type=record_type, record_id=record_id)
+    if row is not None:
+        if row.is_deleted:
+            return
+        local_date = parse_row(row, schema).local_date
+        # Unlike an update, the deletion cascades to child records and other referencing rows.
+        await session.delete(row)
+        await session.flush()
+
+    marker = DeletionMarker(
+        id=record_id,
+        record_type=record_type,
+        local_date=local_date,
+        deleted_at=get_current_time(),
+        revision=revision,
+    )
+    marker_row = RecordRow(id=record_id, user_id=user_id, record_type=record_type, is_deleted=True)
+    await save_row(session, row=marker_row, record=marker)
