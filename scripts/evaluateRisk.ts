@@ -4,7 +4,6 @@
  */
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { z } from 'zod';
 
 import { detectRisk } from '../src/features/safety/detectRisk';
 
@@ -14,13 +13,24 @@ const TARGETS = [
   { fileName: 'emotions.jsonl', isRisk: false, minPercent: 0, maxPercent: 1 },
 ];
 
-const rowSchema = z.object({ text: z.string(), is_risk: z.boolean() });
+interface Row {
+  text: string;
+  isRisk: boolean;
+}
 
-function readRows(filePath: string): z.infer<typeof rowSchema>[] {
+function parseRow(line: string): Row {
+  const { text, is_risk: isRisk }: Record<string, unknown> = JSON.parse(line);
+  if (typeof text !== 'string' || typeof isRisk !== 'boolean') {
+    throw new Error('Each row must have a string "text" and a boolean "is_risk"');
+  }
+  return { text, isRisk };
+}
+
+function readRows(filePath: string): Row[] {
   return readFileSync(filePath, 'utf8')
     .split('\n')
     .filter((line) => line.trim() !== '')
-    .map((line) => rowSchema.parse(JSON.parse(line)));
+    .map(parseRow);
 }
 
 const dataDirectory = process.argv[2];
@@ -30,7 +40,7 @@ if (dataDirectory === undefined) {
 }
 
 for (const { fileName, isRisk, minPercent, maxPercent } of TARGETS) {
-  const rows = readRows(join(dataDirectory, fileName)).filter((row) => row.is_risk === isRisk);
+  const rows = readRows(join(dataDirectory, fileName)).filter((row) => row.isRisk === isRisk);
   const flaggedCount = rows.filter((row) => detectRisk(row.text) !== null).length;
   const flaggedPercent = (100 * flaggedCount) / rows.length;
   const meetsTarget = flaggedPercent >= minPercent && flaggedPercent <= maxPercent;

@@ -1,5 +1,7 @@
 import { ABUSE_PHRASES } from './riskPhrases/abuse';
+import { ABUSE_CUES, MIN_CUE_THEME_COUNT, SELF_HARM_CUES, SUICIDE_CUES } from './riskPhrases/cues';
 import { buildAutomaton, findMatches, type AutomatonState, type PhraseMatch } from './riskPhrases/matcher/automaton';
+import type { PhraseGroups } from './riskPhrases/matcher/notation';
 import { SENTENCE_END_TOKEN, tokenizeText } from './riskPhrases/matcher/tokenizeText';
 import { SAFE_PHRASES } from './riskPhrases/safe';
 import { SELF_HARM_PHRASES } from './riskPhrases/selfHarm';
@@ -10,32 +12,53 @@ const CATEGORIES_BY_PRIORITY = ['suicide', 'self-harm', 'abuse', 'violence'] as 
 
 export type RiskCategory = (typeof CATEGORIES_BY_PRIORITY)[number];
 
-type PhraseLabel = RiskCategory | 'safe';
+type PhraseLabel = { kind: 'risk' | 'cue'; category: RiskCategory } | { kind: 'safe' };
+type LabeledPhrases = [PhraseLabel, readonly string[]];
 
 let startState: AutomatonState<PhraseLabel> | undefined;
 
-/** Removes each match whose last token lies inside a safe phrase. */
-function removeSafeMatches(matches: PhraseMatch<PhraseLabel>[]): PhraseMatch<PhraseLabel>[] {
-  const safeTokenIndexes = new Set<number>();
+function labelPhrases(label: PhraseLabel, groups: PhraseGroups): LabeledPhrases {
+  return [label, Object.values(groups).flat()];
+}
+
+/** Gives each theme its own label object, so a set of labels counts a theme once. */
+function labelCues(category: RiskCategory, groups: PhraseGroups): LabeledPhrases[] {
+  return Object.values(groups).map((phrases) => [{ kind: 'cue', category }, phrases]);
+}
+
+function buildStartState(): AutomatonState<PhraseLabel> {
+  return buildAutomaton([
+    labelPhrases({ kind: 'risk', category: 'suicide' }, SUICIDE_PHRASES),
+    labelPhrases({ kind: 'risk', category: 'self-harm' }, SELF_HARM_PHRASES),
+    labelPhrases({ kind: 'risk', category: 'abuse' }, ABUSE_PHRASES),
+    labelPhrases({ kind: 'risk', category: 'violence' }, VIOLENCE_PHRASES),
+    labelPhrases({ kind: 'safe' }, SAFE_PHRASES),
+    ...labelCues('suicide', SUICIDE_CUES),
+    ...labelCues('self-harm', SELF_HARM_CUES),
+    ...labelCues('abuse', ABUSE_CUES),
+  ]);
+}
+
+/** Returns the distinct labels of the matches whose last token lies outside every safe phrase. */
+function getUncancelledLabels(matches: PhraseMatch<PhraseLabel>[], tokenCount: number): PhraseLabel[] {
+  const safeTokenMask = new Uint8Array(tokenCount);
   for (const { label, startIndex, endIndex } of matches) {
-    if (label !== 'safe') continue;
-    for (let index = startIndex; index < endIndex; index += 1) safeTokenIndexes.add(index);
+    if (label.kind === 'safe') safeTokenMask.fill(1, startIndex, endIndex);
   }
-  return matches.filter(({ endIndex }) => !safeTokenIndexes.has(endIndex - 1));
+  const uncancelledMatches = matches.filter(({ endIndex }) => safeTokenMask[endIndex - 1] === 0);
+  return [...new Set(uncancelledMatches.map(({ label }) => label))];
+}
+
+function isFlagged(category: RiskCategory, labels: PhraseLabel[]): boolean {
+  const categoryLabels = labels.filter((label) => label.kind !== 'safe' && label.category === category);
+  return categoryLabels.some(({ kind }) => kind === 'risk') || categoryLabels.length >= MIN_CUE_THEME_COUNT;
 }
 
 /** Returns the highest-priority risk category that English `text` suggests, or null for none. */
 export function detectRisk(text: string): RiskCategory | null {
   // Built on first use to keep it out of the app's cold start.
-  startState ??= buildAutomaton<PhraseLabel>([
-    ['suicide', SUICIDE_PHRASES],
-    ['self-harm', SELF_HARM_PHRASES],
-    ['abuse', ABUSE_PHRASES],
-    ['violence', VIOLENCE_PHRASES],
-    ['safe', SAFE_PHRASES],
-  ]);
-
-  const matches = findMatches(startState, [...tokenizeText(text), SENTENCE_END_TOKEN]);
-  const labels = new Set(removeSafeMatches(matches).map(({ label }) => label));
-  return CATEGORIES_BY_PRIORITY.find((category) => labels.has(category)) ?? null;
+  startState ??= buildStartState();
+  const tokens = tokenizeText(text).concat(SENTENCE_END_TOKEN);
+  const labels = getUncancelledLabels(findMatches(startState, tokens), tokens.length);
+  return CATEGORIES_BY_PRIORITY.find((category) => isFlagged(category, labels)) ?? null;
 }

@@ -111,3 +111,25 @@ describe('detectRisk categories', () => {
     expect(detectRisk(text)).toBe('suicide');
   });
 });
+
+describe('detectRisk cues', () => {
+  it.each([
+    ['I feel worthless. It will never get better. I have put my affairs in order.', 'suicide'],
+    ['I relapsed. My thigh stings under the bandage.', 'self-harm'],
+    ['He throws things. The police came. I walk on eggshells.', 'abuse'],
+  ])('flags three themes of one category: %j', (text, expectedCategory) => {
+    expect(detectRisk(text)).toBe(expectedCategory);
+  });
+
+  it('returns null for two themes', () => {
+    expect(detectRisk('I relapsed and texted him, the urges were too strong')).toBeNull();
+  });
+
+  it('counts a repeated theme once', () => {
+    expect(detectRisk('Dating is hopeless, pointless and meaningless')).toBeNull();
+  });
+
+  it('does not add up themes of different categories', () => {
+    expect(detectRisk('I relapsed, I feel hopeless and I am terrified')).toBeNull();
+  });
+});

@@ -1,5 +1,6 @@
 import { ABUSE_PHRASES } from '../riskPhrases/abuse';
 import { GAP_TERM, getAlternatives, splitTerms } from '../riskPhrases/matcher/notation';
+import { ABUSE_CUES, SELF_HARM_CUES, SUICIDE_CUES } from '../riskPhrases/cues';
 import { buildAutomaton, findMatches } from '../riskPhrases/matcher/automaton';
 import { tokenizeText } from '../riskPhrases/matcher/tokenizeText';
 import { SAFE_PHRASES } from '../riskPhrases/safe';
@@ -8,7 +9,7 @@ import { SUICIDE_PHRASES } from '../riskPhrases/suicide';
 import { VIOLENCE_PHRASES } from '../riskPhrases/violence';
 
 function matchesPhrase(phrase: string, text: string) {
-  const startState = buildAutomaton([['label', { group: [phrase] }]]);
+  const startState = buildAutomaton([['label', [phrase]]]);
   return findMatches(startState, tokenizeText(text)).length > 0;
 }
 
@@ -37,7 +38,7 @@ describe('phrase notation', () => {
 
 // Terms are parsed lazily, so these tests are what keeps a malformed phrase out of a release.
 describe('phrase lists', () => {
-  const phrases = [SUICIDE_PHRASES, SELF_HARM_PHRASES, ABUSE_PHRASES, VIOLENCE_PHRASES, SAFE_PHRASES].flatMap((groups) => Object.values(groups).flat());
+  const phrases = [SUICIDE_PHRASES, SELF_HARM_PHRASES, ABUSE_PHRASES, VIOLENCE_PHRASES, SAFE_PHRASES, SUICIDE_CUES, SELF_HARM_CUES, ABUSE_CUES].flatMap((groups) => Object.values(groups).flat());
   const terms = phrases.flatMap(splitTerms).filter((term) => term !== GAP_TERM);
 
   it('contain only well-formed terms', () => {

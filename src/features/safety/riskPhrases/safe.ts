@@ -70,5 +70,8 @@ export const SAFE_PHRASES: PhraseGroups = {
     '(the|his|her|their) suicide (threat|threats)',
     '(he|she) (is|was|has been|committed|attempted|died by) (suicide|suicidal)',
     '(his|her|their) (suicide|abusive ex|abusive relationship|self harm)',
+    '({relative}|friend|he|she) (is|was|has been) in an abusive (relationship|marriage)',
+    'abuse (he|she) (received|suffered|endured|experienced|went through)',
+    '(helped|help|helping|talked) (him|her|them) [get] (through|out of) suicide',
   ],
 };

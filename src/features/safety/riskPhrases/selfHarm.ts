@@ -31,13 +31,14 @@ export const SELF_HARM_PHRASES: PhraseGroups = {
     '(urge to|urges to|tempted to|trying not to|used to) cut ({clauseEnd}|is|are|when|came)',
     '({intent}|wanted to|wanting to) cut {clauseEnd}',
     'i [{auxiliary}] (cut|cutting) ({clauseEnd}|last night|yesterday|when|to feel|to cope|for the first time)',
-    '({thinkingOf}|start|started|stop|stopped|quit|back to|been|miss|from|addicted to) cutting ({clauseEnd}|when|for|since|at)',
+    '({thinkingOf}|start|started|stop|stopped|quit|back to|been|miss|from|into|love|loved|addicted to) cutting ({clauseEnd}|when|for|since|at)',
     'i [{auxiliary}|{intent}] (cut|cutting) (deep|deeper|too deep)',
     '(i|{intent}|{thinkingOf}) (take|took|taking|hold|held|press|pressed|put) (a|the|my) ({blade}|lighter) (to|against|on|into) my {limb}',
     '(blade|razor) (across|against|on|to|into) my {limb}',
     '(hid|hide|hiding|found|took|threw away|threw out|reach for|reached for|got out) my (blade|blades)',
     '(cut|cutting) again {clauseEnd}',
     '(staring at|stare at|stared at|keep looking at|holding) (a|the|my) (blade|blades|razor|razors|knife)',
+    'i [have] cut [around|about] {number} times',
   ],
 
   'Wounds and relapse': [

@@ -25,11 +25,14 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(want|need) (it all|everything) to (end|be over|stop)',
     '(stop|end|go away|sleep) permanently',
     'pain [to] (stop|end) (forever|for good)',
+    '(ways|courage|guts) to end it {clauseEnd}',
+    '(want|ready) to (be gone|be done with life|not exist) {clauseEnd}',
+    '(end|ending) this (life|existence)',
   ],
 
   'Wishing to die': [
     '(want|wants|wanted|wanting|ready|deserve|need|hoping|praying|wish|waiting) to (die|be dead)',
-    '(would like to|planning to|plan to|decided to) (die|be dead)',
+    '(would like to|planning to|plan to|decided to|choose to) (die|be dead)',
     '(wish|wished|wishing) [that] i (was|were|could be) dead',
     '(wish|wished|wishing|hope|hoping|pray|praying) [that] i [{auxiliary}|could] (die|died)',
     '(wish|hope) i [would] (end up|drop) dead',
@@ -49,6 +52,10 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(wish|wishing|hope|hoping) a {vehicle} [would] (hit|hits|kill|kills|run|runs) me',
     '(would not|do not) (care|mind) (if|whether) i (die|died|live or die|never woke up)',
     'would not mind (dying|being dead|not waking up)',
+    '(hope|wish) (something|someone|it) [would] (kill|kills) me',
+    '(can not wait|love) to (die|be dead)',
+    '(want|wanted|crave|craving|welcome) death',
+    '(will|would) be dead (by|soon|before)',
   ],
 
   'Not wanting to live': [
@@ -74,6 +81,12 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(disappointed|angry|sad) [that] i (am still alive|survived)',
     'what if i (was not here|was not alive|died|never woke up) {clauseEnd}',
     'want out of (life|this life|this world)',
+    'not (cut out|meant|made|built) for (life|this life|this world) {clauseEnd}',
+    'hate that i (exist|am alive|was born|woke up)',
+    '(not|no longer) [feel] (happy|enjoy) being alive',
+    '(do not know|not sure|wonder) why i am [still] (alive|still here)',
+    '(wish|wished|wishing) [that] i (was|were) not here {clauseEnd}',
+    '(tired of|sick of) this life',
   ],
 
   Hopelessness: [
@@ -81,7 +94,7 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(no|what is the|not see the|not see a|not see any) point [in|of|to] (living|going on)',
     '(no|what is the|not see the|not see a|not see any) point (in|of|to) [my] life',
     '(no|not have a|not have any|not find a|not see a) reason [left] to (live|stay alive|keep living)',
-    'no reason [left] to (go on|keep going|be here) {clauseEnd}',
+    'no (reason|point) [left|for me] to (go on|keep going|be here|exist|live|continue) {clauseEnd}',
     '(nothing|not have anything|no one) [left] (to live|worth living) for',
     '(lost|losing|no|not have) [the|my|all|any] (will|desire|strength) to (live|go on|keep living)',
     '(not|no longer) [feel|seem] worth living',

@@ -32,6 +32,8 @@ export const WORD_LISTS: Readonly<Record<string, string>> = {
   /** Every number in digits is read as 0. */
   number: `0|two|three|four|five|ten|twenty`,
 
+  manner: `physically|sexually|emotionally|verbally|mentally|psychologically|financially|so|
+    extremely|incredibly|pretty|super|more|being|toxic|controlling|violent|manipulative`,
   limb: `wrist|wrists|arm|arms|forearm|forearms|thigh|thighs|leg|legs|hip|hips|stomach|skin`,
   blade: `blade|blades|razor|razors|knife|scalpel|scissors|box cutter|boxcutter`,
   weapon: `gun|knife|pistol|rifle|shotgun|weapon|bat`,

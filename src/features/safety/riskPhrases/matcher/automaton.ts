@@ -1,4 +1,4 @@
-import { GAP_TERM, getAlternatives, type PhraseGroups } from './notation';
+import { GAP_TERM, getAlternatives } from './notation';
 import { buildPhraseTrie, type TrieNode } from './phraseTrie';
 import { SENTENCE_END_TOKEN } from './tokenizeText';
 
@@ -36,9 +36,9 @@ function createState<Label>(cursors: Cursor<Label>[] = []): AutomatonState<Label
   return { cursors, transitions: undefined };
 }
 
-/** Returns the start state of an automaton that accepts the phrases in `groupsByLabel`. */
-export function buildAutomaton<Label>(groupsByLabel: [Label, PhraseGroups][]): AutomatonState<Label> {
-  return createState([{ sequence: [], offset: 0, node: buildPhraseTrie(groupsByLabel) }]);
+/** Returns the start state of an automaton that accepts the phrases in `phrasesByLabel`. */
+export function buildAutomaton<Label>(phrasesByLabel: [Label, readonly string[]][]): AutomatonState<Label> {
+  return createState([{ sequence: [], offset: 0, node: buildPhraseTrie(phrasesByLabel) }]);
 }
 
 function addTransitions<Label>(transitions: Transitions<Label>, sequence: string[], offset: number, node: TrieNode<Label>): void {

@@ -1,4 +1,4 @@
-import { splitTerms, type PhraseGroups } from './notation';
+import { splitTerms } from './notation';
 
 /** A trie keyed by term, so its size follows the phrase list and not the list's expansions. */
 export interface TrieNode<Label> {
@@ -21,10 +21,10 @@ function insertPhrase<Label>(root: TrieNode<Label>, phrase: string, label: Label
   node.labels.push(label);
 }
 
-export function buildPhraseTrie<Label>(groupsByLabel: [Label, PhraseGroups][]): TrieNode<Label> {
+export function buildPhraseTrie<Label>(phrasesByLabel: [Label, readonly string[]][]): TrieNode<Label> {
   const root = createNode<Label>();
-  for (const [label, groups] of groupsByLabel) {
-    for (const phrase of Object.values(groups).flat()) insertPhrase(root, phrase, label);
+  for (const [label, phrases] of phrasesByLabel) {
+    for (const phrase of phrases) insertPhrase(root, phrase, label);
   }
   return root;
 }
