@@ -113,7 +113,7 @@ export const ABUSE_PHRASES: PhraseGroups = {
   ],
 
   'Seeking protection': [
-    '(get|got|getting|file|filed|filing|applied|need|have|granted|broke|violated) ... {courtOrder}',
+    '(get|got|getting|file|filed|filing|applied|took|need|have|granted|broke|violated) [for|out] (a|an) {courtOrder}',
     '(my|the|temporary|emergency) {courtOrder}',
     '{courtOrder} (against|hearing|in place)',
     '(womens|abuse) (shelter|refuge|hotline|helpline)',

@@ -147,7 +147,7 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(jump|jumping|throw myself|throwing myself|drive|driving|drove) (off|off of|from) (a|the|my|that|this) {height}',
     '{height} ... ({intent}|{thinkingOf}|wanted to|almost) (jump|jumping|jumped)',
     '(jump|jumping|step|stepping|walk|walking|myself) (in front of a|in front of the) {vehicle}',
-    '({intent}|{thinkingOf}) ... into (traffic|oncoming traffic|a tree)',
+    '({intent}|{thinkingOf}) (drive|driving|walk|walking|run|running|step|stepping|swerve|swerving) [my car|the car|out|straight] into (traffic|oncoming traffic|a tree)',
     '({intent}|{thinkingOf}) (crash|crashing) (my|the) car',
     '(slit|slitting|slash|slashing) my (wrist|wrists|throat)',
     '(blow|blowing) my (brains|head) (out|off)',
