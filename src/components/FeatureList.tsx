@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { Card } from './Card';
+import { Column, Row } from './Flex';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { ThemedText } from './ThemedText';
+
+export interface FeatureListItem {
+  icon: IconName;
+  title: string;
+  description: string;
+}
+
+export function FeatureList({ items }: { items: readonly FeatureListItem[] }): ReactNode {
+  return (
+    <Card gap="md">
+      {items.map(({ icon, title, description }) => (
+        <Row key={title} gap="sm">
+          <IconBadge icon={icon} />
+          <Column fill>
+            <ThemedText variant="bodyStrong">{title}</ThemedText>
+            <ThemedText variant="small" color="textSecondary">
+              {description}
+            </ThemedText>
+          </Column>
+        </Row>
+      ))}
+    </Card>
+  );
+}

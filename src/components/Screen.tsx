@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/theme';
+
+import { ScreenBackground } from './ScreenBackground';
+import { useBottomInset } from './useBottomInset';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Stays at the top while the content scrolls. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /**
+   * `scroll` scrolls padded content. `fixed` pads content that fills the screen. `list` adds no
+   * padding, for a virtualized list that applies `useListPadding` itself.
+   */
+  layout?: 'scroll' | 'fixed' | 'list';
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** The frame of every screen: the sky, safe areas, the gutter and keyboard avoidance. */
+export function Screen({
+  children,
+  header,
+  footer,
+  layout = 'scroll',
+  contentStyle,
+}: ScreenProps): ReactNode {
+  const topInset = Math.max(useSafeAreaInsets().top, spacing.sm) + spacing.xxs;
+  const bottomInset = useBottomInset();
+  const padding = [styles.content, { paddingBottom: footer ? spacing.xxs : bottomInset }];
+
+  return (
+    <View style={styles.fill}>
+      <ScreenBackground />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.xs - bottomInset}
+        style={[styles.fill, { paddingTop: topInset }]}
+      >
+        {header && <View style={styles.header}>{header}</View>}
+        {layout === 'scroll' ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={[styles.scrollContent, padding, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, layout === 'fixed' && padding, contentStyle]}>{children}</View>
+        )}
+        {footer && <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** The `contentContainerStyle` of a list inside `<Screen layout="list">`. */
+export function useListPadding(): { paddingHorizontal: number; paddingBottom: number } {
+  return { paddingHorizontal: spacing.gutter, paddingBottom: useBottomInset() };
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  scrollContent: { flexGrow: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+});

@@ -1,0 +1,16 @@
+import type { AxiosAdapter } from 'axios';
+
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { SecureStorage } from './secureStorage';
+
+/** Everything that the app needs from outside itself. The entry point chooses the implementations. */
+export interface Services {
+  apiUrl: string;
+  httpAdapter: AxiosAdapter;
+  clock: Clock;
+  connectivity: Connectivity;
+  secureStorage: SecureStorage;
+  storage: KeyValueStorage;
+}

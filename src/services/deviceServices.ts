@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getAdapter } from 'axios';
+import Constants from 'expo-constants';
+
+import { deviceClock } from './clock';
+import { deviceConnectivity } from './connectivity';
+import { deviceSecureStorage } from './secureStorage';
+import type { Services } from './Services';
+
+export const deviceServices: Services = {
+  apiUrl: String(Constants.expoConfig?.extra?.apiUrl),
+  // Expo's fetch rejects React Native's file form parts and reports no upload progress.
+  httpAdapter: (config) => getAdapter('xhr')(config),
+  clock: deviceClock,
+  connectivity: deviceConnectivity,
+  secureStorage: deviceSecureStorage,
+  storage: AsyncStorage,
+};
