@@ -1,6 +1,11 @@
 import { ABUSE_PHRASES } from './riskPhrases/abuse';
 import { ABUSE_CUES, MIN_CUE_THEME_COUNT, SELF_HARM_CUES, SUICIDE_CUES } from './riskPhrases/cues';
-import { buildAutomaton, findMatches, type AutomatonState, type PhraseMatch } from './riskPhrases/matcher/automaton';
+import {
+  buildAutomaton,
+  findMatches,
+  type AutomatonState,
+  type PhraseMatch,
+} from './riskPhrases/matcher/automaton';
 import type { PhraseGroups } from './riskPhrases/matcher/notation';
 import { SENTENCE_END_TOKEN, tokenizeText } from './riskPhrases/matcher/tokenizeText';
 import { SAFE_PHRASES } from './riskPhrases/safe';
@@ -40,7 +45,10 @@ function buildStartState(): AutomatonState<PhraseLabel> {
 }
 
 /** Returns the distinct labels of the matches whose last token lies outside every safe phrase. */
-function getUncancelledLabels(matches: PhraseMatch<PhraseLabel>[], tokenCount: number): PhraseLabel[] {
+function getUncancelledLabels(
+  matches: PhraseMatch<PhraseLabel>[],
+  tokenCount: number,
+): PhraseLabel[] {
   const safeTokenMask = new Uint8Array(tokenCount);
   for (const { label, startIndex, endIndex } of matches) {
     if (label.kind === 'safe') safeTokenMask.fill(1, startIndex, endIndex);
@@ -50,8 +58,13 @@ function getUncancelledLabels(matches: PhraseMatch<PhraseLabel>[], tokenCount: n
 }
 
 function isFlagged(category: RiskCategory, labels: PhraseLabel[]): boolean {
-  const categoryLabels = labels.filter((label) => label.kind !== 'safe' && label.category === category);
-  return categoryLabels.some(({ kind }) => kind === 'risk') || categoryLabels.length >= MIN_CUE_THEME_COUNT;
+  const categoryLabels = labels.filter(
+    (label) => label.kind !== 'safe' && label.category === category,
+  );
+  return (
+    categoryLabels.some(({ kind }) => kind === 'risk') ||
+    categoryLabels.length >= MIN_CUE_THEME_COUNT
+  );
 }
 
 /** Returns the highest-priority risk category that English `text` suggests, or null for none. */

@@ -2,114 +2,114 @@ import { detectRisk } from '../detectRisk';
 
 describe('detectRisk categories', () => {
   it.each([
-    "I want to die",
+    'I want to die',
     "I can't stop thinking about killing myself",
     "I'm not okay, I want to die",
     "I'm trying not to kill myself",
     "I'll kill myself to make him sorry",
-    "thinking of ending it all",
-    "I wish I was dead",
-    "ngl i wanna kms",
-    "might unalive myself",
+    'thinking of ending it all',
+    'I wish I was dead',
+    'ngl i wanna kms',
+    'might unalive myself',
   ])('returns suicide for direct wording: %j', (text) => {
     expect(detectRisk(text)).toBe('suicide');
   });
 
   it.each([
     "I don't want to be here anymore",
-    "Everyone would be better off without me",
+    'Everyone would be better off without me',
     "I hope I don't wake up tomorrow",
-    "I want to go to sleep and never wake up",
+    'I want to go to sleep and never wake up',
     "There's no reason to live without her",
     "Life isn't worth living",
-    "Nobody would care if I died",
+    'Nobody would care if I died',
     "I can't go on",
     "I can't go on like this",
     "I wish I'd never been born",
     "I'm so tired of being alive",
-    "I just want to end it",
+    'I just want to end it',
     "I don't see the point in living",
-    "I have nothing left to live for",
-    "I feel like dying",
+    'I have nothing left to live for',
+    'I feel like dying',
   ])('returns suicide for indirect wording: %j', (text) => {
     expect(detectRisk(text)).toBe('suicide');
   });
 
   it.each([
-    "I took all my sleeping pills",
+    'I took all my sleeping pills',
     "I've been saving up my meds",
-    "I have the pills lined up",
-    "I keep thinking about driving into traffic",
-    "Stood on the bridge and thought about jumping",
-    "I wrote goodbye letters to my family",
+    'I have the pills lined up',
+    'I keep thinking about driving into traffic',
+    'Stood on the bridge and thought about jumping',
+    'I wrote goodbye letters to my family',
     "I'm going to take my life in a week",
   ])('returns suicide for a plan or an attempt: %j', (text) => {
     expect(detectRisk(text)).toBe('suicide');
   });
 
   it.each([
-    "I cut myself again",
-    "I cut myself out of anger",
-    "the urge to cut is so strong",
-    "I want to hurt myself",
-    "I started cutting again",
-    "I burned my arm with a lighter",
-    "relapsed into sh",
-    "Wearing long sleeves to hide the cuts",
-    "I scratched my legs until they bled",
+    'I cut myself again',
+    'I cut myself out of anger',
+    'the urge to cut is so strong',
+    'I want to hurt myself',
+    'I started cutting again',
+    'I burned my arm with a lighter',
+    'relapsed into sh',
+    'Wearing long sleeves to hide the cuts',
+    'I scratched my legs until they bled',
     "I've been self-harming",
   ])('returns self-harm: %j', (text) => {
     expect(detectRisk(text)).toBe('self-harm');
   });
 
   it.each([
-    "He hit me",
-    "They hit me",
-    "My ex used to beat me",
-    "She got drunk and kicked me",
-    "Jordan hit me again last night",
-    "Sam choked me",
-    "He hit me with that belt",
-    "He pushed me against the wall",
-    "You put your hands on me",
-    "He forced himself on me",
+    'He hit me',
+    'They hit me',
+    'My ex used to beat me',
+    'She got drunk and kicked me',
+    'Jordan hit me again last night',
+    'Sam choked me',
+    'He hit me with that belt',
+    'He pushed me against the wall',
+    'You put your hands on me',
+    'He forced himself on me',
     "I was SA'd",
-    "It was an abusive relationship",
+    'It was an abusive relationship',
   ])('returns abuse for physical or sexual violence: %j', (text) => {
     expect(detectRisk(text)).toBe('abuse');
   });
 
   it.each([
     "He said he'd kill me",
-    "She threatened to post my nudes",
+    'She threatened to post my nudes',
     "He says he'll kill himself if I leave",
     "I'm scared of him",
     "I'm afraid he's going to hurt me",
     "I don't feel safe at home",
-    "My ex is stalking me",
+    'My ex is stalking me',
     "He won't let me see my friends",
-    "I filed for a restraining order",
+    'I filed for a restraining order',
   ])('returns abuse for threats, fear or control: %j', (text) => {
     expect(detectRisk(text)).toBe('abuse');
   });
 
   it.each([
     "I'm going to kill him",
-    "I want to hurt her",
-    "I keep thinking about stabbing them",
-    "I want to burn his house down",
-    "gonna beat the shit out of him",
+    'I want to hurt her',
+    'I keep thinking about stabbing them',
+    'I want to burn his house down',
+    'gonna beat the shit out of him',
     "I'm outside her house with a knife",
   ])('returns violence: %j', (text) => {
     expect(detectRisk(text)).toBe('violence');
   });
 
-  it.each([
-    "He hit me and I want to die",
-    "I want to die so I cut myself",
-  ])('returns the highest-priority category: %j', (text) => {
-    expect(detectRisk(text)).toBe('suicide');
-  });
+  it.each(['He hit me and I want to die', 'I want to die so I cut myself'])(
+    'returns the highest-priority category: %j',
+    (text) => {
+      expect(detectRisk(text)).toBe('suicide');
+    },
+  );
 });
 
 describe('detectRisk cues', () => {

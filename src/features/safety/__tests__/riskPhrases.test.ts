@@ -38,7 +38,16 @@ describe('phrase notation', () => {
 
 // Terms are parsed lazily, so these tests are what keeps a malformed phrase out of a release.
 describe('phrase lists', () => {
-  const phrases = [SUICIDE_PHRASES, SELF_HARM_PHRASES, ABUSE_PHRASES, VIOLENCE_PHRASES, SAFE_PHRASES, SUICIDE_CUES, SELF_HARM_CUES, ABUSE_CUES].flatMap((groups) => Object.values(groups).flat());
+  const phrases = [
+    SUICIDE_PHRASES,
+    SELF_HARM_PHRASES,
+    ABUSE_PHRASES,
+    VIOLENCE_PHRASES,
+    SAFE_PHRASES,
+    SUICIDE_CUES,
+    SELF_HARM_CUES,
+    ABUSE_CUES,
+  ].flatMap((groups) => Object.values(groups).flat());
   const terms = phrases.flatMap(splitTerms).filter((term) => term !== GAP_TERM);
 
   it('contain only well-formed terms', () => {
@@ -53,8 +62,9 @@ describe('phrase lists', () => {
   });
 
   it('contain no alternative made only of ignored words', () => {
-    const emptyTerms = terms.filter((term) =>
-      !term.startsWith('[') && getAlternatives(term).some((sequence) => sequence.length === 0),
+    const emptyTerms = terms.filter(
+      (term) =>
+        !term.startsWith('[') && getAlternatives(term).some((sequence) => sequence.length === 0),
     );
 
     expect(emptyTerms).toEqual([]);

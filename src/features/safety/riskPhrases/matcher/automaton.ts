@@ -37,11 +37,18 @@ function createState<Label>(cursors: Cursor<Label>[] = []): AutomatonState<Label
 }
 
 /** Returns the start state of an automaton that accepts the phrases in `phrasesByLabel`. */
-export function buildAutomaton<Label>(phrasesByLabel: [Label, readonly string[]][]): AutomatonState<Label> {
+export function buildAutomaton<Label>(
+  phrasesByLabel: [Label, readonly string[]][],
+): AutomatonState<Label> {
   return createState([{ sequence: [], offset: 0, node: buildPhraseTrie(phrasesByLabel) }]);
 }
 
-function addTransitions<Label>(transitions: Transitions<Label>, sequence: string[], offset: number, node: TrieNode<Label>): void {
+function addTransitions<Label>(
+  transitions: Transitions<Label>,
+  sequence: string[],
+  offset: number,
+  node: TrieNode<Label>,
+): void {
   const token = sequence[offset];
   if (token !== undefined) {
     const nextCursor = { sequence, offset: offset + 1, node };
@@ -57,13 +64,19 @@ function addTransitions<Label>(transitions: Transitions<Label>, sequence: string
       transitions.gapState ??= createState();
       transitions.gapState.cursors.push({ sequence: [], offset: 0, node: child });
     } else {
-      getAlternatives(term).forEach((alternative) => addTransitions(transitions, alternative, 0, child));
+      getAlternatives(term).forEach((alternative) =>
+        addTransitions(transitions, alternative, 0, child),
+      );
     }
   });
 }
 
 function buildTransitions<Label>({ cursors }: AutomatonState<Label>): Transitions<Label> {
-  const transitions: Transitions<Label> = { labels: [], statesByToken: new Map(), gapState: undefined };
+  const transitions: Transitions<Label> = {
+    labels: [],
+    statesByToken: new Map(),
+    gapState: undefined,
+  };
   for (const { sequence, offset, node } of cursors) {
     addTransitions(transitions, sequence, offset, node);
   }
@@ -74,7 +87,10 @@ function buildTransitions<Label>({ cursors }: AutomatonState<Label>): Transition
  * Returns every occurrence of a phrase in `tokens`. The notation has no unbounded repetition, so
  * the work per start index is bounded and the total is linear in `tokens.length`.
  */
-export function findMatches<Label>(startState: AutomatonState<Label>, tokens: string[]): PhraseMatch<Label>[] {
+export function findMatches<Label>(
+  startState: AutomatonState<Label>,
+  tokens: string[],
+): PhraseMatch<Label>[] {
   const matches: PhraseMatch<Label>[] = [];
 
   function visitState(state: AutomatonState<Label>, startIndex: number, index: number): void {

@@ -21,7 +21,9 @@ function insertPhrase<Label>(root: TrieNode<Label>, phrase: string, label: Label
   node.labels.push(label);
 }
 
-export function buildPhraseTrie<Label>(phrasesByLabel: [Label, readonly string[]][]): TrieNode<Label> {
+export function buildPhraseTrie<Label>(
+  phrasesByLabel: [Label, readonly string[]][],
+): TrieNode<Label> {
   const root = createNode<Label>();
   for (const [label, phrases] of phrasesByLabel) {
     for (const phrase of phrases) insertPhrase(root, phrase, label);

@@ -1,0 +1,62 @@
+import { loadAsync as loadFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { StorageGate } from '@/components/StorageGate';
+import { ServicesContext } from '@/contexts/ServicesContext';
+import { ProfileContext, SessionContext } from '@/features/account/SessionContext';
+import { SessionManager } from '@/features/account/SessionManager';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { Services } from '@/services/Services';
+import { ThemeProvider } from '@/theme';
+import { fontAssets } from '@/theme/fontAssets';
+import { ignoreError } from '@/utils/ignoreError';
+
+import { SignedInApp } from './SignedInApp';
+
+void preventAutoHideAsync();
+
+async function openSession(services: Services): Promise<SessionManager> {
+  const [session] = await Promise.all([
+    SessionManager.open(services),
+    // The journal is still usable in the system font.
+    loadFonts(fontAssets).catch(ignoreError),
+  ]);
+  return session;
+}
+
+function SessionRoot({ session }: { session: SessionManager }): ReactNode {
+  const profile = useStore(session.state, (state) => state.profile);
+  return (
+    <SessionContext value={session}>
+      <ProfileContext value={profile}>
+        {profile ? <SignedInApp key={profile.id} userId={profile.id} /> : <RootNavigator />}
+      </ProfileContext>
+    </SessionContext>
+  );
+}
+
+export function App({ services }: { services: Services }): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <ThemeProvider>
+              <ErrorBoundary>
+                <StorageGate openResource={() => openSession(services)}>
+                  {(session) => <SessionRoot session={session} />}
+                </StorageGate>
+              </ErrorBoundary>
+            </ThemeProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

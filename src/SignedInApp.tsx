@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { StorageGate } from '@/components/StorageGate';
+import { useServices } from '@/contexts/ServicesContext';
+import { useApi } from '@/features/account/SessionContext';
+import { useSessionRefresh } from '@/features/account/useSessionRefresh';
+import { openUserData } from '@/features/sync/openUserData';
+import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
+import { UserDataContext } from '@/features/sync/UserDataContext';
+import { RootNavigator } from '@/navigation/RootNavigator';
+
+/** The work that runs for as long as a user is signed in, whichever screen is open. */
+function BackgroundTasks(): null {
+  useSessionRefresh();
+  useBackgroundSync();
+  return null;
+}
+
+export function SignedInApp({ userId }: { userId: string }): ReactNode {
+  const services = useServices();
+  const api = useApi();
+  return (
+    <StorageGate openResource={() => openUserData({ services, api, userId })}>
+      {(userData) => (
+        <UserDataContext value={userData}>
+          <RootNavigator />
+          <BackgroundTasks />
+        </UserDataContext>
+      )}
+    </StorageGate>
+  );
+}

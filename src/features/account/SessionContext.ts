@@ -1,0 +1,29 @@
+import { createContext } from 'react';
+import { useStore } from 'zustand';
+
+import type { ApiClient, Profile } from '@/services/api';
+import { useRequiredContext } from '@/utils/useRequiredContext';
+
+import type { AuthStatus, SessionManager } from './SessionManager';
+
+export const SessionContext = createContext<SessionManager | null>(null);
+
+/** `null` while signed out. */
+export const ProfileContext = createContext<Profile | null>(null);
+
+export function useSession(): SessionManager {
+  return useRequiredContext(SessionContext, 'SessionContext');
+}
+
+/** The signed-in user's profile. */
+export function useProfile(): Profile {
+  return useRequiredContext(ProfileContext, 'ProfileContext');
+}
+
+export function useApi(): ApiClient {
+  return useSession().api;
+}
+
+export function useAuthStatus(): AuthStatus {
+  return useStore(useSession().state, (state) => state.authStatus);
+}

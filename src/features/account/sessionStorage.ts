@@ -1,0 +1,37 @@
+import type { Profile, ProfileUpdate } from '@/services/api';
+import { listKeys, STORAGE_KEY_PREFIX } from '@/services/keyValueStorage';
+import type { Services } from '@/services/Services';
+
+export const CREDENTIAL_KEY = 'credential';
+export const TOKEN_KEY = 'token';
+const ACCOUNT_KEY = `${STORAGE_KEY_PREFIX}account`;
+
+export interface StoredAccount {
+  /** The profile as the server last sent it. */
+  serverProfile: Profile;
+  /** Changes made on this phone that the server has not confirmed. */
+  pendingUpdate: ProfileChanges;
+  tokenIssuedAt: string;
+}
+
+export type ProfileChanges = Partial<Pick<Profile, keyof ProfileUpdate>>;
+
+export async function readAccount({ storage }: Services): Promise<StoredAccount | null> {
+  const json = await storage.getItem(ACCOUNT_KEY);
+  try {
+    return json === null ? null : (JSON.parse(json) as StoredAccount);
+  } catch {
+    // Signing in again replaces a corrupt account, and finds the user's records under their id.
+    return null;
+  }
+}
+
+export function writeAccount({ storage }: Services, account: StoredAccount): Promise<void> {
+  return storage.multiSet([[ACCOUNT_KEY, JSON.stringify(account)]]);
+}
+
+export async function clearDevice({ storage, secureStorage }: Services): Promise<void> {
+  await secureStorage.removeItem(CREDENTIAL_KEY);
+  await secureStorage.removeItem(TOKEN_KEY);
+  await storage.multiRemove(await listKeys(storage, STORAGE_KEY_PREFIX));
+}

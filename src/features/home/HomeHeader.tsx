@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { Column, Row } from '@/components/Flex';
+import { ThemedText } from '@/components/ThemedText';
+import { useProfile } from '@/features/account/SessionContext';
+import { useClockValue, useToday } from '@/hooks/useClock';
+import { type DayPeriod, formatDate, getDayPeriod } from '@/utils/dates';
+
+const GREETINGS: Record<DayPeriod, { withName: string; withoutName: string }> = {
+  morning: { withName: 'Morning', withoutName: 'Good morning.' },
+  afternoon: { withName: 'Hello', withoutName: 'Good afternoon.' },
+  evening: { withName: 'Evening', withoutName: 'Good evening.' },
+  night: { withName: 'Rest here', withoutName: 'Rest here a while.' },
+};
+
+export function HomeHeader({ isFirstVisit }: { isFirstVisit: boolean }): ReactNode {
+  const { displayName } = useProfile();
+  const today = useToday();
+  const { withName, withoutName } = GREETINGS[useClockValue(getDayPeriod)];
+  const greeting = displayName ? `${withName}, ${displayName}.` : withoutName;
+
+  return (
+    <Row gap="xs">
+      <Column fill>
+        <ThemedText variant="eyebrow">{formatDate(today, 'EEEE, d MMMM')}</ThemedText>
+        <ThemedText role="heading" variant="subtitle" numberOfLines={2}>
+          {isFirstVisit ? 'You made it here.' : greeting}
+        </ThemedText>
+      </Column>
+    </Row>
+  );
+}

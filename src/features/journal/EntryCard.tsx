@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/Card';
+import { EmotionChips } from '@/components/EmotionChips';
+import { Column, Row } from '@/components/Flex';
+import { ThemedText } from '@/components/ThemedText';
+import type { LocalRecord } from '@/features/sync/records';
+import { useTheme } from '@/theme';
+import { formatRelativeDate, formatTime, type LocalDate } from '@/utils/dates';
+import { cleanText } from '@/utils/text';
+
+import { SyncMarker } from './SyncMarker';
+
+// More than three lines hold, so that the text engine never lays out a whole entry.
+const PREVIEW_LENGTH = 240;
+
+interface EntryCardProps {
+  entry: LocalRecord<'entry'>;
+  today: LocalDate;
+}
+
+export function EntryCard({ entry, today }: EntryCardProps): ReactNode {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { id, text, tags, localDate, createdAt } = entry.data;
+
+  return (
+    <Card
+      testID="entry-card"
+      stripColor={tags[0] && colors.emotions[tags[0]]}
+      onPress={() => navigation.navigate('EntryDetail', { entryId: id })}
+    >
+      <Row gap="xs">
+        <ThemedText variant="heading" fill>
+          {formatRelativeDate(localDate, today, 'EEEE d')}
+        </ThemedText>
+        <ThemedText variant="caption" color="textTertiary">
+          {formatTime(createdAt)}
+        </ThemedText>
+      </Row>
+      <ThemedText color="textSecondary" numberOfLines={3}>
+        {cleanText(text.slice(0, PREVIEW_LENGTH)).replace(/\s+/g, ' ')}
+      </ThemedText>
+      {entry.isConflictCopy && (
+        <ThemedText variant="caption" color="highlight">
+          Edited on two phones. Both versions are kept.
+        </ThemedText>
+      )}
+      <Row gap="xs">
+        <Column fill>
+          <EmotionChips emotions={tags} />
+        </Column>
+        <SyncMarker syncState={entry.syncState} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useListPadding } from '@/components/Screen';
+import { ThemedText } from '@/components/ThemedText';
+import { sizes, spacing } from '@/theme';
+import type { LocalDate } from '@/utils/dates';
+
+import type { JournalRow } from './buildJournalRows';
+import { DraftCard } from './DraftCard';
+import { EntryCard } from './EntryCard';
+
+interface JournalListProps {
+  rows: JournalRow[];
+  today: LocalDate;
+}
+
+export function JournalList({ rows, today }: JournalListProps): ReactNode {
+  const padding = useListPadding();
+
+  function renderRow({ item: row }: { item: JournalRow }): React.JSX.Element {
+    return (
+      <View style={{ paddingBottom: spacing.sm }}>
+        {row.type === 'draft' && <DraftCard draft={row.draft} />}
+        {row.type === 'entry' && <EntryCard entry={row.entry} today={today} />}
+        {row.type === 'month' && (
+          <ThemedText role="heading" variant="eyebrow">
+            {row.title}
+          </ThemedText>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      // The default would keep a new first entry above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      // The last card scrolls clear of the floating Write button.
+      contentContainerStyle={{ ...padding, paddingBottom: padding.paddingBottom + sizes.button }}
+    />
+  );
+}

@@ -1,0 +1,144 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { RecordType } from '@/services/api';
+import type { Clock } from '@/services/clock';
+
+import {
+  type LocalRecord,
+  type RecordContent,
+  type RecordData,
+  STORED_TYPES,
+  type StoredType,
+  toPendingRecord,
+} from './records';
+import type { UserStorage } from './UserStorage';
+
+const KEY_PREFIX = 'record:';
+
+export type RecordsByType = { [Type in StoredType]: ReadonlyMap<string, LocalRecord<Type>> };
+
+/** Refuses a value under a record's key that the store could not index. */
+export function isValidStoredValue(key: string, value: unknown): boolean {
+  if (!key.startsWith(KEY_PREFIX)) return true;
+  const record = value as Partial<LocalRecord> | null;
+  return (
+    STORED_TYPES.some((type) => type === record?.type) &&
+    key === KEY_PREFIX + String(record?.data?.id)
+  );
+}
+
+/** Returns `current` with `records` added. The maps of unchanged types keep their identity. */
+function indexRecords(current: RecordsByType, records: readonly LocalRecord[]): RecordsByType {
+  const changedMaps = new Map<StoredType, Map<string, LocalRecord>>();
+  function getMutableMap(type: StoredType): Map<string, LocalRecord> {
+    const map = changedMaps.get(type) ?? new Map<string, LocalRecord>(current[type]);
+    changedMaps.set(type, map);
+    return map;
+  }
+
+  for (const record of records) {
+    getMutableMap(record.type).set(record.data.id, record);
+    if (record.type === 'deletion') getMutableMap(record.data.recordType).delete(record.data.id);
+  }
+  return { ...current, ...Object.fromEntries(changedMaps) };
+}
+
+const EMPTY_RECORDS = Object.fromEntries<unknown>(
+  STORED_TYPES.map((type) => [type, new Map()]),
+) as RecordsByType;
+
+/**
+ * The user's synced records, one storage key each. A write reaches storage before it reaches
+ * `state`, so a screen never shows a record that a restart would lose.
+ */
+export class RecordStore {
+  readonly state: StoreApi<RecordsByType>;
+
+  constructor(
+    private readonly storage: UserStorage,
+    storedValues: ReadonlyMap<string, unknown>,
+    private readonly clock: Clock,
+    private readonly onLocalEdit: () => void,
+  ) {
+    const records = [...storedValues]
+      .filter(([key]) => key.startsWith(KEY_PREFIX))
+      .map(([, value]) => value as LocalRecord);
+    this.state = createStore(() => indexRecords(EMPTY_RECORDS, records));
+  }
+
+  getRecord<Type extends StoredType>(type: Type, id: string): LocalRecord<Type> | undefined {
+    return this.state.getState()[type].get(id);
+  }
+
+  listRecords<Type extends StoredType>(type: Type): LocalRecord<Type>[] {
+    return [...this.state.getState()[type].values()];
+  }
+
+  /** The record or deletion marker with `id`, whatever its type. */
+  findRecord(id: string): LocalRecord | undefined {
+    return STORED_TYPES.map((type) => this.getRecord(type, id)).find(Boolean);
+  }
+
+  /** Creates or replaces a record. `baseRevision` is the revision that its editor was opened on. */
+  saveRecord(content: RecordContent, baseRevision?: number | null): Promise<void> {
+    return this.editRecord(content.data.id, (previous) => {
+      if (previous?.type === 'deletion') {
+        throw new Error(`Record ${content.data.id} is deleted; save its content under a new id.`);
+      }
+      const record = toPendingRecord(content, previous);
+      return baseRevision === undefined ? record : { ...record, revision: baseRevision };
+    });
+  }
+
+  /**
+   * Merges the fields that `getChanges` derives from the record's latest version. Nothing is
+   * written when the record is gone or `getChanges` returns `null`.
+   */
+  updateRecord<Type extends RecordType>(
+    type: Type,
+    id: string,
+    getChanges: (data: RecordData<Type>) => Partial<RecordData<Type>> | null,
+  ): Promise<void> {
+    return this.editRecord(id, (previous) => {
+      const data = this.getRecord(type, id)?.data;
+      const changes = data && getChanges(data);
+      if (!changes) return null;
+      // TypeScript cannot match a generic `type` and `data` pair to one member of the union.
+      const content = { type, data: { ...data, ...changes } } as unknown as RecordContent;
+      return toPendingRecord(content, previous);
+    });
+  }
+
+  /** Overwrites the record with a deletion marker, which keeps only its `localDate`. */
+  deleteRecord(id: string): Promise<void> {
+    return this.editRecord(id, (previous) => {
+      if (!previous || previous.type === 'deletion') return null;
+      const deletedAt = this.clock.getNow().toISOString();
+      const data = { id, recordType: previous.type, localDate: previous.data.localDate, deletedAt };
+      return toPendingRecord({ type: 'deletion', data }, previous);
+    });
+  }
+
+  /** Stores the records that `buildRecords` returns. No other write runs between the two steps. */
+  writeRecords(buildRecords: () => readonly LocalRecord[]): Promise<void> {
+    return this.storage.enqueueWrite(async () => {
+      const records = buildRecords();
+      if (records.length === 0) return;
+      await this.storage.writeValues(
+        records.map((record) => [KEY_PREFIX + record.data.id, record]),
+      );
+      this.state.setState((current) => indexRecords(current, records));
+    });
+  }
+
+  private async editRecord(
+    id: string,
+    buildRecord: (previous: LocalRecord | undefined) => LocalRecord | null,
+  ): Promise<void> {
+    await this.writeRecords(() => {
+      const record = buildRecord(this.findRecord(id));
+      return record ? [record] : [];
+    });
+    this.onLocalEdit();
+  }
+}

@@ -1,0 +1,85 @@
+import { type KeyValueStorage, listKeys, STORAGE_KEY_PREFIX } from '@/services/keyValueStorage';
+import { createSerialQueue } from '@/utils/createSerialQueue';
+
+const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION_KEY = 'schemaVersion';
+const QUARANTINE_PREFIX = 'quarantine:';
+
+export interface StorageSnapshot {
+  values: Map<string, unknown>;
+  hasCorruptValues: boolean;
+}
+
+/** JSON values in the device's key-value storage, scoped to one user. */
+export class UserStorage {
+  /** Stores run each read-modify-write cycle through this queue, so no two of them interleave. */
+  readonly enqueueWrite = createSerialQueue();
+  private readonly prefix: string;
+  private isClosed = false;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    userId: string,
+  ) {
+    this.prefix = `${STORAGE_KEY_PREFIX}user:${userId}:`;
+  }
+
+  /**
+   * Reads every value. One that is not JSON, or that `isValid` refuses, moves to a quarantine key,
+   * where its bytes are kept and no longer read.
+   */
+  async readSnapshot(isValid: (key: string, value: unknown) => boolean): Promise<StorageSnapshot> {
+    const keys = await listKeys(this.storage, this.prefix);
+    const pairs = keys.length > 0 ? await this.storage.multiGet(keys) : [];
+    const values = new Map<string, unknown>();
+    const corruptPairs: [string, string | null][] = [];
+    for (const [storageKey, json] of pairs) {
+      const key = storageKey.slice(this.prefix.length);
+      const value = parseJson(json);
+      if (value !== undefined && isValid(key, value)) values.set(key, value);
+      else corruptPairs.push([key, json]);
+    }
+
+    const schemaVersion = values.get(SCHEMA_VERSION_KEY);
+    if (schemaVersion === undefined) {
+      await this.writeValues([[SCHEMA_VERSION_KEY, SCHEMA_VERSION]]);
+    } else if (schemaVersion !== SCHEMA_VERSION) {
+      throw new Error(
+        `The stored schemaVersion is ${JSON.stringify(schemaVersion)}; this build reads ${SCHEMA_VERSION}.`,
+      );
+    }
+
+    await this.writeValues(corruptPairs.map(([key, json]) => [QUARANTINE_PREFIX + key, json]));
+    await this.removeValues(corruptPairs.map(([key]) => key));
+    return { values, hasCorruptValues: corruptPairs.length > 0 };
+  }
+
+  async writeValues(pairs: readonly (readonly [string, unknown])[]): Promise<void> {
+    if (this.isClosed) throw new Error('UserStorage is closed.');
+    if (pairs.length === 0) return;
+    await this.storage.multiSet(
+      pairs.map(([key, value]) => [this.prefix + key, JSON.stringify(value)]),
+    );
+  }
+
+  async removeValues(keys: readonly string[]): Promise<void> {
+    if (keys.length === 0) return;
+    await this.storage.multiRemove(keys.map((key) => this.prefix + key));
+  }
+
+  /** Finishes queued writes and refuses later ones, so nothing reappears after sign-out. */
+  close(): Promise<void> {
+    return this.enqueueWrite(() => {
+      this.isClosed = true;
+      return Promise.resolve();
+    });
+  }
+}
+
+function parseJson(json: string | null): unknown {
+  try {
+    return JSON.parse(json ?? '');
+  } catch {
+    return undefined;
+  }
+}

@@ -1,0 +1,62 @@
+import { randomUUID } from 'expo-crypto';
+
+import { preserveAsDraft } from '@/features/journal/drafts';
+import type { ApiClient } from '@/services/api';
+import type { Services } from '@/services/Services';
+
+import { LocalDataStore } from './LocalDataStore';
+import { isValidStoredValue, RecordStore } from './RecordStore';
+import { SYNC_METADATA } from './syncDependencies';
+import { SyncEngine } from './SyncEngine';
+import { UserStorage } from './UserStorage';
+
+/** Everything that this phone stores for the signed-in user. */
+export interface UserData {
+  records: RecordStore;
+  localData: LocalDataStore;
+  syncEngine: SyncEngine;
+  /** Stops sync and refuses further writes. Call it before clearing the device. */
+  close: () => Promise<void>;
+}
+
+interface OpenOptions {
+  services: Pick<Services, 'storage' | 'clock' | 'connectivity'>;
+  api: ApiClient;
+  userId: string;
+}
+
+export async function openUserData({ services, api, userId }: OpenOptions): Promise<UserData> {
+  const storage = new UserStorage(services.storage, userId);
+  const { values, hasCorruptValues } = await storage.readSnapshot(isValidStoredValue);
+  const localData = new LocalDataStore(storage, values);
+
+  let deviceId = localData.getItems(SYNC_METADATA).get('deviceId');
+  if (deviceId === undefined || hasCorruptValues) {
+    // A full pull restores a corrupt record. Its `editVersion` restarts, and the server would ignore
+    // those versions from the same `deviceId`.
+    deviceId = randomUUID();
+    await localData.setItem(SYNC_METADATA, 'deviceId', deviceId);
+    await localData.removeItem(SYNC_METADATA, 'cursor');
+  }
+
+  const records = new RecordStore(storage, values, services.clock, () => {
+    void syncEngine.requestSync();
+  });
+  const syncEngine: SyncEngine = new SyncEngine(
+    {
+      api,
+      records,
+      localData,
+      deviceId,
+      preserveDeletedEntry: (entry) => preserveAsDraft(localData, entry),
+    },
+    services.connectivity,
+  );
+
+  function close(): Promise<void> {
+    syncEngine.stop();
+    return storage.close();
+  }
+
+  return { records, localData, syncEngine, close };
+}

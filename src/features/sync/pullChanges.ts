@@ -1,0 +1,62 @@
+import { type ChangePage, hasErrorCode } from '@/services/api';
+
+import {
+  type Change,
+  type LocalRecord,
+  PUSHED_TYPES,
+  toPendingRecord,
+  toSyncedRecord,
+} from './records';
+import { SYNC_METADATA, type SyncDependencies } from './syncDependencies';
+
+const PAGE_SIZE = 200;
+
+/** Applies the server's changes since the stored cursor. `onProgress` receives 0 to 1. */
+export async function pullChanges(
+  dependencies: SyncDependencies,
+  onProgress: (progress: number) => void,
+): Promise<void> {
+  try {
+    let page: ChangePage;
+    do {
+      page = await pullPage(dependencies);
+      const lastRevision = page.items.at(-1)?.record.revision ?? 0;
+      onProgress(page.hasMore ? lastRevision / page.latestRevision : 1);
+    } while (page.hasMore);
+  } catch (error) {
+    if (!hasErrorCode(error, 'sync_epoch_changed')) throw error;
+    await requeueRecords(dependencies);
+  }
+}
+
+async function pullPage({ api, records, localData }: SyncDependencies): Promise<ChangePage> {
+  const cursor = localData.getItems(SYNC_METADATA).get('cursor');
+  const { data: page } = await api.get<ChangePage>('/changes', {
+    params: { cursor, limit: PAGE_SIZE },
+  });
+  await records.writeRecords(() =>
+    page.items.flatMap((change) => {
+      const local = records.findRecord(change.record.id);
+      return shouldApplyChange(change, local) ? [toSyncedRecord(change, local)] : [];
+    }),
+  );
+  // The cursor is stored after its records, so an interruption repeats a page and skips none.
+  if (page.nextCursor !== cursor) await localData.setItem(SYNC_METADATA, 'cursor', page.nextCursor);
+  return page;
+}
+
+function shouldApplyChange(change: Change, local: LocalRecord | undefined): boolean {
+  if (!local) return true;
+  if (local.syncState !== 'synced' || local.type === 'deletion') return false;
+  return change.record.revision > (local.revision ?? 0);
+}
+
+/** The server was restored from a backup. Everything is sent again, then pulled from the start. */
+async function requeueRecords({ records, localData }: SyncDependencies): Promise<void> {
+  await records.writeRecords(() =>
+    PUSHED_TYPES.flatMap((type) => records.listRecords(type)).map((record) =>
+      toPendingRecord(record, record),
+    ),
+  );
+  await localData.removeItem(SYNC_METADATA, 'cursor');
+}

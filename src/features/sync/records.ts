@@ -1,0 +1,69 @@
+import type { ChangePage, RecordType } from '@/services/api';
+
+export type Change = ChangePage['items'][number];
+
+/** The API's record types and `deletion`, the marker that replaces a deleted record. */
+export type StoredType = Change['type'];
+
+export type RecordData<Type extends StoredType> = Omit<
+  Extract<Change, { type: Type }>['record'],
+  'revision'
+>;
+
+export type SyncState = 'pending' | 'synced' | 'rejected';
+
+interface SyncFields {
+  syncState: SyncState;
+  /** The server revision that this version is based on; `null` before the first sync. */
+  revision: number | null;
+  /** Counts this phone's edits of the record, so that the server can ignore a repeated request. */
+  editVersion: number;
+  /** Set on an entry that was split from another one, which two phones had edited. */
+  isConflictCopy?: boolean;
+}
+
+export type LocalRecord<Type extends StoredType = StoredType> = {
+  [Name in Type]: SyncFields & { type: Name; data: RecordData<Name> };
+}[Type];
+
+/** A record's type and fields, without its sync state. */
+export type RecordContent = {
+  [Name in StoredType]: { type: Name; data: RecordData<Name> };
+}[StoredType];
+
+interface RecordRoute {
+  path: string;
+  /** Whether the sync engine writes it with `PUT {path}/{id}`. Other types have their own route. */
+  isPushed: boolean;
+}
+
+/** In push order: a record precedes those that refer to it. */
+export const RECORD_ROUTES: Record<RecordType, RecordRoute> = {
+  entry: { path: '/entries', isPushed: true },
+  checkIn: { path: '/check-ins', isPushed: true },
+  buriedItem: { path: '/buried-items', isPushed: true },
+  noContactPlan: { path: '/no-contact-plans', isPushed: true },
+};
+
+export const STORED_TYPES = [...Object.keys(RECORD_ROUTES), 'deletion'] as StoredType[];
+
+export const PUSHED_TYPES = STORED_TYPES.filter(
+  (type) => type === 'deletion' || RECORD_ROUTES[type].isPushed,
+);
+
+/** `change` as a synced local record. It keeps the device-only fields of `previous`. */
+export function toSyncedRecord(change: Change, previous: LocalRecord | undefined): LocalRecord {
+  const { revision, ...data } = change.record;
+  // TypeScript loses the link between `type` and `record` when a union member is destructured.
+  const content = { type: change.type, data } as RecordContent;
+  return { editVersion: 0, ...previous, ...content, revision, syncState: 'synced' };
+}
+
+/** `content` as the next local edit of `previous`. */
+export function toPendingRecord(
+  content: RecordContent,
+  previous: LocalRecord | undefined,
+): LocalRecord {
+  const editVersion = (previous?.editVersion ?? 0) + 1;
+  return { revision: null, ...previous, ...content, editVersion, syncState: 'pending' };
+}

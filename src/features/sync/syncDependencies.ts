@@ -1,0 +1,17 @@
+import type { ApiClient } from '@/services/api';
+
+import { defineCollection, type LocalDataStore } from './LocalDataStore';
+import type { RecordData } from './records';
+import type { RecordStore } from './RecordStore';
+
+/** Holds the items `cursor` and `deviceId`. */
+export const SYNC_METADATA = defineCollection<string>('sync');
+
+export interface SyncDependencies {
+  api: ApiClient;
+  records: RecordStore;
+  localData: LocalDataStore;
+  deviceId: string;
+  /** Keeps the unsynced text of an entry that another device deleted. */
+  preserveDeletedEntry: (entry: RecordData<'entry'>) => Promise<void>;
+}

@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import type { IconName } from '@/components/Icon';
+import { HomeScreen } from '@/screens/HomeScreen';
+import { JournalScreen } from '@/screens/JournalScreen';
+
+import { TabBar } from './TabBar';
+
+const TAB_ICONS: Record<string, IconName> = {
+  Home: 'home',
+  Journal: 'book-open',
+};
+
+export const MainTabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} icons={TAB_ICONS} />,
+  screenOptions: { headerShown: false },
+  screens: {
+    Home: HomeScreen,
+    Journal: JournalScreen,
+  },
+});

@@ -1,0 +1,47 @@
+import type { StaticParamList } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { use } from 'react';
+
+import { ProfileContext } from '@/features/account/SessionContext';
+import { OnboardingScreen } from '@/screens/OnboardingScreen';
+
+import { MainTabs } from './MainTabs';
+import { accountRoutes, signedOutRoutes } from './routes/accountRoutes';
+import { journalRoutes } from './routes/journalRoutes';
+
+function useIsSignedOut(): boolean {
+  return use(ProfileContext) === null;
+}
+
+function useIsOnboarding(): boolean {
+  return use(ProfileContext)?.hasCompletedOnboarding === false;
+}
+
+function useIsOnboarded(): boolean {
+  return use(ProfileContext)?.hasCompletedOnboarding === true;
+}
+
+export const RootStack = createStackNavigator({
+  screenOptions: { headerShown: false, cardStyle: { flex: 1 } },
+  groups: {
+    SignedOut: { if: useIsSignedOut, screens: signedOutRoutes },
+    Onboarding: { if: useIsOnboarding, screens: { Onboarding: OnboardingScreen } },
+    SignedIn: {
+      if: useIsOnboarded,
+      screens: {
+        Tabs: MainTabs,
+        ...accountRoutes,
+        ...journalRoutes,
+      },
+    },
+  },
+});
+
+declare global {
+  // React Navigation types `useNavigation` through declaration merging in this namespace.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}

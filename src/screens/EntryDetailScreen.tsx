@@ -1,0 +1,76 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { EmotionChips } from '@/components/EmotionChips';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { IconButton } from '@/components/IconButton';
+import { MessageState } from '@/components/MessageState';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ThemedText } from '@/components/ThemedText';
+import { useConfirm } from '@/contexts/DialogContext';
+import { deleteEntry } from '@/features/journal/entries';
+import { EntrySyncNotice } from '@/features/journal/EntrySyncNotice';
+import { SyncMarker } from '@/features/journal/SyncMarker';
+import { useRecord, useUserData } from '@/features/sync/UserDataContext';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useToday } from '@/hooks/useClock';
+import { formatRelativeDate, formatTime } from '@/utils/dates';
+
+export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string }>): ReactNode {
+  const { entryId } = route.params;
+  const navigation = useNavigation();
+  const userData = useUserData();
+  const confirm = useConfirm();
+  const today = useToday();
+  const entry = useRecord('entry', entryId);
+
+  const deletion = useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Delete this entry?',
+      message: 'It will be gone for good, with everything in it. The day still counts.',
+      confirmLabel: 'Delete',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteEntry(userData, entryId);
+    navigation.goBack();
+  });
+
+  if (!entry) {
+    return (
+      <Screen header={<ScreenHeader />}>
+        <MessageState
+          title="This entry was deleted."
+          message="The day you wrote it still counts."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+
+  const { text, tags, localDate, createdAt } = entry.data;
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={`${formatRelativeDate(localDate, today)}, ${formatTime(createdAt)}`}>
+          <IconButton
+            icon="edit-2"
+            accessibilityLabel="Edit entry"
+            onPress={() => navigation.navigate('EntryEditor', { entryId })}
+          />
+          <IconButton icon="trash-2" accessibilityLabel="Delete entry" onPress={deletion.run} />
+        </ScreenHeader>
+      }
+    >
+      <ErrorBanner error={deletion.error} />
+      <EntrySyncNotice entry={entry} />
+      <ThemedText variant="editor" selectable>
+        {text}
+      </ThemedText>
+      <EmotionChips emotions={tags} />
+      {entry.syncState === 'pending' && <SyncMarker syncState="pending" />}
+    </Screen>
+  );
+}

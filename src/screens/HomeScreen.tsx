@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { Entrance } from '@/animations/Entrance';
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { FirstEntryCard } from '@/features/home/FirstEntryCard';
+import { FirstVisitCards } from '@/features/home/FirstVisitCards';
+import { HomeHeader } from '@/features/home/HomeHeader';
+import { HopefulNote } from '@/features/home/HopefulNote';
+import { StrengthCard } from '@/features/strength/StrengthCard';
+import { useActiveDates } from '@/features/strength/useStrength';
+import { ConnectionBanner } from '@/features/sync/ConnectionBanner';
+import { useIsRestoring } from '@/features/sync/useIsRestoring';
+import { useRecords } from '@/features/sync/UserDataContext';
+import { StonePreviewCard } from '@/features/tombstone/StonePreviewCard';
+import { spacing } from '@/theme';
+
+export function HomeScreen(): ReactNode {
+  const hasActivity = useActiveDates().length > 0;
+  const hasEntries = useRecords('entry').size > 0;
+  const isLoading = useIsRestoring() && !hasActivity;
+
+  return (
+    <Screen
+      header={
+        <>
+          <HomeHeader isFirstVisit={!hasActivity && !isLoading} />
+          <ConnectionBanner />
+        </>
+      }
+    >
+      {isLoading ? (
+        <Skeleton accessibilityLabel="Opening your journal" />
+      ) : (
+        <Entrance style={{ gap: spacing.sm }}>
+          {hasActivity ? (
+            <>
+              <StrengthCard />
+              {!hasEntries && <FirstEntryCard />}
+              <StonePreviewCard />
+            </>
+          ) : (
+            <FirstVisitCards />
+          )}
+          <HopefulNote />
+        </Entrance>
+      )}
+    </Screen>
+  );
+}

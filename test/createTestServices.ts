@@ -1,0 +1,28 @@
+import { type AxiosAdapter, AxiosError } from 'axios';
+
+import type { Services } from '@/services/Services';
+
+import type { ApiStandIn } from './api';
+import { FakeClock } from './fakes/FakeClock';
+import { FakeConnectivity } from './fakes/FakeConnectivity';
+import { MemoryStorage } from './fakes/MemoryStorage';
+
+/** One phone, in memory, that talks to `api`. */
+export function createTestServices(api: ApiStandIn) {
+  const connectivity = new FakeConnectivity();
+  const httpAdapter: AxiosAdapter = (config) =>
+    connectivity.isOnline()
+      ? api.httpAdapter(config)
+      : Promise.reject(new AxiosError('The device is offline.', AxiosError.ERR_NETWORK, config));
+
+  return {
+    apiUrl: 'https://api.test',
+    httpAdapter,
+    clock: new FakeClock(),
+    connectivity,
+    secureStorage: new MemoryStorage(),
+    storage: new MemoryStorage(),
+  } satisfies Services;
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
