@@ -1,0 +1,56 @@
+import { createStore } from 'zustand';
+
+import { SessionManager } from '@/features/account/SessionManager';
+import { clearDevice, TOKEN_KEY } from '@/features/account/sessionStorage';
+
+import { devServices } from './devServices';
+import type { DevSettings } from './devSettingOptions';
+import { devSettings } from './devSettings';
+
+export const appState = createStore(() => ({ isRunning: false }));
+
+devSettings.persist.onFinishHydration(() => appState.setState({ isRunning: true }));
+
+/** Unmounts the app, runs `task`, and mounts it again as a cold start would. */
+async function restartApp(task?: () => Promise<void>): Promise<void> {
+  appState.setState({ isRunning: false });
+  await new Promise((resolve) => setTimeout(resolve));
+  try {
+    await task?.();
+  } finally {
+    appState.setState({ isRunning: true });
+  }
+}
+
+/** The dev menu's actions. Browser tests call them through `globalThis.devControls`. */
+export const devControls = {
+  updateSettings: (settings: Partial<DevSettings>): void => {
+    devSettings.setState(settings);
+  },
+
+  restartApp: (): Promise<void> => restartApp(),
+
+  eraseDevice: (): Promise<void> => restartApp(() => clearDevice(devServices)),
+
+  switchLogin: (credential: string): Promise<void> =>
+    restartApp(async () => {
+      await clearDevice(devServices);
+      const session = await SessionManager.open(devServices);
+      await session.signInWithCredential(credential);
+    }),
+
+  expireToken: (): Promise<void> =>
+    restartApp(async () => {
+      const { api } = await SessionManager.open(devServices);
+      const { data } = await api.post<{ token: string }>('/dev/expired-token');
+      await devServices.secureStorage.setItem(TOKEN_KEY, data.token);
+    }),
+};
+
+type DevControls = typeof devControls;
+
+declare global {
+  var devControls: DevControls;
+}
+
+globalThis.devControls = devControls;

@@ -1,0 +1,9 @@
+/** The dev menu's settings. The first option of each is its default. */
+export const DEV_SETTING_OPTIONS = {
+  network: ['online', 'offline'],
+  dayOffset: [0, 1, 2, 3, 7, 30, -1],
+} as const;
+
+export type DevSettingName = keyof typeof DEV_SETTING_OPTIONS;
+
+export type DevSettings = { [Name in DevSettingName]: (typeof DEV_SETTING_OPTIONS)[Name][number] };

@@ -1,0 +1,34 @@
+import { AxiosError } from 'axios';
+
+import type { Services } from '@/services/Services';
+
+import { devSettings } from '../devSettings';
+
+type Network = Pick<Services, 'connectivity' | 'httpAdapter'>;
+
+function isSwitchedOn(): boolean {
+  return devSettings.getState().network === 'online';
+}
+
+/** Lets the dev menu's `network` setting act as airplane mode. */
+export function addOfflineSwitch({ connectivity, httpAdapter }: Network): Network {
+  return {
+    httpAdapter: (config) =>
+      isSwitchedOn()
+        ? httpAdapter(config)
+        : Promise.reject(
+            new AxiosError('The dev menu is offline.', AxiosError.ERR_NETWORK, config),
+          ),
+    connectivity: {
+      isOnline: () => isSwitchedOn() && connectivity.isOnline(),
+      subscribe(listener) {
+        const unsubscribeFromDevice = connectivity.subscribe(listener);
+        const unsubscribeFromSettings = devSettings.subscribe(listener);
+        return () => {
+          unsubscribeFromDevice();
+          unsubscribeFromSettings();
+        };
+      },
+    },
+  };
+}
