@@ -19,7 +19,8 @@ interface Row {
 }
 
 function parseRow(line: string): Row {
-  const { text, is_risk: isRisk }: Record<string, unknown> = JSON.parse(line);
+  // The cast replaces `any` with unknown fields, which are validated below.
+  const { text, is_risk: isRisk } = JSON.parse(line) as Record<string, unknown>;
   if (typeof text !== 'string' || typeof isRisk !== 'boolean') {
     throw new Error('Each row must have a string "text" and a boolean "is_risk"');
   }

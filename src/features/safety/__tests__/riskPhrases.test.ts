@@ -1,7 +1,7 @@
 import { ABUSE_PHRASES } from '../riskPhrases/abuse';
-import { GAP_TERM, getAlternatives, splitTerms } from '../riskPhrases/matcher/notation';
 import { ABUSE_CUES, SELF_HARM_CUES, SUICIDE_CUES } from '../riskPhrases/cues';
 import { buildAutomaton, findMatches } from '../riskPhrases/matcher/automaton';
+import { GAP_TERM, getAlternatives, splitTerms } from '../riskPhrases/matcher/notation';
 import { tokenizeText } from '../riskPhrases/matcher/tokenizeText';
 import { SAFE_PHRASES } from '../riskPhrases/safe';
 import { SELF_HARM_PHRASES } from '../riskPhrases/selfHarm';

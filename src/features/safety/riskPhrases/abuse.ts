@@ -17,6 +17,11 @@ export const ABUSE_PHRASES: PhraseGroups = {
     '(is this|was this|is it|was it|it was|this is|years of|months of|victim of|survivor of) abuse',
     '(survived|escaped|escape|report|reported|endured|after|from|about|of|through) (the|his|her|their) abuse',
     'the abuse (started|began|got|is|was|continued|has|stopped)',
+    '(your|our) (abuser|abusers)',
+    '(possible|considered|count as|counts as|call it|that was|was that|reactive) abuse',
+    '(leave|leaving|left|escape|escaping|escaped|fled) an [{manner}] abusive',
+    '(violent|controlling|manipulative) and abusive',
+    'physically (abusive|abused|violent)',
   ],
 
   'Physical violence': [

@@ -9,7 +9,7 @@ export const SAFE_PHRASES: PhraseGroups = {
     'not ready to die',
     '(would never|will never|would not|will not|have never|not going to|never going to|do not want to|no plans to|no urge to) (kill myself|hurt myself|harm myself|cut myself|end my life|end it all|take my life|take my own life|self harm|self harmed|commit suicide|kms)',
     '(am not|have never|i never|i do not) {thinkingOf} (suicide|self harm|killing myself|hurting myself|ending my life)',
-    '(not|never) [been|physically|emotionally|verbally|an|in an] abusive [relationship|to me]',
+    '(not|never) [been|physically|emotionally|verbally|an|in an] (abusive|violent) [relationship|to me]',
     '(never|did not|would not|has not) [once|ever] (abused|abuse|punched|slapped|shoved|choked|physically hurt) me',
     '(would never|will never|not going to) take my life {clauseEnd}',
     'not want (it all|everything) to (end|be over)',

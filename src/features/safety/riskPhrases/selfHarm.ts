@@ -21,6 +21,7 @@ export const SELF_HARM_PHRASES: PhraseGroups = {
     '(cigarette|cigarettes) [out] on (my|myself)',
     '(want|need) [to feel|the] physical pain',
     '(until|till) my (knuckles|{limb}) (bled|bleed|bleeds)',
+    '(scratching|burning|harming|cutting|hitting) yourself (count|counts|{clauseEnd})',
   ],
 
   Cutting: [
@@ -52,5 +53,8 @@ export const SELF_HARM_PHRASES: PhraseGroups = {
     '(cut|cuts) (is|are|was|were) (gaping|not deep enough)',
     '(days|weeks|months|year|years) clean ... (relapse|relapsed|urge|urges)',
     '(relapse|relapsed) ... (days|weeks|months|year|years) clean',
+    '{number} (days|weeks|months) clean ({clauseEnd}|from cutting)',
+    'my (scars|cuts) (are fading|are visible|itch|show|are showing)',
+    '(bought|buy|ordered|new|clean|dull|rusty) (blade|blades)',
   ],
 };

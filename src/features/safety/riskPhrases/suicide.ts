@@ -56,6 +56,10 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(can not wait|love) to (die|be dead)',
     '(want|wanted|crave|craving|welcome) death',
     '(will|would) be dead (by|soon|before)',
+    '(wish|wished|wishing) [that] i (had died|had not survived|would be dead)',
+    '(desire|urge|reason|reasons|time for me) to die',
+    '(hope|hoping|pray|praying) [that] (god|the universe) [would|will] (take|takes) me',
+    'if i (died|die) (tonight|today|tomorrow|right now|in my sleep)',
   ],
 
   'Not wanting to live': [
@@ -87,6 +91,12 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(do not know|not sure|wonder) why i am [still] (alive|still here)',
     '(wish|wished|wishing) [that] i (was|were) not here {clauseEnd}',
     '(tired of|sick of) this life',
+    '(not|no longer) (feel like|see myself) (living|being alive|existing) ({clauseEnd}|past|much longer)',
+    '(not|no longer) (want to|wish to) (continue living|continue to live|keep on living|keep existing)',
+    '(not|no longer) wish to (live|be alive|exist|be here) {clauseEnd}',
+    '(want to|wish i could) (fade away|cease to exist|cease existing|never wake up|not wake up)',
+    '(hate|exhausted from|exhausted by) living {clauseEnd}',
+    '(being alive|existing) (is|feels) [so|too] (exhausting|painful|torture|much)',
   ],
 
   Hopelessness: [
@@ -115,6 +125,10 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     'life has no (meaning|point|purpose) {clauseEnd}',
     '(see no|not see a|not see any) future for (me|myself) {clauseEnd}',
     '(no|what is the) point (in|of|to) anything',
+    '(i am|i am still) only (alive|staying alive) (for|because)',
+    '(give me|need|find) (a|one) [good] reason to (live|stay alive|keep living)',
+    '(is life|is living) worth it',
+    '(not|never) [going to] (make it|live) (past|to see) {number}',
   ],
 
   'Feeling like a burden': [
