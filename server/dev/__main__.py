@@ -13,8 +13,8 @@ from dev.preflight import check_port, check_postgresql, check_redis
 from dev.processes import run_processes
 from dev.stand_in_servers import STAND_IN_SERVERS
 from mossrose.core.resources import run_with_resources
+from mossrose.core.startup import initialize_process
 from mossrose.migrations.runner import apply_migrations
-from mossrose.settings import load_settings
 
 ALL_INTERFACES = "0.0.0.0"  # noqa: S104 - a phone reaches the API over the local network
 LOOPBACK = "127.0.0.1"
@@ -66,7 +66,7 @@ def run_dev_server(
         drop_database(database_url)
     ensure_database(database_url)
     apply_migrations(database_url)
-    run_with_resources(load_settings(), load_demo_data)
+    run_with_resources(initialize_process(), load_demo_data)
 
     typer.echo(f"Starting the API at http://{host}:{port} with the database {database_name}.")
     run_processes(

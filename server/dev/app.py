@@ -11,8 +11,7 @@ from mossrose.accounts.tokens import create_token
 from mossrose.adapters import create_adapters
 from mossrose.app import create_app
 from mossrose.core.dependencies import SettingsDep
-from mossrose.core.logs import configure_logging
-from mossrose.settings import load_settings
+from mossrose.core.startup import initialize_process
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 
@@ -23,8 +22,7 @@ async def create_expired_token(user: CurrentUser, settings: SettingsDep) -> dict
 
 
 def create_dev_app() -> ASGIApp:
-    settings = load_settings()
-    configure_logging(settings)
+    settings = initialize_process()
     adapters = create_adapters(settings)
     app = create_app(settings, adapters)
     app.include_router(router)

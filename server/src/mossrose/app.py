@@ -12,10 +12,11 @@ from mossrose.adapters import Adapters, create_adapters
 from mossrose.core.body_limit import BodyLimitMiddleware
 from mossrose.core.discovery import import_feature_modules
 from mossrose.core.error_handling import register_error_handler
-from mossrose.core.logs import RequestLogMiddleware, configure_logging
+from mossrose.core.logs import RequestLogMiddleware
 from mossrose.core.resources import open_resources
 from mossrose.core.schemas import ErrorResponse
-from mossrose.settings import Settings, load_settings
+from mossrose.core.startup import initialize_process
+from mossrose.settings import Settings
 
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
@@ -49,6 +50,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     """The factory that each uvicorn worker process calls."""
-    settings = load_settings()
-    configure_logging(settings)
+    settings = initialize_process()
     return create_app(settings, create_adapters(settings))

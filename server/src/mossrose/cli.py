@@ -10,12 +10,12 @@ import uvicorn
 
 from mossrose.app import create_api
 from mossrose.core.discovery import import_feature_modules
-from mossrose.core.logs import configure_logging
+from mossrose.core.startup import initialize_process
 from mossrose.jobs.queue import CeleryTaskQueue
 from mossrose.jobs.scheduler import create_scheduler
 from mossrose.jobs.worker import create_worker_app
 from mossrose.migrations.runner import apply_migrations
-from mossrose.settings import ConfigurationError, load_settings
+from mossrose.settings import ConfigurationError
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 for module in import_feature_modules("commands"):
@@ -25,8 +25,7 @@ for module in import_feature_modules("commands"):
 @cli.command("api")
 def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Serve the HTTP API."""
-    settings = load_settings()
-    configure_logging(settings)
+    settings = initialize_process()
     uvicorn.run(
         "mossrose.app:create_production_app",
         factory=True,
@@ -43,8 +42,7 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None
 @cli.command("worker")
 def run_worker(concurrency: int = 2) -> None:
     """Execute queued tasks."""
-    settings = load_settings()
-    configure_logging(settings)
+    settings = initialize_process()
     create_worker_app(settings).worker_main(
         [
             "--quiet",
@@ -61,15 +59,14 @@ def run_worker(concurrency: int = 2) -> None:
 @cli.command("scheduler")
 def run_scheduler() -> None:
     """Enqueue the scheduled jobs. Run one instance."""
-    settings = load_settings()
-    configure_logging(settings)
+    settings = initialize_process()
     create_scheduler(CeleryTaskQueue(settings)).start()
 
 
 @cli.command("migrate")
 def migrate_database() -> None:
     """Apply the pending database migrations."""
-    apply_migrations(str(load_settings().database_url))
+    apply_migrations(str(initialize_process().database_url))
 
 
 @cli.command("openapi")

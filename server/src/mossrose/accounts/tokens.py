@@ -20,16 +20,20 @@ class TokenClaims(BaseModel):
     token_version: int = Field(alias="ver")
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), SIGNING_ALGORITHM)
+
+
 def create_token(settings: Settings, user: User, *, lifetime: timedelta = TOKEN_LIFETIME) -> str:
     claims = {"sub": str(user.id), "ver": user.token_version, "exp": get_current_time() + lifetime}
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), SIGNING_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), SIGNING_ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str) -> TokenClaims:
     try:
         claims = jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[SIGNING_ALGORITHM],
             options={"require": ["exp"]},
         )

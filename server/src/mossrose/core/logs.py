@@ -6,6 +6,7 @@ import sys
 import time
 import traceback
 from http import HTTPStatus
+from typing import TextIO
 
 import structlog
 from starlette.datastructures import MutableHeaders
@@ -26,11 +27,11 @@ def format_redacted_exception(exc_info: ExcInfo) -> str:
     return f"{frames}{exception_type.__module__}.{exception_type.__qualname__}"
 
 
-def create_renderers(settings: Settings) -> list[Processor]:
+def create_renderers(settings: Settings, stream: TextIO) -> list[Processor]:
     if settings.log_format == "console":
         return [
             structlog.dev.ConsoleRenderer(
-                colors=sys.stdout.isatty(), exception_formatter=structlog.dev.plain_traceback
+                colors=stream.isatty(), exception_formatter=structlog.dev.plain_traceback
             )
         ]
     return [
@@ -39,20 +40,20 @@ def create_renderers(settings: Settings) -> list[Processor]:
     ]
 
 
-def configure_logging(settings: Settings) -> None:
+def configure_logging(settings: Settings, stream: TextIO = sys.stdout) -> None:
     """Give the server's events and the libraries' warnings the same format."""
     processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
-        *create_renderers(settings),
+        *create_renderers(settings, stream),
     ]
     structlog.configure(
         processors=processors,
         wrapper_class=structlog.make_filtering_bound_logger(settings.log_level),
-        logger_factory=structlog.WriteLoggerFactory(),
+        logger_factory=structlog.WriteLoggerFactory(stream),
     )
-    handler = logging.StreamHandler()
+    handler = logging.StreamHandler(stream)
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
             processors=[structlog.stdlib.ProcessorFormatter.remove_processors_meta, *processors]

@@ -6,7 +6,7 @@ from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import dataclass
 from typing import TypeVar
 
-from redis.asyncio import Redis
+from redis.asyncio import BlockingConnectionPool, Redis
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -37,7 +37,12 @@ async def open_resources(settings: Settings, adapters: Adapters) -> AsyncIterato
     key_ring = parse_key_ring(settings.encryption_keys.get_secret_value())
     EncryptedType.key_ring = key_ring
     engine = create_database_engine(settings)
-    redis = Redis.from_url(str(settings.redis_url), socket_connect_timeout=REDIS_TIMEOUT_SEC)
+    # The default pool raises when it is exhausted, so a burst would bypass the rate limits.
+    redis = Redis.from_pool(
+        BlockingConnectionPool.from_url(
+            str(settings.redis_url), socket_connect_timeout=REDIS_TIMEOUT_SEC
+        )
+    )
     async with AsyncExitStack() as exit_stack:
         exit_stack.push_async_callback(engine.dispose)
         exit_stack.push_async_callback(redis.aclose)

@@ -1,8 +1,8 @@
 import typer
 
 from mossrose.core.resources import run_with_resources
+from mossrose.core.startup import initialize_process
 from mossrose.encryption.rotation import reencrypt_database
-from mossrose.settings import load_settings
 
 cli = typer.Typer()
 
@@ -10,6 +10,6 @@ cli = typer.Typer()
 @cli.command()
 def rotate_keys() -> None:
     """Re-encrypt all stored data under the first key of ENCRYPTION_KEYS."""
-    settings = load_settings()
+    settings = initialize_process()
     value_count = run_with_resources(settings, reencrypt_database)
     typer.echo(f"Re-encrypted database values: {value_count}")

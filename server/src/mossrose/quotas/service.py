@@ -34,7 +34,7 @@ class QuotaReservation:
 
 async def lock_counter(session: AsyncSession, *, user: User, kind: str) -> QuotaCounter:
     """Create or load the counter. The no-op update locks an existing row and returns it."""
-    result = await session.scalars(
+    result = await session.exec(
         insert(QuotaCounter)
         .values(
             user_id=user.id, kind=kind, used_count=0, resets_at=get_next_midnight(user.time_zone)
@@ -43,7 +43,8 @@ async def lock_counter(session: AsyncSession, *, user: User, kind: str) -> Quota
         .returning(QuotaCounter)
         .execution_options(populate_existing=True)
     )
-    return result.one()
+    counter: QuotaCounter = result.scalar_one()
+    return counter
 
 
 async def reserve_quota(

@@ -1,0 +1,21 @@
+from mossrose.jobs.definitions import find_jobs, get_task_name
+
+
+class RecordingTaskQueue:
+    def __init__(self):
+        self.sent_tasks = []
+
+    def send_task(self, name, args, kwargs):
+        self.sent_tasks.append((name, args, kwargs))
+
+    def close(self):
+        self.sent_tasks.clear()
+
+
+async def run_enqueued_tasks(resources):
+    """Execute the tasks that requests have enqueued, as the worker would."""
+    tasks = {get_task_name(job.task): job.task for job in find_jobs()}
+    sent_tasks = resources.adapters.task_queue.sent_tasks
+    while sent_tasks:
+        name, args, kwargs = sent_tasks.pop(0)
+        await tasks[name](resources, *args, **kwargs)
