@@ -1,0 +1,1 @@
+"""Verification of store purchases, and the entitlement that they give an account."""
