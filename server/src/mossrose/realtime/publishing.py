@@ -1,0 +1,63 @@
+"""Publishes events to the sockets of every API process, through Redis."""
+
+import asyncio
+from collections.abc import Iterable
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+import structlog
+from fastapi import BackgroundTasks, Depends
+from pydantic import BaseModel
+from redis import RedisError
+
+from mossrose.core.dependencies import ResourcesDep
+from mossrose.core.resources import REDIS_TIMEOUT_SEC, Resources
+from mossrose.realtime.schemas import RealtimeEvent
+
+CHANNEL_NAME = "realtime"
+
+logger = structlog.get_logger()
+
+
+class EventEnvelope(BaseModel):
+    """The message between API processes. Only `event` reaches a client."""
+
+    event: RealtimeEvent
+    excluded_user_ids: frozenset[UUID] = frozenset()
+
+
+async def publish_event(
+    resources: Resources, event: RealtimeEvent, *, excluded_user_ids: Iterable[UUID] = ()
+) -> None:
+    """Publish `event` now. It is dropped while Redis is unavailable."""
+    envelope = EventEnvelope(event=event, excluded_user_ids=frozenset(excluded_user_ids))
+    channel = resources.settings.build_redis_key(CHANNEL_NAME)
+    try:
+        async with asyncio.timeout(REDIS_TIMEOUT_SEC):
+            await resources.redis.publish(channel, envelope.model_dump_json())
+    except (RedisError, TimeoutError):
+        logger.warning("realtime_event_dropped", event_type=event.type)
+
+
+@dataclass(frozen=True)
+class EventPublisher:
+    resources: Resources
+    background_tasks: BackgroundTasks
+
+    def publish_after_commit(
+        self, event: RealtimeEvent, *, excluded_user_ids: Iterable[UUID] = ()
+    ) -> None:
+        """Publish `event` after the commit and the response, unless the request fails."""
+        self.background_tasks.add_task(
+            publish_event, self.resources, event, excluded_user_ids=excluded_user_ids
+        )
+
+
+async def create_event_publisher(
+    resources: ResourcesDep, background_tasks: BackgroundTasks
+) -> EventPublisher:
+    return EventPublisher(resources, background_tasks)
+
+
+EventPublisherDep = Annotated[EventPublisher, Depends(create_event_publisher)]

@@ -1,0 +1,73 @@
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { useAuthStatus, useSession } from '@/features/account/SessionContext';
+import { useAppStateChange } from '@/hooks/useAppStateChange';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { isRejection } from '@/services/api';
+import type { Sockets } from '@/services/sockets';
+import { ignoreError } from '@/utils/ignoreError';
+
+import { RealtimeClient } from './RealtimeClient';
+import { RealtimeContext } from './RealtimeContext';
+
+const MAX_RETRY_COUNT = 1;
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && !isRejection(error),
+        // The app has a fixed, small set of queries, and the client is discarded at sign-out.
+        gcTime: Infinity,
+      },
+      // Offline, a mutation fails at once instead of running unexpectedly later.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+interface OnlineDataProviderProps {
+  sockets: Sockets;
+  children: ReactNode;
+}
+
+/** Owns the query cache and the socket of one signed-in user. */
+export function OnlineDataProvider({ sockets, children }: OnlineDataProviderProps): ReactNode {
+  const { apiUrl } = useServices();
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const hasValidToken = useAuthStatus() === 'valid';
+  const [isForeground, setIsForeground] = useState(true);
+  const [queryClient] = useState(createQueryClient);
+  const [realtimeClient] = useState(
+    () =>
+      new RealtimeClient({
+        apiUrl,
+        sockets,
+        getToken: () => session.getToken(),
+        // This renews an old token or marks the session expired. The next attempt repeats it.
+        onTokenRejected: () => void session.refreshProfile().catch(ignoreError),
+      }),
+  );
+
+  useAppStateChange((status) => setIsForeground(status !== 'background'));
+
+  useEffect(() => {
+    onlineManager.setOnline(isOnline);
+    focusManager.setFocused(isForeground);
+    realtimeClient.setEnabled(isOnline && isForeground && hasValidToken);
+  }, [realtimeClient, isOnline, isForeground, hasValidToken]);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <RealtimeContext value={realtimeClient}>{children}</RealtimeContext>
+    </QueryClientProvider>
+  );
+}
