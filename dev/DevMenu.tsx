@@ -12,10 +12,10 @@ import { ThemedText } from '@/components/ThemedText';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
-import testLogins from '../server/dev/test_logins.json';
 import { devControls } from './devControls';
 import { DEV_SETTING_OPTIONS, type DevSettingName } from './devSettingOptions';
 import { devSettings } from './devSettings';
+import testLogins from '../server/dev/test_logins.json';
 
 const SETTING_NAMES = Object.keys(DEV_SETTING_OPTIONS) as DevSettingName[];
 

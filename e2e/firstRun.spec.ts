@@ -1,5 +1,5 @@
-import { enterBirthYear, signUp, skipOnboarding } from './support/firstRun';
 import { API_URL } from './support/environment';
+import { enterBirthYear, signUp, skipOnboarding } from './support/firstRun';
 import { expect, findText, openAccount, openApp, pressControl, test } from './support/fixtures';
 import { listServerEntries, writeEntry } from './support/journal';
 

@@ -1,8 +1,10 @@
 import { configure } from '@testing-library/react-native';
 
 import { mockAppState } from './appState';
+import { hideLibraryWarnings } from './libraryWarnings';
 
 configure({ asyncUtilTimeout: 15_000 });
+hideLibraryWarnings();
 
 beforeEach(mockAppState);
 

@@ -10,9 +10,9 @@ import {
 
 import type { ChangePage, ProfileUpdate, Session } from '@/services/api';
 
+import { API_URL } from './environment';
 import type { DevSettings } from '../../dev/devSettingOptions';
 import testLogins from '../../server/dev/test_logins.json';
-import { API_URL } from './environment';
 
 export { expect };
 

@@ -1,10 +1,10 @@
-import ReflectionIcon from '@assets/art/icon-reflection.svg';
-import RoseIcon from '@assets/art/icon-rose.svg';
-import TombstoneIcon from '@assets/art/icon-tombstone.svg';
 import { Feather, type FeatherIconName } from '@react-native-vector-icons/feather';
 import type { ReactNode } from 'react';
 
 import { type ColorToken, useTheme } from '@/theme';
+import ReflectionIcon from '@assets/art/icon-reflection.svg';
+import RoseIcon from '@assets/art/icon-rose.svg';
+import TombstoneIcon from '@assets/art/icon-tombstone.svg';
 
 const CUSTOM_ICONS = { reflection: ReflectionIcon, rose: RoseIcon, tombstone: TombstoneIcon };
 

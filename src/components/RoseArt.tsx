@@ -1,9 +1,10 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+
 import roseCream from '@assets/images/rose-cream.webp';
 import rosePink from '@assets/images/rose-pink.webp';
 import roseRed from '@assets/images/rose-red.webp';
 import roseSprig from '@assets/images/rose-sprig.webp';
-import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
 
 const SOURCES = { sprig: roseSprig, pink: rosePink, red: roseRed, cream: roseCream };
 

@@ -1,9 +1,10 @@
+import feather from '@react-native-vector-icons/feather/fonts/Feather.ttf';
+
 import frauncesItalic from '@assets/fonts/Fraunces-Italic.ttf';
 import frauncesRegular from '@assets/fonts/Fraunces-Regular.ttf';
 import outfitMedium from '@assets/fonts/Outfit-Medium.ttf';
 import outfitRegular from '@assets/fonts/Outfit-Regular.ttf';
 import outfitSemiBold from '@assets/fonts/Outfit-SemiBold.ttf';
-import feather from '@react-native-vector-icons/feather/fonts/Feather.ttf';
 
 import { fontFamilies } from './typography';
 

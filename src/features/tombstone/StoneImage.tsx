@@ -1,3 +1,8 @@
+import { Image, type ImageStyle } from 'expo-image';
+import type { ReactNode } from 'react';
+
+import type { TombstoneStage } from '@/features/strength/computeStrength';
+import { type ColorScheme, useTheme } from '@/theme';
 import stone1Dark from '@assets/images/stone-1-dark.webp';
 import stone1Light from '@assets/images/stone-1-light.webp';
 import stone2Dark from '@assets/images/stone-2-dark.webp';
@@ -8,11 +13,6 @@ import stone4Dark from '@assets/images/stone-4-dark.webp';
 import stone4Light from '@assets/images/stone-4-light.webp';
 import stone5Dark from '@assets/images/stone-5-dark.webp';
 import stone5Light from '@assets/images/stone-5-light.webp';
-import { Image, type ImageStyle } from 'expo-image';
-import type { ReactNode } from 'react';
-
-import type { TombstoneStage } from '@/features/strength/computeStrength';
-import { type ColorScheme, useTheme } from '@/theme';
 
 const ASPECT_RATIO = 393 / 430;
 

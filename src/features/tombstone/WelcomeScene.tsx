@@ -1,9 +1,9 @@
-import GardenDark from '@assets/art/tombstone-5-dark.svg';
-import GardenLight from '@assets/art/tombstone-5-light.svg';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useTheme } from '@/theme';
+import GardenDark from '@assets/art/tombstone-5-dark.svg';
+import GardenLight from '@assets/art/tombstone-5-light.svg';
 
 const ARTWORK = { dark: GardenDark, light: GardenLight };
 const FORM_HEIGHT_PT = 400;

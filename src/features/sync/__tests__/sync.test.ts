@@ -1,8 +1,7 @@
+import { DRAFTS } from '@/features/journal/drafts';
 import { StandInError } from '@test/api';
 import { openDevice, type TestDevice } from '@test/openDevice';
 import { buildEntry, writeFromOtherDevice } from '@test/records';
-
-import { DRAFTS } from '@/features/journal/drafts';
 
 const PUT_ENTRY = 'PUT /entries/:id';
 
