@@ -17,6 +17,9 @@ from mossrose.jobs.worker import create_worker_app
 from mossrose.migrations.runner import apply_migrations
 from mossrose.settings import ConfigurationError
 
+# A client sends only its token.
+MAX_SOCKET_MESSAGE_SIZE_BYTES = 4096
+
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 for module in import_feature_modules("commands"):
     cli.add_typer(module.cli)
@@ -36,6 +39,9 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None
         log_config=None,
         access_log=False,
         server_header=False,
+        ws_max_size=MAX_SOCKET_MESSAGE_SIZE_BYTES,
+        # Compression keeps a zlib context per socket and compresses each event once per socket.
+        ws_per_message_deflate=False,
     )
 
 

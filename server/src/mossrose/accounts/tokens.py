@@ -1,6 +1,6 @@
 """Signs and verifies session tokens."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
@@ -18,6 +18,7 @@ TOKEN_LIFETIME = timedelta(days=30)
 class TokenClaims(BaseModel):
     user_id: UUID = Field(alias="sub")
     token_version: int = Field(alias="ver")
+    expires_at: datetime = Field(alias="exp")
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
