@@ -8,6 +8,7 @@ import { browserConnectivity } from './browser/connectivity';
 import { browserSecureStorage } from './browser/secureStorage';
 import { offsetClock } from './standIns/clock';
 import { addOfflineSwitch } from './standIns/network';
+import { addSocketSwitch } from './standIns/sockets';
 
 const API_PORT = 8000;
 
@@ -31,4 +32,5 @@ export const devServices: Services = {
   ...addOfflineSwitch(platformServices),
   apiUrl: globalThis.devApiUrl ?? `http://${apiHost ?? 'localhost'}:${API_PORT}`,
   clock: offsetClock,
+  sockets: addSocketSwitch(platformServices.sockets),
 };

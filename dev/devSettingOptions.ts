@@ -1,6 +1,7 @@
 /** The dev menu's settings. The first option of each is its default. */
 export const DEV_SETTING_OPTIONS = {
   network: ['online', 'offline'],
+  realtime: ['server', 'fixedEvents', 'down'],
   dayOffset: [0, 1, 2, 3, 7, 30, -1],
 } as const;
 

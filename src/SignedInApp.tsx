@@ -4,6 +4,7 @@ import { StorageGate } from '@/components/StorageGate';
 import { useServices } from '@/contexts/ServicesContext';
 import { useApi } from '@/features/account/SessionContext';
 import { useSessionRefresh } from '@/features/account/useSessionRefresh';
+import { OnlineDataProvider } from '@/features/realtime/OnlineDataProvider';
 import { openUserData } from '@/features/sync/openUserData';
 import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
 import { UserDataContext } from '@/features/sync/UserDataContext';
@@ -23,7 +24,9 @@ export function SignedInApp({ userId }: { userId: string }): ReactNode {
     <StorageGate openResource={() => openUserData({ services, api, userId })}>
       {(userData) => (
         <UserDataContext value={userData}>
-          <RootNavigator />
+          <OnlineDataProvider>
+            <RootNavigator />
+          </OnlineDataProvider>
           <BackgroundTasks />
         </UserDataContext>
       )}

@@ -2,6 +2,7 @@ import { type AxiosAdapter, AxiosError } from 'axios';
 
 import type { Services } from '@/services/Services';
 
+import { SocketStandIn } from '../dev/standIns/SocketStandIn';
 import type { ApiStandIn } from './api';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeConnectivity } from './fakes/FakeConnectivity';
@@ -21,6 +22,7 @@ export function createTestServices(api: ApiStandIn) {
     clock: new FakeClock(),
     connectivity,
     secureStorage: new MemoryStorage(),
+    sockets: new SocketStandIn(),
     storage: new MemoryStorage(),
   } satisfies Services;
 }

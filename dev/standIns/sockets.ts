@@ -1,17 +1,12 @@
-import type { StoreApi } from 'zustand';
-
 import type { RealtimeEvent } from '@/services/api';
 import type { Sockets } from '@/services/sockets';
 
+import type { DevSettings } from '../devSettingOptions';
+import { devSettings } from '../devSettings';
 import { offsetClock } from './clock';
 import { ABNORMAL_CLOSE_CODE, SocketStandIn } from './SocketStandIn';
 
 const STORY_ID = '00000000-0000-4000-8000-0000000000a1';
-
-interface SocketSettings {
-  network: 'online' | 'offline';
-  realtime: 'server' | 'fixedEvents' | 'down';
-}
 
 function buildFixedEvents(): RealtimeEvent[] {
   return [
@@ -38,22 +33,19 @@ function buildFixedEvents(): RealtimeEvent[] {
   ];
 }
 
-function getSocketMode({ network, realtime }: SocketSettings): SocketSettings['realtime'] {
+function getSocketMode({ network, realtime }: DevSettings): DevSettings['realtime'] {
   return network === 'offline' ? 'down' : realtime;
 }
 
 /** Applies the dev menu's `realtime` and `network` settings. A change drops the open socket. */
-export function addSocketSwitch(
-  serverSockets: Sockets,
-  settings: Pick<StoreApi<SocketSettings>, 'getState' | 'subscribe'>,
-): Sockets {
+export function addSocketSwitch(serverSockets: Sockets): Sockets {
   return {
     openSocket(url, handlers) {
-      const mode = getSocketMode(settings.getState());
+      const mode = getSocketMode(devSettings.getState());
       const standIn = new SocketStandIn(buildFixedEvents());
       standIn.isRefusingConnections = mode === 'down';
       const socket = (mode === 'server' ? serverSockets : standIn).openSocket(url, handlers);
-      const unsubscribe = settings.subscribe((nextSettings) => {
+      const unsubscribe = devSettings.subscribe((nextSettings) => {
         if (getSocketMode(nextSettings) !== mode) handlers.onClose(ABNORMAL_CLOSE_CODE);
       });
       return {

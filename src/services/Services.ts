@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { SecureStorage } from './secureStorage';
+import type { Sockets } from './sockets';
 
 /** Everything that the app needs from outside itself. The entry point chooses the implementations. */
 export interface Services {
@@ -12,5 +13,6 @@ export interface Services {
   clock: Clock;
   connectivity: Connectivity;
   secureStorage: SecureStorage;
+  sockets: Sockets;
   storage: KeyValueStorage;
 }

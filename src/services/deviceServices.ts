@@ -6,6 +6,7 @@ import { deviceClock } from './clock';
 import { deviceConnectivity } from './connectivity';
 import { deviceSecureStorage } from './secureStorage';
 import type { Services } from './Services';
+import { deviceSockets } from './sockets';
 
 export const deviceServices: Services = {
   apiUrl: String(Constants.expoConfig?.extra?.apiUrl),
@@ -14,5 +15,6 @@ export const deviceServices: Services = {
   clock: deviceClock,
   connectivity: deviceConnectivity,
   secureStorage: deviceSecureStorage,
+  sockets: deviceSockets,
   storage: AsyncStorage,
 };

@@ -16,6 +16,7 @@ from mossrose.core.logs import RequestLogMiddleware
 from mossrose.core.resources import open_resources
 from mossrose.core.schemas import ErrorResponse
 from mossrose.core.startup import initialize_process
+from mossrose.realtime.openapi import realtime_webhooks
 from mossrose.settings import Settings
 
 
@@ -27,6 +28,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         lifespan=lifespan,
         docs_url=None,
         redoc_url=None,
+        webhooks=realtime_webhooks,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: to_camel(route.name),
     )

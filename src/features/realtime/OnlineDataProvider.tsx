@@ -11,7 +11,6 @@ import { useAuthStatus, useSession } from '@/features/account/SessionContext';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { isRejection } from '@/services/api';
-import type { Sockets } from '@/services/sockets';
 import { ignoreError } from '@/utils/ignoreError';
 
 import { RealtimeClient } from './RealtimeClient';
@@ -33,14 +32,9 @@ function createQueryClient(): QueryClient {
   });
 }
 
-interface OnlineDataProviderProps {
-  sockets: Sockets;
-  children: ReactNode;
-}
-
 /** Owns the query cache and the socket of one signed-in user. */
-export function OnlineDataProvider({ sockets, children }: OnlineDataProviderProps): ReactNode {
-  const { apiUrl } = useServices();
+export function OnlineDataProvider({ children }: { children: ReactNode }): ReactNode {
+  const { apiUrl, sockets } = useServices();
   const session = useSession();
   const isOnline = useIsOnline();
   const hasValidToken = useAuthStatus() === 'valid';
