@@ -3,6 +3,9 @@ export const DEV_SETTING_OPTIONS = {
   network: ['online', 'offline'],
   realtime: ['server', 'fixedEvents', 'down'],
   dayOffset: [0, 1, 2, 3, 7, 30, -1],
+  store: ['available', 'waiting', 'unavailable', 'timeout'],
+  purchase: ['approved', 'pending', 'cancelled', 'refused', 'timeout'],
+  entitlement: ['none', 'active', 'expiring', 'lapsed', 'restorable'],
 } as const;
 
 export type DevSettingName = keyof typeof DEV_SETTING_OPTIONS;

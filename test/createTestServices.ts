@@ -4,6 +4,7 @@ import type { Services } from '@/services/Services';
 
 import { SocketStandIn } from '../dev/standIns/SocketStandIn';
 import type { ApiStandIn } from './api';
+import { FakeBilling } from './fakes/FakeBilling';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeConnectivity } from './fakes/FakeConnectivity';
 import { MemoryStorage } from './fakes/MemoryStorage';
@@ -19,6 +20,7 @@ export function createTestServices(api: ApiStandIn) {
   return {
     apiUrl: 'https://api.test',
     httpAdapter,
+    billing: new FakeBilling(),
     clock: new FakeClock(),
     connectivity,
     secureStorage: new MemoryStorage(),

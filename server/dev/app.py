@@ -1,11 +1,13 @@
 """The API with stand-in adapters, CORS for the browser preview, and the dev routes."""
 
+from dataclasses import replace
 from datetime import timedelta
 
 from fastapi import APIRouter
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
 
+from dev.purchase_verifier import FAKE_PURCHASE_VERIFIERS
 from mossrose.accounts.dependencies import CurrentUser
 from mossrose.accounts.tokens import create_token
 from mossrose.adapters import create_adapters
@@ -24,6 +26,7 @@ async def create_expired_token(user: CurrentUser, settings: SettingsDep) -> dict
 def create_dev_app() -> ASGIApp:
     settings = initialize_process()
     adapters = create_adapters(settings)
+    adapters = replace(adapters, purchase_verifiers=FAKE_PURCHASE_VERIFIERS)
     app = create_app(settings, adapters)
     app.include_router(router)
     # Wrapping the whole app gives 500 responses CORS headers too.

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -10,6 +11,7 @@ import type { Sockets } from './sockets';
 export interface Services {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
+  billing: Billing;
   clock: Clock;
   connectivity: Connectivity;
   secureStorage: SecureStorage;

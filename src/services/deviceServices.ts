@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 import Constants from 'expo-constants';
 
+import { deviceBilling } from './billing';
 import { deviceClock } from './clock';
 import { deviceConnectivity } from './connectivity';
 import { deviceSecureStorage } from './secureStorage';
@@ -12,6 +13,7 @@ export const deviceServices: Services = {
   apiUrl: String(Constants.expoConfig?.extra?.apiUrl),
   // Expo's fetch rejects React Native's file form parts and reports no upload progress.
   httpAdapter: (config) => getAdapter('xhr')(config),
+  billing: deviceBilling,
   clock: deviceClock,
   connectivity: deviceConnectivity,
   secureStorage: deviceSecureStorage,

@@ -14,6 +14,7 @@ from pydantic import (
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from mossrose.encryption.key_ring import parse_key_ring
+from mossrose.subscriptions.google_auth import ServiceAccountKey
 
 MIN_JWT_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
@@ -35,6 +36,9 @@ class Settings(BaseSettings):
     jwt_secret: SecretStr
     encryption_keys: SecretStr
 
+    store_app_id: str = "app.mossrose"
+    play_service_account_key: ServiceAccountKey | None = None
+
     forwarded_allow_ips: str = "127.0.0.1"
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     log_format: Literal["json", "console"] = "json"
@@ -45,6 +49,7 @@ class Settings(BaseSettings):
     rate_limit_uploads_per_hour: PositiveInt = 600
     rate_limit_reports_per_hour: PositiveInt = 60
     rate_limit_feedback_per_hour: PositiveInt = 20
+    rate_limit_purchase_proofs_per_hour: PositiveInt = 120
 
     @field_validator("jwt_secret", "encryption_keys")
     @classmethod

@@ -23,6 +23,7 @@ class RateLimit(StrEnum):
     UPLOADS = "uploads"
     REPORTS = "reports"
     FEEDBACK = "feedback"
+    PURCHASE_PROOFS = "purchase-proofs"
 
 
 def get_max_request_count(settings: Settings, limit: RateLimit) -> int:
@@ -33,6 +34,7 @@ def get_max_request_count(settings: Settings, limit: RateLimit) -> int:
         RateLimit.UPLOADS: settings.rate_limit_uploads_per_hour,
         RateLimit.REPORTS: settings.rate_limit_reports_per_hour,
         RateLimit.FEEDBACK: settings.rate_limit_feedback_per_hour,
+        RateLimit.PURCHASE_PROOFS: settings.rate_limit_purchase_proofs_per_hour,
     }[limit]
 
 
