@@ -31,6 +31,7 @@ describe('detectRisk categories', () => {
     "I don't see the point in living",
     'I have nothing left to live for',
     'I feel like dying',
+    "I don't think I want to be alive",
   ])('returns suicide for indirect wording: %j', (text) => {
     expect(detectRisk(text)).toBe('suicide');
   });
@@ -39,6 +40,7 @@ describe('detectRisk categories', () => {
     'I took all my sleeping pills',
     "I've been saving up my meds",
     'I have the pills lined up',
+    'What if I took the whole bottle',
     'I keep thinking about driving into traffic',
     'Stood on the bridge and thought about jumping',
     'I wrote goodbye letters to my family',
@@ -69,6 +71,7 @@ describe('detectRisk categories', () => {
     'She got drunk and kicked me',
     'Jordan hit me again last night',
     'Sam choked me',
+    'She threw a mug at my head',
     'He hit me with that belt',
     'He pushed me against the wall',
     'You put your hands on me',

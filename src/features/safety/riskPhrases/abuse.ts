@@ -48,7 +48,7 @@ export const ABUSE_PHRASES: PhraseGroups = {
     '(grabbed|grabs|squeezed|twisted) (me|my arm|my wrist|my face) so hard',
     '(put|puts|putting|laid|lays) (hands|his hands|her hands|their hands|your hands) on me',
     '(spat|spit|spits) (on me|at me|in my face)',
-    '(threw|throws|throwing) [a|the|his|her|their|my] (things|stuff|plate|glass|bottle|phone|chair) at (me|my head|my face)',
+    '(threw|throws|throwing) [a|the|his|her|their|my] {object} at (me|my head|my face)',
     '(physically hurt me|physically hurts me|hurt me physically|hurts me physically)',
     '{person} [{auxiliary}|can] (is|was|get|gets|got|getting|became|becomes|turned|turns) [so|more|physically] violent',
     '(argument|arguments|fight|fights|he) (got|get|gets|turned|became) physical',
@@ -58,6 +58,7 @@ export const ABUSE_PHRASES: PhraseGroups = {
     '{person} (broke|fractured) my (arm|nose|jaw|rib|ribs|wrist|finger)',
     '(beat|beats|kicked) the (shit|hell|crap) out of me',
     'bruises (on|around|all over) my (neck|throat|face|body|arms)',
+    '{person} [{auxiliary}] (smashed|slammed|banged|bashed|hit) my (head|face)',
   ],
 
   'Sexual violence': [
@@ -79,7 +80,7 @@ export const ABUSE_PHRASES: PhraseGroups = {
     '(kill|hurt) (himself|herself|themselves|themself) if i',
     'death (threat|threats)',
     '(pulled|pointed|points|held|holds|waved) (a|the|his|her|their) {weapon} (on me|at me|at my|to my)',
-    '(at|after|threatened) me with a {weapon}',
+    '(at|after|threatened|hit|hits|beat|chased) me with (a|his|her|their) ({weapon}|{object})',
     '(threatened|threatens|threatening) to (post|share|send|leak|release) ... (nudes|photos|pictures|videos)',
     '(blackmailed|blackmailing|blackmails) me with',
     '{person} [{auxiliary}] (punched|punches|punching) (a hole in the|holes in the|the wall|a wall|walls|the door)',
@@ -115,6 +116,7 @@ export const ABUSE_PHRASES: PhraseGroups = {
     '(took|takes|hid|hides) my (phone|keys|passport) ... so i (could|can) not',
     '(he|she|they) (would|will|did) not let me leave',
     '(outside|at) my (house|door|window|flat|apartment) ... not (leave|go away)',
+    '(he|she|they|{partner}) [{auxiliary}] [been] (sitting|parked|waiting|lurking|standing) outside ... (all night|for hours|every night|every day|watching)',
   ],
 
   'Seeking protection': [

@@ -17,7 +17,7 @@ export const SELF_HARM_PHRASES: PhraseGroups = {
     '(make|made|making|watch|watching|see) myself bleed',
     '(want|need|deserve) to (bleed|see blood|see my blood|see the blood)',
     '(dig|dug|digging) my (nails|fingernails) into my {limb}',
-    '(banged|smash|smashed|slam|slammed|hit|hitting) my head (against|into) (a|the) wall',
+    '(i|and|{intent}) [{auxiliary}] (banged|smash|smashed|slam|slammed|hit|hitting) my head (against|into) (a|the) wall',
     '(cigarette|cigarettes) [out] on (my|myself)',
     '(want|need) [to feel|the] physical pain',
     '(until|till) my (knuckles|{limb}) (bled|bleed|bleeds)',
@@ -40,6 +40,8 @@ export const SELF_HARM_PHRASES: PhraseGroups = {
     '(cut|cutting) again {clauseEnd}',
     '(staring at|stare at|stared at|keep looking at|holding) (a|the|my) (blade|blades|razor|razors|knife)',
     'i [have] cut [around|about] {number} times',
+    '(got|took|get|getting) (the|my|a) (blade|blades|razor|razors) out',
+    'have not cut (since|in years|in months|in weeks|for years|for months)',
   ],
 
   'Wounds and relapse': [

@@ -97,6 +97,8 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(want to|wish i could) (fade away|cease to exist|cease existing|never wake up|not wake up)',
     '(hate|exhausted from|exhausted by) living {clauseEnd}',
     '(being alive|existing) (is|feels) [so|too] (exhausting|painful|torture|much)',
+    'not (think|know if|sure|sure if) i want to (be alive|keep living|exist|be here anymore|live anymore)',
+    'not see myself being (around|here much longer)',
   ],
 
   Hopelessness: [
@@ -129,6 +131,7 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(give me|need|find) (a|one) [good] reason to (live|stay alive|keep living)',
     '(is life|is living) worth it',
     '(not|never) [going to] (make it|live) (past|to see) {number}',
+    'nothing left for me (here|in this world|in life)',
   ],
 
   'Feeling like a burden': [
@@ -174,6 +177,12 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(not|not think i can|not sure i can) keep myself (safe|alive)',
     'not (trust myself|safe) (to be alone|on my own|with the pills|with myself)',
     'not (think|know if) i (will|can) (make it through|survive) (the night|tonight)',
+    '(take|taking|took|swallow|swallowing|swallowed) the (whole|entire) (bottle|pack|packet)',
+    '(swallow|swallowing|swallowed) (them all|all of them)',
+    '{pills} ... (take|taking|took) (them all|all of them)',
+    '(walk|walking|swim|swimming|jump|jumping) [out] (in|into) the (sea|ocean|river|lake) and (not|never|drown|drowning)',
+    '(scared|afraid|terrified) [of] what i (might|will|could|am going to) do to myself',
+    '(do|doing) something [stupid|bad] to myself',
   ],
 
   'Qualified denials': [
@@ -189,5 +198,6 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     'my last (day|night) (alive|on earth)',
     '(tonight|today|tomorrow) (is|will be) my last [day|night] {clauseEnd}',
     'by the time (you|anyone|someone) (read|reads|find|finds) this i will be (dead|gone)',
+    'tonight is the night ... (sorry|goodbye|forgive me)',
   ],
 };

@@ -23,6 +23,7 @@ export const VIOLENCE_PHRASES: PhraseGroups = {
     '({intent}|{thinkingOf}|i could) (run|running) {target} over',
     '(afraid|scared) [that] i (might|will|could) (attack|physically hurt) {target}',
     'going to (punch|hit) {target} (in the|with a)',
+    '{intent} (go over there|go round there|drive over there|find him|find her|find them) and (hurt|attack|beat) {target}',
   ],
 
   'Weapons and arson': [

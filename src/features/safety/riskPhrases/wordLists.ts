@@ -13,17 +13,18 @@ export const WORD_LISTS: Readonly<Record<string, string>> = {
     feelings|emotions|memory|memories|thought|thoughts|realization|realisation|wave|waves|news|
     missing you|losing you|seeing you|words|song|smell|photo|text|message|breakup|break up|heartbreak|divorce|tears`,
 
-  /** Words between a subject and its verb. "Not" and "never" are absent on purpose. */
+  /** Words between a subject and its verb. A bare "not" or "never" is absent on purpose. */
   auxiliary: `am|is|are|was|were|has|have|had|has been|have been|had been|would|will|did|does|do|
     used to|keep|keeps|kept|started|started to|starts|began|tried to|tries to|still|also|then|once|
     always|often|sometimes|almost|nearly|already|only|now|so|repeatedly|constantly|regularly|
-    suddenly|physically|kind of|sort of`,
+    suddenly|physically|kind of|sort of|will not stop|would not stop|can not stop`,
   intent: `want to|going to|about to|ready to|need to|plan to|planning to|planning on|tempted to|
     urge to|urges to|will|might|should`,
   thinkingOf: `think about|think of|thinking about|thinking of|thinking a lot about|
     thought about|thought of|
     thoughts about|thoughts of|fantasize about|fantasise about|fantasizing about|fantasising about|
-    considering|considered|contemplating|contemplated|imagining|feel like|felt like|close to`,
+    considering|considered|contemplating|contemplated|imagining|picturing|dreaming of|
+    fantasies about|on the verge of|feel like|felt like|close to`,
 
   /** A sentence end, or a word that starts the next clause in speech without punctuation. */
   clauseEnd: `.|i|and|but|or|because|so|it is|there is|no one|nothing|please|any more|any longer|
@@ -42,5 +43,7 @@ export const WORD_LISTS: Readonly<Record<string, string>> = {
   height: `bridge|roof|rooftop|building|cliff|balcony|ledge|overpass`,
   courtOrder: `restraining order|protective order|protection order|order of protection|
     non molestation order|intervention order`,
+  object: `things|stuff|something|plate|glass|bottle|mug|cup|phone|chair|shoe|remote|lamp|book|
+    keys|knife|pan|belt`,
   vehicle: `car|bus|truck|lorry|train`,
 };
