@@ -8,12 +8,14 @@ import { OnlineDataProvider } from '@/features/realtime/OnlineDataProvider';
 import { openUserData } from '@/features/sync/openUserData';
 import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
 import { UserDataContext } from '@/features/sync/UserDataContext';
+import { useOrphanItemCleanup } from '@/features/tombstone/useOrphanItemCleanup';
 import { RootNavigator } from '@/navigation/RootNavigator';
 
 /** The work that runs for as long as a user is signed in, whichever screen is open. */
 function BackgroundTasks(): null {
   useSessionRefresh();
   useBackgroundSync();
+  useOrphanItemCleanup();
   return null;
 }
 

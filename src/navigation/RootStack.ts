@@ -8,6 +8,7 @@ import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { MainTabs } from './MainTabs';
 import { accountRoutes, signedOutRoutes } from './routes/accountRoutes';
 import { journalRoutes } from './routes/journalRoutes';
+import { tombstoneRoutes } from './routes/tombstoneRoutes';
 
 function useIsSignedOut(): boolean {
   return use(ProfileContext) === null;
@@ -32,6 +33,7 @@ export const RootStack = createStackNavigator({
         Tabs: MainTabs,
         ...accountRoutes,
         ...journalRoutes,
+        ...tombstoneRoutes,
       },
     },
   },

@@ -36,6 +36,11 @@ const darkColors = {
     'self-blame': '#B7D79A',
   },
   engraving: '#2E2750',
+  engravingEdge: 'rgba(255,255,255,0.35)',
+  candlelight: '#FFCF80',
+  firefly: '#FFF1C9',
+  paper: '#FFF6E9',
+  paperBack: '#F3E1CD',
 };
 
 export type ThemeColors = typeof darkColors;
@@ -75,6 +80,11 @@ const lightColors: ThemeColors = {
     'self-blame': '#3F601B',
   },
   engraving: '#463C6C',
+  engravingEdge: 'rgba(255,255,255,0.7)',
+  candlelight: '#FFCF80',
+  firefly: '#F0A93C',
+  paper: '#FFFBF3',
+  paperBack: '#F6E6D3',
 };
 
 export const colorsByScheme = { dark: darkColors, light: lightColors };
