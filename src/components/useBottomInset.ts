@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,6 @@ export function useSafeBottomInset(): number {
 /** The bottom padding that clears the home indicator and, inside a tab, the floating tab bar. */
 export function useBottomInset(): number {
   const safeInset = useSafeBottomInset();
-  const isInsideTab = use(BottomTabBarHeightContext) !== undefined;
+  const isInsideTab = use(TabBarLayoutContext) !== undefined;
   return isInsideTab ? safeInset + sizes.tabBar + spacing.gutter : safeInset;
 }
