@@ -15,4 +15,12 @@ class StandInServer:
     url_path: str = ""
 
 
-STAND_IN_SERVERS: list[StandInServer] = []
+STAND_IN_SERVERS: list[StandInServer] = [
+    StandInServer(
+        name="language model",
+        app_factory="dev.language_model.app:create_stand_in_app",
+        port_offset=1,
+        url_variable="LANGUAGE_MODEL_URL",
+        url_path="/v1",
+    ),
+]

@@ -9,6 +9,7 @@ import { MainTabs } from './MainTabs';
 import { accountRoutes, signedOutRoutes } from './routes/accountRoutes';
 import { journalRoutes } from './routes/journalRoutes';
 import { tombstoneRoutes } from './routes/tombstoneRoutes';
+import { safetyRoutes } from './routes/safetyRoutes';
 
 function useIsSignedOut(): boolean {
   return use(ProfileContext) === null;
@@ -36,6 +37,8 @@ export const RootStack = createStackNavigator({
         ...tombstoneRoutes,
       },
     },
+    // Last, because the first available screen is the initial one.
+    Shared: { screens: safetyRoutes },
   },
 });
 

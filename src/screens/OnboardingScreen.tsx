@@ -7,11 +7,12 @@ import { IconButton } from '@/components/IconButton';
 import { StepProgress } from '@/components/StepProgress';
 import { useSession } from '@/features/account/SessionContext';
 import type { ProfileChanges } from '@/features/account/sessionStorage';
+import { AiConsentStep } from '@/features/onboarding/AiConsentStep';
 import { CountryStep } from '@/features/onboarding/CountryStep';
 import { NameStep } from '@/features/onboarding/NameStep';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
-const STEPS = [NameStep, CountryStep];
+const STEPS = [NameStep, CountryStep, AiConsentStep];
 
 export function OnboardingScreen(): ReactNode {
   const session = useSession();

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from mossrose.jobs.queue import CeleryTaskQueue, TaskQueue
+from mossrose.language_model.client import ChatCompletionsClient, LanguageModel
 from mossrose.settings import Settings
 from mossrose.subscriptions.verifiers import PurchaseVerifiers, create_purchase_verifiers
 
@@ -10,16 +11,19 @@ from mossrose.subscriptions.verifiers import PurchaseVerifiers, create_purchase_
 @dataclass(frozen=True, kw_only=True)
 class Adapters:
     task_queue: TaskQueue
+    language_model: LanguageModel
     purchase_verifiers: PurchaseVerifiers
 
     async def aclose(self) -> None:
         """Release the connections that the adapters hold."""
         self.task_queue.close()
+        await self.language_model.aclose()
 
 
 def create_adapters(settings: Settings) -> Adapters:
     """Build the production adapters. None of them connects before its first use."""
     return Adapters(
         task_queue=CeleryTaskQueue(settings),
+        language_model=ChatCompletionsClient(settings),
         purchase_verifiers=create_purchase_verifiers(settings),
     )

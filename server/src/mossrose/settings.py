@@ -4,6 +4,8 @@ from typing import Literal
 
 from pydantic import (
     Field,
+    HttpUrl,
+    PositiveFloat,
     PositiveInt,
     PostgresDsn,
     RedisDsn,
@@ -38,6 +40,11 @@ class Settings(BaseSettings):
 
     store_app_id: str = "app.mossrose"
     play_service_account_key: ServiceAccountKey | None = None
+
+    language_model_url: HttpUrl | None = Field(default=None, repr=False)
+    language_model_name: str = "default"
+    language_model_api_key: SecretStr | None = None
+    language_model_timeout_sec: PositiveFloat = 20
 
     forwarded_allow_ips: str = "127.0.0.1"
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
