@@ -2,13 +2,16 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { RecordType } from '@/services/api';
 import type { Clock } from '@/services/clock';
+import { ignoreError } from '@/utils/ignoreError';
 
 import {
+  getParentId,
   type LocalRecord,
   type RecordContent,
   type RecordData,
   STORED_TYPES,
   type StoredType,
+  toDeletionMarker,
   toPendingRecord,
 } from './records';
 import type { UserStorage } from './UserStorage';
@@ -27,8 +30,12 @@ export function isValidStoredValue(key: string, value: unknown): boolean {
   );
 }
 
-/** Returns `current` with `records` added. The maps of unchanged types keep their identity. */
-function indexRecords(current: RecordsByType, records: readonly LocalRecord[]): RecordsByType {
+/** Adds `records` and drops `removedRecords`. The maps of unchanged types keep their identity. */
+function indexRecords(
+  current: RecordsByType,
+  records: readonly LocalRecord[],
+  removedRecords: readonly LocalRecord[] = [],
+): RecordsByType {
   const changedMaps = new Map<StoredType, Map<string, LocalRecord>>();
   function getMutableMap(type: StoredType): Map<string, LocalRecord> {
     const map = changedMaps.get(type) ?? new Map<string, LocalRecord>(current[type]);
@@ -40,7 +47,12 @@ function indexRecords(current: RecordsByType, records: readonly LocalRecord[]): 
     getMutableMap(record.type).set(record.data.id, record);
     if (record.type === 'deletion') getMutableMap(record.data.recordType).delete(record.data.id);
   }
+  for (const record of removedRecords) getMutableMap(record.type).delete(record.data.id);
   return { ...current, ...Object.fromEntries(changedMaps) };
+}
+
+function listAllRecords(state: RecordsByType): LocalRecord[] {
+  return STORED_TYPES.flatMap((type): LocalRecord[] => [...state[type].values()]);
 }
 
 const EMPTY_RECORDS = Object.fromEntries<unknown>(
@@ -63,7 +75,8 @@ export class RecordStore {
     const records = [...storedValues]
       .filter(([key]) => key.startsWith(KEY_PREFIX))
       .map(([, value]) => value as LocalRecord);
-    this.state = createStore(() => indexRecords(EMPTY_RECORDS, records));
+    this.state = createStore(() => EMPTY_RECORDS);
+    void this.publishRecords(records);
   }
 
   getRecord<Type extends StoredType>(type: Type, id: string): LocalRecord<Type> | undefined {
@@ -113,9 +126,7 @@ export class RecordStore {
   deleteRecord(id: string): Promise<void> {
     return this.editRecord(id, (previous) => {
       if (!previous || previous.type === 'deletion') return null;
-      const deletedAt = this.clock.getNow().toISOString();
-      const data = { id, recordType: previous.type, localDate: previous.data.localDate, deletedAt };
-      return toPendingRecord({ type: 'deletion', data }, previous);
+      return toDeletionMarker(previous, this.clock.getNow());
     });
   }
 
@@ -127,18 +138,41 @@ export class RecordStore {
       await this.storage.writeValues(
         records.map((record) => [KEY_PREFIX + record.data.id, record]),
       );
-      this.state.setState((current) => indexRecords(current, records));
+      await this.publishRecords(records);
     });
   }
 
-  private async editRecord(
+  /** Like `writeRecords`, for edits by the user: it also requests a sync. */
+  async editRecords(buildRecords: () => readonly LocalRecord[]): Promise<void> {
+    await this.writeRecords(buildRecords);
+    this.onLocalEdit();
+  }
+
+  /**
+   * Adds stored `records` to `state`, and removes the children of deleted records. As on the
+   * server, a child leaves no marker of its own.
+   */
+  private async publishRecords(records: readonly LocalRecord[]): Promise<void> {
+    const state = indexRecords(this.state.getState(), records);
+    const hasDeletion = records.some((record) => record.type === 'deletion');
+    const orphans = (hasDeletion ? listAllRecords(state) : records).filter((record) => {
+      const parentId = getParentId(record);
+      return parentId !== null && state.deletion.has(parentId);
+    });
+    this.state.setState(indexRecords(state, [], orphans));
+    // The parent's marker is stored, so the next launch repeats a removal that fails.
+    await this.storage
+      .removeValues(orphans.map((record) => KEY_PREFIX + record.data.id))
+      .catch(ignoreError);
+  }
+
+  private editRecord(
     id: string,
     buildRecord: (previous: LocalRecord | undefined) => LocalRecord | null,
   ): Promise<void> {
-    await this.writeRecords(() => {
+    return this.editRecords(() => {
       const record = buildRecord(this.findRecord(id));
       return record ? [record] : [];
     });
-    this.onLocalEdit();
   }
 }

@@ -20,6 +20,10 @@ interface SyncFields {
   editVersion: number;
   /** Set on an entry that was split from another one, which two phones had edited. */
   isConflictCopy?: boolean;
+  /** Set on media that this phone captured. Only that phone transcribes a voice note. */
+  isCapturedLocally?: boolean;
+  /** The API's error code for a `rejected` upload, if the API responded. */
+  rejectionCode?: string | null;
 }
 
 export type LocalRecord<Type extends StoredType = StoredType> = {
@@ -43,7 +47,14 @@ export const RECORD_ROUTES: Record<RecordType, RecordRoute> = {
   checkIn: { path: '/check-ins', isPushed: true },
   buriedItem: { path: '/buried-items', isPushed: true },
   noContactPlan: { path: '/no-contact-plans', isPushed: true },
+  media: { path: '/media', isPushed: false },
 };
+
+/** The id of the record whose deletion also removes `record`, or `null` if there is none. */
+export function getParentId(record: RecordContent): string | null {
+  if (record.type === 'media') return record.data.entryId ?? record.data.buriedItemId;
+  return null;
+}
 
 export const STORED_TYPES = [...Object.keys(RECORD_ROUTES), 'deletion'] as StoredType[];
 
@@ -66,4 +77,11 @@ export function toPendingRecord(
 ): LocalRecord {
   const editVersion = (previous?.editVersion ?? 0) + 1;
   return { revision: null, ...previous, ...content, editVersion, syncState: 'pending' };
+}
+
+/** The pending marker that replaces `record`. */
+export function toDeletionMarker(record: LocalRecord<RecordType>, now: Date): LocalRecord {
+  const { id, localDate } = record.data;
+  const data = { id, recordType: record.type, localDate, deletedAt: now.toISOString() };
+  return toPendingRecord({ type: 'deletion', data }, record);
 }

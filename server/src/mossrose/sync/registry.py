@@ -10,6 +10,7 @@ from mossrose.buried_items.schemas import BuriedItem
 from mossrose.check_ins.schemas import CheckIn
 from mossrose.core.schemas import ApiModel
 from mossrose.entries.schemas import Entry
+from mossrose.media.schemas import Media
 from mossrose.no_contact.schemas import NoContactPlan
 from mossrose.sync.schemas import SyncedRecord
 
@@ -19,6 +20,7 @@ class RecordType(StrEnum):
     CHECK_IN = "checkIn"
     BURIED_ITEM = "buriedItem"
     NO_CONTACT_PLAN = "noContactPlan"
+    MEDIA = "media"
 
 
 class EntryChange(ApiModel):
@@ -41,7 +43,12 @@ class NoContactPlanChange(ApiModel):
     record: NoContactPlan
 
 
-RecordChange = EntryChange | CheckInChange | BuriedItemChange | NoContactPlanChange
+class MediaChange(ApiModel):
+    type: Literal[RecordType.MEDIA] = RecordType.MEDIA
+    record: Media
+
+
+RecordChange = EntryChange | CheckInChange | BuriedItemChange | NoContactPlanChange | MediaChange
 
 RECORD_TYPE_BY_SCHEMA: dict[type[SyncedRecord], RecordType] = {
     change.model_fields["record"].annotation: change.model_fields["type"].default
