@@ -5,11 +5,13 @@ import { StyleSheet } from 'react-native';
 
 import { Entrance } from '@/animations/Entrance';
 import { Button } from '@/components/Button';
+import { Row } from '@/components/Flex';
 import { FormTextField } from '@/components/FormTextField';
 import { Screen } from '@/components/Screen';
 import { ThemedText } from '@/components/ThemedText';
 import { useServices } from '@/contexts/ServicesContext';
 import { isAdult, parseBirthYear } from '@/features/account/ageGate';
+import { SupportButton } from '@/features/safety/SupportButton';
 import { WelcomeScene } from '@/features/tombstone/WelcomeScene';
 import { fontFamilies, spacing } from '@/theme';
 
@@ -32,6 +34,11 @@ export function WelcomeScreen(): ReactNode {
 
   return (
     <Screen
+      header={
+        <Row justify="flex-end">
+          <SupportButton />
+        </Row>
+      }
       contentStyle={styles.content}
       footer={
         <>

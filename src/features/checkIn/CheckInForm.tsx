@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ThemedText } from '@/components/ThemedText';
 import { useServices } from '@/contexts/ServicesContext';
+import { useRiskCheck } from '@/features/safety/useRiskCheck';
 import { useUserData } from '@/features/sync/UserDataContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useClockValue } from '@/hooks/useClock';
@@ -40,6 +41,7 @@ interface CheckInValues {
 export function CheckInForm({ onSaved }: { onSaved: () => void }): ReactNode {
   const { records } = useUserData();
   const { clock } = useServices();
+  const checkRisk = useRiskCheck();
   const periodLabel = PERIOD_LABELS[useClockValue(getDayPeriod)];
   const { control, handleSubmit, getValues } = useForm<CheckInValues>({
     defaultValues: { tags: [], note: '' },
@@ -62,6 +64,7 @@ export function CheckInForm({ onSaved }: { onSaved: () => void }): ReactNode {
       });
       playLightHaptic();
       onSaved();
+      checkRisk({ text: note, savedMessage: 'Your check-in is saved' });
     }),
   );
 
