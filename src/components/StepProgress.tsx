@@ -8,6 +8,8 @@ import { Row } from './Flex';
 interface StepProgressProps {
   completedCount: number;
   stepCount: number;
+  /** Partly fills the first incomplete step, from 0 to 1. */
+  nextStepProgress?: number;
   accessibilityLabel: string;
   color?: ColorToken;
 }
@@ -15,6 +17,7 @@ interface StepProgressProps {
 export function StepProgress({
   completedCount,
   stepCount,
+  nextStepProgress = 0,
   accessibilityLabel,
   color = 'primary',
 }: StepProgressProps): ReactNode {
@@ -38,7 +41,19 @@ export function StepProgress({
             borderRadius: radii.pill,
             backgroundColor: index < completedCount ? colors[color] : colors.border,
           }}
-        />
+        >
+          {index === completedCount && (
+            <View
+              style={{
+                width: `${nextStepProgress * 100}%`,
+                height: '100%',
+                borderRadius: radii.pill,
+                backgroundColor: colors[color],
+                opacity: 0.5,
+              }}
+            />
+          )}
+        </View>
       ))}
     </Row>
   );
