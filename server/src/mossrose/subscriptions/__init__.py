@@ -1,1 +1,0 @@
-"""Verification of store purchases, and the entitlement that they give an account."""

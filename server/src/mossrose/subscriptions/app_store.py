@@ -57,7 +57,9 @@ class AppStoreVerifier:
             x509.InvalidVersion,
             verification.VerificationError,
         ) as error:
-            raise InvalidProofError("proof is not a transaction signed by the App Store.") from error
+            raise InvalidProofError(
+                "proof is not a transaction signed by the App Store."
+            ) from error
         if (transaction.bundle_id, transaction.product_id) != (self.bundle_id, PRODUCT_ID):
             raise InvalidProofError
         expires_date = transaction.expires_date

@@ -66,7 +66,9 @@ class PlayStoreVerifier:
                 return await verify_purchase_token(client, proof)
         except (httpx.HTTPError, TimeoutError, ValidationError) as error:
             # The error's message is not logged, because it can contain the purchase token.
-            status = error.response.status_code if isinstance(error, httpx.HTTPStatusError) else None
+            status = (
+                error.response.status_code if isinstance(error, httpx.HTTPStatusError) else None
+            )
             logger.warning("play_store_unavailable", error_type=type(error).__name__, status=status)
             raise StoreUnavailableError from None
 
@@ -87,7 +89,9 @@ async def verify_purchase_token(client: httpx.AsyncClient, purchase_token: str) 
         expires_at = min(expires_at, issued_at)
     elif subscription.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING":
         # Play refunds a purchase that is not acknowledged within three days.
-        response = await client.post(f"subscriptions/{PRODUCT_ID}/{token_path}:acknowledge", json={})
+        response = await client.post(
+            f"subscriptions/{PRODUCT_ID}/{token_path}:acknowledge", json={}
+        )
         response.raise_for_status()
 
     return VerifiedPurchase(
