@@ -5,8 +5,13 @@ import { deviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/Services';
 
 import { browserConnectivity } from './browser/connectivity';
+import { browserFiles } from './browser/files';
+import { browserPhotos } from './browser/photos';
 import { browserSecureStorage } from './browser/secureStorage';
+import { openBrowserSettings } from './browser/systemSettings';
+import { devSettings } from './devSettings';
 import { offsetClock } from './standIns/clock';
+import { addDenialSwitch } from './standIns/mediaPermissions';
 import { addOfflineSwitch } from './standIns/network';
 import { addSocketSwitch } from './standIns/sockets';
 
@@ -20,6 +25,9 @@ declare global {
 /** Replacements for the Expo modules that do not work in a browser. */
 const browserServices: Partial<Services> = {
   connectivity: browserConnectivity,
+  files: browserFiles,
+  openSystemSettings: openBrowserSettings,
+  photos: browserPhotos,
   secureStorage: browserSecureStorage,
 };
 
@@ -32,5 +40,9 @@ export const devServices: Services = {
   ...addOfflineSwitch(platformServices),
   apiUrl: globalThis.devApiUrl ?? `http://${apiHost ?? 'localhost'}:${API_PORT}`,
   clock: offsetClock,
+  mediaPermissions: addDenialSwitch(
+    platformServices.mediaPermissions,
+    () => devSettings.getState().mediaPermissions === 'denied',
+  ),
   sockets: addSocketSwitch(platformServices.sockets),
 };

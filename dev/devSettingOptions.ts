@@ -1,6 +1,9 @@
 /** The dev menu's settings. The first option of each is its default. */
 export const DEV_SETTING_OPTIONS = {
   network: ['online', 'offline'],
+  mediaPermissions: ['device', 'denied'],
+  mediaStorage: ['working', 'failing'],
+  speechToText: ['working', 'failing'],
   realtime: ['server', 'fixedEvents', 'down'],
   dayOffset: [0, 1, 2, 3, 7, 30, -1],
   store: ['available', 'waiting', 'unavailable', 'timeout'],

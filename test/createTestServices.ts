@@ -7,6 +7,9 @@ import type { ApiStandIn } from './api';
 import { FakeBilling } from './fakes/FakeBilling';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeConnectivity } from './fakes/FakeConnectivity';
+import { FakeMediaPermissions } from './fakes/FakeMediaPermissions';
+import { FakePhotos } from './fakes/FakePhotos';
+import { MemoryFiles } from './fakes/MemoryFiles';
 import { MemoryStorage } from './fakes/MemoryStorage';
 
 /** One phone, in memory, that talks to `api`. */
@@ -22,6 +25,10 @@ export function createTestServices(api: ApiStandIn) {
     httpAdapter,
     billing: new FakeBilling(),
     clock: new FakeClock(),
+    files: new MemoryFiles(),
+    mediaPermissions: new FakeMediaPermissions(),
+    openSystemSettings: jest.fn(async () => {}),
+    photos: new FakePhotos(),
     connectivity,
     secureStorage: new MemoryStorage(),
     sockets: new SocketStandIn(),

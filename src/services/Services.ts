@@ -3,7 +3,10 @@ import type { AxiosAdapter } from 'axios';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
+import type { FileStore } from './files';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { MediaPermissions } from './mediaPermissions';
+import type { Photos } from './photos';
 import type { SecureStorage } from './secureStorage';
 import type { Sockets } from './sockets';
 
@@ -14,6 +17,11 @@ export interface Services {
   billing: Billing;
   clock: Clock;
   connectivity: Connectivity;
+  files: FileStore;
+  mediaPermissions: MediaPermissions;
+  /** Opens this app's page in the system settings. */
+  openSystemSettings: () => Promise<void>;
+  photos: Photos;
   secureStorage: SecureStorage;
   sockets: Sockets;
   storage: KeyValueStorage;

@@ -1,10 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 import Constants from 'expo-constants';
+import { Linking } from 'react-native';
 
 import { deviceBilling } from './billing';
 import { deviceClock } from './clock';
 import { deviceConnectivity } from './connectivity';
+import { deviceFiles } from './files';
+import { deviceMediaPermissions } from './mediaPermissions';
+import { devicePhotos } from './photos';
 import { deviceSecureStorage } from './secureStorage';
 import type { Services } from './Services';
 import { deviceSockets } from './sockets';
@@ -16,6 +20,10 @@ export const deviceServices: Services = {
   billing: deviceBilling,
   clock: deviceClock,
   connectivity: deviceConnectivity,
+  files: deviceFiles,
+  mediaPermissions: deviceMediaPermissions,
+  openSystemSettings: () => Linking.openSettings(),
+  photos: devicePhotos,
   secureStorage: deviceSecureStorage,
   sockets: deviceSockets,
   storage: AsyncStorage,

@@ -1,5 +1,6 @@
 from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
@@ -8,9 +9,19 @@ from mossrose.sync.schemas import RecordWrite, SyncedRecord
 
 MAX_ENTRY_TEXT_LENGTH = 10_000
 MAX_TRANSCRIPT_LENGTH = 30_000
+# More than the voice note limit, because several offline devices can each add notes to one entry.
+MAX_NOTE_TRANSCRIPT_COUNT = 12
 
 EntryText = Annotated[str, Field(max_length=MAX_ENTRY_TEXT_LENGTH), NoNul]
 Transcript = Annotated[str, Field(max_length=MAX_TRANSCRIPT_LENGTH), NoNul]
+
+
+class NoteTranscript(ApiModel):
+    """The recognized speech of one voice note. `text` is empty for silence."""
+
+    media_id: UUID
+    text: Transcript
+    is_overflow: bool = Field(description="Whether it did not fit into the entry's text.")
 
 
 class EntryContent(ApiModel):
@@ -18,6 +29,11 @@ class EntryContent(ApiModel):
     text: EntryText
     tags: EmotionTags
     transcript: Transcript | None = None
+    note_transcripts: list[NoteTranscript] = Field(
+        default_factory=list,
+        max_length=MAX_NOTE_TRANSCRIPT_COUNT,
+        exclude_if=lambda transcripts: not transcripts,
+    )
     risk_flag: bool
     created_at: AwareDatetime
 
