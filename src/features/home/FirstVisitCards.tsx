@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -8,29 +7,18 @@ import { Column, Row } from '@/components/Flex';
 import { ThemedText } from '@/components/ThemedText';
 import { ACTIVE_DAY_GAIN } from '@/features/strength/computeStrength';
 import { useStrength } from '@/features/strength/useStrength';
-import { StoneImage } from '@/features/tombstone/StoneImage';
-import { spacing } from '@/theme';
+import { BareStoneImage } from '@/features/tombstone/BareStoneImage';
 
 import { FirstEntryCard } from './FirstEntryCard';
 
 /** Home before the first active day: the bare stone and the two ways to begin. */
 export function FirstVisitCards(): ReactNode {
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
   const { value } = useStrength();
 
   return (
     <>
-      <StoneImage
-        stage={1}
-        width={width}
-        // The margins crop the artwork's empty sky and the end of its fading ground.
-        style={{
-          marginLeft: -spacing.gutter,
-          marginTop: -width * 0.46,
-          marginBottom: -width * 0.06,
-        }}
-      />
+      <BareStoneImage />
       <FirstEntryCard />
       <Card>
         <Row gap="sm" wrap>

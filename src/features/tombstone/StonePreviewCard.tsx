@@ -1,40 +1,53 @@
+import { TabActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Flex';
-import { StepProgress } from '@/components/StepProgress';
 import { ThemedText } from '@/components/ThemedText';
-import { TOMBSTONE_STAGES } from '@/features/strength/computeStrength';
 import { useActiveDates, useStrength } from '@/features/strength/useStrength';
-import { formatCount } from '@/utils/text';
+import { capitalizeText, formatCount } from '@/utils/text';
 
-import { countDaysToNextStage, STAGE_NAMES } from './stages';
-import { StoneImage } from './StoneImage';
+import { StageBar } from './StageBar';
+import { getNextStage, STAGE_NAMES } from './stages';
+import { StonePreviewImage } from './StonePreviewImage';
+import { useBuriedItems } from './useBuriedItems';
+import { useStageGrowth } from './useStageGrowth';
 
 export function StonePreviewCard(): ReactNode {
-  const { tombstoneStage } = useStrength();
-  const remainingDayCount = countDaysToNextStage(useActiveDates().length);
+  const navigation = useNavigation();
+  const { tombstoneStage: stage } = useStrength();
+  const nextStage = getNextStage(stage, useActiveDates().length);
+  const itemCount = useBuriedItems().length;
+  const hasGrown = useStageGrowth().previousStage !== null;
+
+  const title = hasGrown ? 'Your stone grew' : 'Your stone';
+  const itemSummary =
+    itemCount === 0 ? 'Nothing buried yet' : `${formatCount(itemCount, 'thing')} laid to rest`;
+  const growthSummary = nextStage
+    ? `${capitalizeText(nextStage.phrase)} in ${formatCount(nextStage.remainingDayCount, 'more day')}`
+    : 'Fully grown';
 
   return (
-    <Card>
-      <StoneImage stage={tombstoneStage} width={200} style={styles.stone} />
+    <Card
+      accessibilityLabel={`${title}: ${STAGE_NAMES[stage]}. ${itemSummary}. ${growthSummary}.`}
+      onPress={() => navigation.dispatch(TabActions.jumpTo('Tombstone'))}
+    >
+      <StonePreviewImage stage={stage} />
       <Column gap="md" justify="space-between" style={styles.summary}>
         <Column gap="xxs">
-          <ThemedText variant="eyebrow">Your stone</ThemedText>
-          <ThemedText variant="heading">{STAGE_NAMES[tombstoneStage]}</ThemedText>
+          <ThemedText variant="eyebrow" color={hasGrown ? 'success' : 'textTertiary'}>
+            {title}
+          </ThemedText>
+          <ThemedText variant="heading">{STAGE_NAMES[stage]}</ThemedText>
+          <ThemedText variant="small" color="textSecondary">
+            {itemSummary}
+          </ThemedText>
         </Column>
         <Column gap="xs">
-          <StepProgress
-            completedCount={tombstoneStage}
-            stepCount={TOMBSTONE_STAGES.length}
-            color="success"
-            accessibilityLabel={`Stage ${tombstoneStage} of ${TOMBSTONE_STAGES.length}`}
-          />
+          <StageBar stage={stage} nextStageProgress={nextStage?.progress} />
           <ThemedText variant="caption" color="textTertiary">
-            {remainingDayCount === null
-              ? 'Fully grown'
-              : `Grows in ${formatCount(remainingDayCount, 'more day')}`}
+            {growthSummary}
           </ThemedText>
         </Column>
       </Column>
@@ -42,7 +55,4 @@ export function StonePreviewCard(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  stone: { position: 'absolute', right: -14, bottom: -22 },
-  summary: { width: '46%', minHeight: 124 },
-});
+const styles = StyleSheet.create({ summary: { width: '50%', minHeight: 124 } });

@@ -1,5 +1,6 @@
-import { Image, type ImageStyle } from 'expo-image';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { TombstoneStage } from '@/features/strength/computeStrength';
 import { type ColorScheme, useTheme } from '@/theme';
@@ -14,28 +15,19 @@ import stone4Light from '@assets/images/stone-4-light.webp';
 import stone5Dark from '@assets/images/stone-5-dark.webp';
 import stone5Light from '@assets/images/stone-5-light.webp';
 
-const ASPECT_RATIO = 393 / 430;
-
 const SOURCES: Record<ColorScheme, Record<TombstoneStage, number>> = {
   dark: { 1: stone1Dark, 2: stone2Dark, 3: stone3Dark, 4: stone4Dark, 5: stone5Dark },
   light: { 1: stone1Light, 2: stone2Light, 3: stone3Light, 4: stone4Light, 5: stone5Light },
 };
 
-interface StoneImageProps {
-  stage: TombstoneStage;
-  width: number;
-  style?: ImageStyle;
-}
-
 /** A prerendered stone for Home, where hundreds of vector nodes would slow the cold start. */
-export function StoneImage({ stage, width, style }: StoneImageProps): ReactNode {
+export function StonePreviewImage({ stage }: { stage: TombstoneStage }): ReactNode {
   const { scheme } = useTheme();
   return (
-    <Image
-      source={SOURCES[scheme][stage]}
-      accessibilityLabel=""
-      aria-hidden
-      style={[{ width, height: width / ASPECT_RATIO }, style]}
-    />
+    <Image source={SOURCES[scheme][stage]} accessibilityLabel="" aria-hidden style={styles.image} />
   );
 }
+
+const styles = StyleSheet.create({
+  image: { position: 'absolute', right: 0, bottom: 0, width: 195, height: 156 },
+});

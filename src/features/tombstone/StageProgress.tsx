@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { Column, Row } from '@/components/Flex';
+import { ThemedText } from '@/components/ThemedText';
+import type { TombstoneStage } from '@/features/strength/computeStrength';
+import { spacing } from '@/theme';
+import { formatCount } from '@/utils/text';
+
+import { StageBar } from './StageBar';
+import { getNextStage } from './stages';
+
+interface StageProgressProps {
+  stage: TombstoneStage;
+  activeDayCount: number;
+}
+
+export function StageProgress({ stage, activeDayCount }: StageProgressProps): ReactNode {
+  const nextStage = getNextStage(stage, activeDayCount);
+  return (
+    <Column gap="xs">
+      <StageBar stage={stage} nextStageProgress={nextStage?.progress} />
+      <Row justify="space-between" wrap style={{ columnGap: spacing.sm }}>
+        <ThemedText variant="caption" color="textSecondary">
+          {activeDayCount === 0
+            ? 'Each day here counts'
+            : `You came back on ${formatCount(activeDayCount, 'day')}`}
+        </ThemedText>
+        <ThemedText variant="caption" color="textSecondary">
+          {nextStage ? `${nextStage.remainingDayCount} more to ${nextStage.phrase}` : 'Fully grown'}
+        </ThemedText>
+      </Row>
+    </Column>
+  );
+}

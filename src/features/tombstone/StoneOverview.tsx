@@ -1,0 +1,77 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Column, Row } from '@/components/Flex';
+import { ThemedText } from '@/components/ThemedText';
+import { useActiveDates, useStrength } from '@/features/strength/useStrength';
+import { sizes, spacing, useTheme } from '@/theme';
+
+import { BurialCaption } from './BurialCaption';
+import { BurialCardContent } from './BurialCardContent';
+import type { BuriedItemRecord } from './buriedItems';
+import { NewStageMessage } from './NewStageMessage';
+import { StoneScene } from './scene/StoneScene';
+import { StageProgress } from './StageProgress';
+import { STAGE_NAMES } from './stages';
+import { useStageGrowth } from './useStageGrowth';
+
+interface StoneOverviewProps {
+  items: BuriedItemRecord[];
+  /** The item whose burial is playing. */
+  burialItem: BuriedItemRecord | undefined;
+  onBurialEnd: () => void;
+}
+
+/** Everything above the list: the title, the scene, the progress and the main action. */
+export function StoneOverview({ items, burialItem, onBurialEnd }: StoneOverviewProps): ReactNode {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const isFocused = useIsFocused();
+  const { tombstoneStage: stage } = useStrength();
+  const activeDayCount = useActiveDates().length;
+  const { previousStage, markStageSeen } = useStageGrowth();
+
+  // The message outlasts the animation: it stays until the screen loses focus.
+  const [isStageNew, setIsStageNew] = useState(false);
+  const shouldShowMessage = isFocused && (isStageNew || previousStage !== null);
+  if (shouldShowMessage !== isStageNew) setIsStageNew(shouldShowMessage);
+
+  function renderStatus(): ReactNode {
+    if (burialItem) return <BurialCaption />;
+    if (isStageNew) return <NewStageMessage activeDayCount={activeDayCount} />;
+    return <StageProgress stage={stage} activeDayCount={activeDayCount} />;
+  }
+
+  return (
+    <Column>
+      <Row
+        justify="space-between"
+        wrap
+        style={{ minHeight: sizes.touchTarget, alignContent: 'center' }}
+      >
+        <ThemedText role="heading" variant="title">
+          Your stone
+        </ThemedText>
+        <Chip label={`Stage ${stage} · ${STAGE_NAMES[stage]}`} tint={colors.success} />
+      </Row>
+      <StoneScene
+        stage={stage}
+        labels={items.map(({ data }) => data.label)}
+        burialContent={burialItem && <BurialCardContent item={burialItem} />}
+        onBurialEnd={onBurialEnd}
+        previousStage={previousStage}
+        onGrowthEnd={markStageSeen}
+      />
+      <Column gap="sm" style={{ paddingTop: spacing.xxs }}>
+        {renderStatus()}
+        {burialItem ? (
+          <Button label="Skip" variant="secondary" onPress={onBurialEnd} />
+        ) : (
+          <Button label="Bury something" onPress={() => navigation.navigate('Bury', {})} />
+        )}
+      </Column>
+    </Column>
+  );
+}
