@@ -5,6 +5,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useApi } from '@/features/account/SessionContext';
 import { useSessionRefresh } from '@/features/account/useSessionRefresh';
 import { OnlineDataProvider } from '@/features/realtime/OnlineDataProvider';
+import { useBackgroundRiskChecks } from '@/features/safety/useBackgroundRiskChecks';
 import { openUserData } from '@/features/sync/openUserData';
 import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
 import { UserDataContext } from '@/features/sync/UserDataContext';
@@ -15,6 +16,7 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 function BackgroundTasks(): null {
   useSessionRefresh();
   useBackgroundSync();
+  useBackgroundRiskChecks();
   useOrphanItemCleanup();
   return null;
 }

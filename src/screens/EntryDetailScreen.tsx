@@ -12,6 +12,7 @@ import { useConfirm } from '@/contexts/DialogContext';
 import { deleteEntry } from '@/features/journal/entries';
 import { EntrySyncNotice } from '@/features/journal/EntrySyncNotice';
 import { SyncMarker } from '@/features/journal/SyncMarker';
+import { FlaggedEntryNotice } from '@/features/safety/FlaggedEntryNotice';
 import { useRecord, useUserData } from '@/features/sync/UserDataContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useClock';
@@ -66,6 +67,7 @@ export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string
     >
       <ErrorBanner error={deletion.error} />
       <EntrySyncNotice entry={entry} />
+      <FlaggedEntryNotice entry={entry.data} />
       <ThemedText variant="editor" selectable>
         {text}
       </ThemedText>

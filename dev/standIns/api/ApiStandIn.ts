@@ -64,6 +64,7 @@ export class ApiStandIn {
         this.isTokenExpired = false;
         return { token: FIXED_TOKEN, user: this.profile };
       },
+      'POST /risk': () => ({ category: null }),
       'GET /me': () => this.profile,
       'PATCH /me': ({ body }) => Object.assign(this.profile, body),
       'GET /changes': ({ params }) => this.records.getPage(params.cursor, Number(params.limit)),

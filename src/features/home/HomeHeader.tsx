@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Column, Row } from '@/components/Flex';
 import { ThemedText } from '@/components/ThemedText';
 import { useProfile } from '@/features/account/SessionContext';
+import { SupportButton } from '@/features/safety/SupportButton';
 import { useClockValue, useToday } from '@/hooks/useClock';
 import { type DayPeriod, formatDate, getDayPeriod } from '@/utils/dates';
 
@@ -27,6 +28,7 @@ export function HomeHeader({ isFirstVisit }: { isFirstVisit: boolean }): ReactNo
           {isFirstVisit ? 'You made it here.' : greeting}
         </ThemedText>
       </Column>
+      <SupportButton />
     </Row>
   );
 }

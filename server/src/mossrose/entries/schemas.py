@@ -44,3 +44,7 @@ class EntryWrite(EntryContent, RecordWrite):
 
 class Entry(EntryContent, SyncedRecord):
     updated_at: datetime
+
+    def get_irreversible_fields(self) -> set[str]:
+        # A device that has not pulled the flag yet must not clear it.
+        return {"risk_flag"} if self.risk_flag else set()

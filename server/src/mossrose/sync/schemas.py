@@ -16,6 +16,10 @@ class SyncedRecord(ApiModel):
     local_date: date
     revision: SequenceNumber
 
+    def get_irreversible_fields(self) -> set[str]:
+        """Return the fields whose current value no later write may change."""
+        return set()
+
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
 

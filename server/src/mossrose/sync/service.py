@@ -72,7 +72,7 @@ async def put_record(
             return current
         if has_conflict(row, write):
             raise RevisionConflictError(current)
-        fields |= current.model_dump(include=IMMUTABLE_FIELDS)
+        fields |= current.model_dump(include=IMMUTABLE_FIELDS | current.get_irreversible_fields())
 
     # Validation drops the fields that `schema` does not declare.
     record = schema.model_validate(
