@@ -6,6 +6,7 @@ import { clearDevice, TOKEN_KEY } from '@/features/account/sessionStorage';
 import { devServices } from './devServices';
 import type { DevSettings } from './devSettingOptions';
 import { devSettings } from './devSettings';
+import { resetEntitlement } from './standIns/billing';
 
 export const appState = createStore(() => ({ isRunning: false }));
 
@@ -26,6 +27,8 @@ async function restartApp(task?: () => Promise<void>): Promise<void> {
 export const devControls = {
   updateSettings: (settings: Partial<DevSettings>): void => {
     devSettings.setState(settings);
+    // The app sends the store's proof at launch.
+    if (settings.entitlement) void restartApp();
   },
 
   restartApp: (): Promise<void> => restartApp(),
@@ -37,6 +40,7 @@ export const devControls = {
       await clearDevice(devServices);
       const session = await SessionManager.open(devServices);
       await session.signInWithCredential(credential);
+      resetEntitlement(credential);
     }),
 
   expireToken: (): Promise<void> =>

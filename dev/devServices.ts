@@ -10,6 +10,7 @@ import { browserPhotos } from './browser/photos';
 import { browserSecureStorage } from './browser/secureStorage';
 import { openBrowserSettings } from './browser/systemSettings';
 import { devSettings } from './devSettings';
+import { createFakeBilling } from './standIns/billing';
 import { offsetClock } from './standIns/clock';
 import { addDenialSwitch } from './standIns/mediaPermissions';
 import { addOfflineSwitch } from './standIns/network';
@@ -39,6 +40,7 @@ export const devServices: Services = {
   ...platformServices,
   ...addOfflineSwitch(platformServices),
   apiUrl: globalThis.devApiUrl ?? `http://${apiHost ?? 'localhost'}:${API_PORT}`,
+  billing: createFakeBilling(platformServices),
   clock: offsetClock,
   mediaPermissions: addDenialSwitch(
     platformServices.mediaPermissions,

@@ -6,6 +6,7 @@ import { useApi } from '@/features/account/SessionContext';
 import { useSessionRefresh } from '@/features/account/useSessionRefresh';
 import { OnlineDataProvider } from '@/features/realtime/OnlineDataProvider';
 import { useBackgroundRiskChecks } from '@/features/safety/useBackgroundRiskChecks';
+import { useEntitlementRefresh } from '@/features/subscription/useEntitlement';
 import { openUserData } from '@/features/sync/openUserData';
 import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
 import { UserDataContext } from '@/features/sync/UserDataContext';
@@ -15,6 +16,7 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 /** The work that runs for as long as a user is signed in, whichever screen is open. */
 function BackgroundTasks(): null {
   useSessionRefresh();
+  useEntitlementRefresh();
   useBackgroundSync();
   useBackgroundRiskChecks();
   useOrphanItemCleanup();

@@ -8,6 +8,7 @@ import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { MainTabs } from './MainTabs';
 import { accountRoutes, signedOutRoutes } from './routes/accountRoutes';
 import { journalRoutes } from './routes/journalRoutes';
+import { subscriptionRoutes } from './routes/subscriptionRoutes';
 import { tombstoneRoutes } from './routes/tombstoneRoutes';
 import { safetyRoutes } from './routes/safetyRoutes';
 
@@ -34,6 +35,7 @@ export const RootStack = createStackNavigator({
         Tabs: MainTabs,
         ...accountRoutes,
         ...journalRoutes,
+        ...subscriptionRoutes,
         ...tombstoneRoutes,
       },
     },
