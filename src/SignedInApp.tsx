@@ -11,6 +11,7 @@ import { openUserData } from '@/features/sync/openUserData';
 import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
 import { UserDataContext } from '@/features/sync/UserDataContext';
 import { useOrphanItemCleanup } from '@/features/tombstone/useOrphanItemCleanup';
+import { useStageBaseline } from '@/features/tombstone/useStageGrowth';
 import { RootNavigator } from '@/navigation/RootNavigator';
 
 /** The work that runs for as long as a user is signed in, whichever screen is open. */
@@ -20,6 +21,7 @@ function BackgroundTasks(): null {
   useBackgroundSync();
   useBackgroundRiskChecks();
   useOrphanItemCleanup();
+  useStageBaseline();
   return null;
 }
 

@@ -3,12 +3,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { IconName } from '@/components/Icon';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { JournalScreen } from '@/screens/JournalScreen';
+import { TombstoneScreen } from '@/screens/TombstoneScreen';
 
 import { TabBar } from './TabBar';
 
 const TAB_ICONS: Record<string, IconName> = {
   Home: 'home',
   Journal: 'book-open',
+  Tombstone: 'tombstone',
 };
 
 export const MainTabs = createBottomTabNavigator({
@@ -17,5 +19,6 @@ export const MainTabs = createBottomTabNavigator({
   screens: {
     Home: HomeScreen,
     Journal: JournalScreen,
+    Tombstone: TombstoneScreen,
   },
 });

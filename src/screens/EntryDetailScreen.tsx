@@ -14,6 +14,7 @@ import { EntrySyncNotice } from '@/features/journal/EntrySyncNotice';
 import { SyncMarker } from '@/features/journal/SyncMarker';
 import { FlaggedEntryNotice } from '@/features/safety/FlaggedEntryNotice';
 import { useRecord, useUserData } from '@/features/sync/UserDataContext';
+import { EntryBurialButton } from '@/features/tombstone/EntryBurialButton';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useClock';
 import { formatRelativeDate, formatTime } from '@/utils/dates';
@@ -64,6 +65,7 @@ export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string
           <IconButton icon="trash-2" accessibilityLabel="Delete entry" onPress={deletion.run} />
         </ScreenHeader>
       }
+      footer={<EntryBurialButton entryId={entryId} />}
     >
       <ErrorBanner error={deletion.error} />
       <EntrySyncNotice entry={entry} />
