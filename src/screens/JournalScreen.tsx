@@ -1,91 +1,78 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { MessageState } from '@/components/MessageState';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { Skeleton } from '@/components/Skeleton';
+import { ThemedText } from '@/components/ThemedText';
 import { useBottomInset } from '@/components/useBottomInset';
 import { buildJournalRows } from '@/features/journal/buildJournalRows';
 import { DRAFTS } from '@/features/journal/drafts';
+import { JournalEmptyState } from '@/features/journal/JournalEmptyState';
+import { JournalHeader } from '@/features/journal/JournalHeader';
 import { JournalList } from '@/features/journal/JournalList';
+import { searchEntries } from '@/features/journal/searchEntries';
 import { TagFilter } from '@/features/journal/TagFilter';
+import { useJournalEntries } from '@/features/journal/useJournalEntries';
 import { ConnectionBanner } from '@/features/sync/ConnectionBanner';
-import { useIsRestoring } from '@/features/sync/useIsRestoring';
-import { useCollection, useRecords } from '@/features/sync/UserDataContext';
+import { useCollection } from '@/features/sync/UserDataContext';
 import { useToday } from '@/hooks/useClock';
 import type { Emotion } from '@/services/api';
 import { spacing } from '@/theme';
+import { formatCount } from '@/utils/text';
 
 export function JournalScreen(): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const entries = useRecords('entry');
+  const entries = useJournalEntries();
   const drafts = useCollection(DRAFTS);
-  const isRestoring = useIsRestoring();
   const bottomInset = useBottomInset();
-  const [selectedTag, setSelectedTag] = useState<Emotion | null>(null);
+  const [tag, setTag] = useState<Emotion | null>(null);
+  const [inputQuery, setInputQuery] = useState('');
+  const query = useDeferredValue(inputQuery.trim());
 
-  const rows = buildJournalRows(
-    [...entries.values()].filter(({ data }) => !selectedTag || data.tags.includes(selectedTag)),
-    selectedTag ? [] : [...drafts.values()],
-    today,
-  );
-
-  function openEditor(): void {
-    navigation.navigate('EntryEditor', {});
-  }
-
-  function renderEmptyState(): ReactNode {
-    if (isRestoring) return <Skeleton accessibilityLabel="Opening your journal" />;
-    if (selectedTag) {
-      return (
-        <MessageState
-          title="Nothing here yet."
-          message={`None of your entries is tagged ${selectedTag}.`}
-          action={{ label: 'Show all entries', onPress: () => setSelectedTag(null) }}
-        />
-      );
-    }
-    return (
-      <MessageState
-        title="What do you need to put down?"
-        message="One sentence is enough, and only you will read it."
-        action={{ label: 'Write your first entry', icon: 'feather', onPress: openEditor }}
-      />
-    );
-  }
+  const hasQuery = query !== '';
+  const matches = searchEntries(entries, { query, tag });
+  const rows = buildJournalRows(matches, hasQuery || tag ? [] : [...drafts.values()], today);
 
   return (
     <Screen
       layout={rows.length > 0 ? 'list' : 'scroll'}
       header={
         <>
-          <ScreenHeader title="Journal" leading="none" />
-          {entries.size > 0 && <TagFilter selectedTag={selectedTag} onChange={setSelectedTag} />}
+          <JournalHeader query={inputQuery} onQueryChange={setInputQuery} />
+          {entries.length > 0 && <TagFilter selectedTag={tag} onChange={setTag} />}
           <ConnectionBanner />
+          {hasQuery && matches.length > 0 && (
+            <ThemedText variant="small" color="textSecondary" aria-live="polite">
+              Found in {formatCount(matches.length, 'entry', 'entries')}
+            </ThemedText>
+          )}
         </>
       }
     >
       {rows.length > 0 ? (
-        <>
-          <JournalList key={selectedTag} rows={rows} today={today} />
-          <Button
-            label="Write"
-            icon="feather"
-            onPress={openEditor}
-            style={{
-              position: 'absolute',
-              right: spacing.gutter,
-              bottom: bottomInset,
-              paddingHorizontal: spacing.gutter,
-            }}
-          />
-        </>
+        <JournalList rows={rows} filter={{ query, tag }} today={today} />
       ) : (
-        renderEmptyState()
+        <JournalEmptyState
+          hasQuery={hasQuery}
+          tag={tag}
+          onClearQuery={() => setInputQuery('')}
+          onClearTag={() => setTag(null)}
+        />
+      )}
+      {rows.length > 0 && !hasQuery && (
+        <Button
+          label="Write"
+          icon="feather"
+          onPress={() => navigation.navigate('EntryEditor', {})}
+          style={[styles.writeButton, { bottom: bottomInset }]}
+        />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  writeButton: { position: 'absolute', right: spacing.gutter, paddingHorizontal: spacing.gutter },
+});

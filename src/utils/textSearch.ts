@@ -13,10 +13,10 @@ const IGNORED_CHARACTERS =
 const IGNORED_CHARACTER = new RegExp(`[${IGNORED_CHARACTERS}]`, 'g');
 const IGNORED_RUN_SOURCE = `[${IGNORED_CHARACTERS}]*`;
 
-// Latin through Arabic, then the Latin and Greek extensions.
+// Latin through Arabic, then the Latin and Greek extensions through the negated operators.
 const ACCENTED_CODE_POINT_RANGES = [
   [0x00c0, 0x06ff],
-  [0x1e00, 0x1fff],
+  [0x1e00, 0x22ff],
 ] as const;
 
 // Unicode defines no decomposition for these.

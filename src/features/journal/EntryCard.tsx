@@ -4,23 +4,23 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { EmotionChips } from '@/components/EmotionChips';
 import { Column, Row } from '@/components/Flex';
+import { HighlightedText } from '@/components/HighlightedText';
 import { ThemedText } from '@/components/ThemedText';
 import type { LocalRecord } from '@/features/sync/records';
 import { useTheme } from '@/theme';
 import { formatRelativeDate, formatTime, type LocalDate } from '@/utils/dates';
-import { cleanText } from '@/utils/text';
 
+import { buildExcerpt } from './buildExcerpt';
 import { SyncMarker } from './SyncMarker';
-
-// More than three lines hold, so that the text engine never lays out a whole entry.
-const PREVIEW_LENGTH = 240;
 
 interface EntryCardProps {
   entry: LocalRecord<'entry'>;
   today: LocalDate;
+  /** Shows the passage that matches this search, in place of the entry's beginning. */
+  query?: string;
 }
 
-export function EntryCard({ entry, today }: EntryCardProps): ReactNode {
+export function EntryCard({ entry, today, query = '' }: EntryCardProps): ReactNode {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { id, text, tags, localDate, createdAt } = entry.data;
@@ -39,9 +39,7 @@ export function EntryCard({ entry, today }: EntryCardProps): ReactNode {
           {formatTime(createdAt)}
         </ThemedText>
       </Row>
-      <ThemedText color="textSecondary" numberOfLines={3}>
-        {cleanText(text.slice(0, PREVIEW_LENGTH)).replace(/\s+/g, ' ')}
-      </ThemedText>
+      <HighlightedText {...buildExcerpt(text, query)} color="textSecondary" numberOfLines={3} />
       {entry.isConflictCopy && (
         <ThemedText variant="caption" color="highlight">
           Edited on two phones. Both versions are kept.

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { MessageState } from '@/components/MessageState';
+import { Skeleton } from '@/components/Skeleton';
+import { useIsRestoring } from '@/features/sync/useIsRestoring';
+import type { Emotion } from '@/services/api';
+
+interface JournalEmptyStateProps {
+  hasQuery: boolean;
+  tag: Emotion | null;
+  onClearQuery: () => void;
+  onClearTag: () => void;
+}
+
+export function JournalEmptyState({
+  hasQuery,
+  tag,
+  onClearQuery,
+  onClearTag,
+}: JournalEmptyStateProps): ReactNode {
+  const navigation = useNavigation();
+  const isRestoring = useIsRestoring();
+
+  if (isRestoring) return <Skeleton accessibilityLabel="Opening your journal" />;
+  if (hasQuery && tag) {
+    return (
+      <MessageState
+        title="Nothing with those words."
+        message={`We only looked in entries tagged ${tag}.`}
+        action={{ label: 'Search all entries', onPress: onClearTag }}
+      />
+    );
+  }
+  if (hasQuery) {
+    return (
+      <MessageState
+        title="Nothing with those words."
+        message="Try fewer words, or just the start of one."
+        action={{ label: 'Clear search', onPress: onClearQuery }}
+      />
+    );
+  }
+  if (tag) {
+    return (
+      <MessageState
+        title="Nothing here yet."
+        message={`None of your entries is tagged ${tag}.`}
+        action={{ label: 'Show all entries', onPress: onClearTag }}
+      />
+    );
+  }
+  return (
+    <MessageState
+      title="What do you need to put down?"
+      message="One sentence is enough, and only you will read it."
+      action={{
+        label: 'Write your first entry',
+        icon: 'feather',
+        onPress: () => navigation.navigate('EntryEditor', {}),
+      }}
+    />
+  );
+}

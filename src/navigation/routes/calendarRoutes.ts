@@ -1,0 +1,3 @@
+import { CalendarScreen } from '@/screens/CalendarScreen';
+
+export const calendarRoutes = { Calendar: CalendarScreen };

@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+
+import { screen } from '@testing-library/react-native';
+
+import { buildCheckIn, buildEntry, type SeedRecord } from '@test/records';
+import { enterText, pressControl, renderApp } from '@test/renderApp';
+
+const CAFE_ENTRY = buildEntry({
+  text: 'Past our Café.',
+  tags: ['longing'],
+  localDate: '2027-01-05',
+});
+const RECORDS = [
+  CAFE_ENTRY,
+  buildEntry({ text: 'Rain all day.', tags: ['sadness'], localDate: '2027-01-07' }),
+  buildEntry({ text: 'A quiet holiday.', localDate: '2026-12-25' }),
+  buildCheckIn({ mood: 2, note: 'Slept badly.', localDate: '2027-01-05' }),
+];
+
+async function openJournal(extraRecords: SeedRecord[] = []) {
+  await renderApp({ records: [...RECORDS, ...extraRecords] });
+  await pressControl('Journal', 'tab');
+}
+
+async function searchJournal(query: string) {
+  await pressControl('Search');
+  await enterText('Search your journal', query);
+}
+
+it('shows only the entries with the selected tag', async () => {
+  await openJournal();
+
+  await pressControl('Longing', 'radio');
+
+  expect(screen.getByTestId('entry-card')).toHaveTextContent(/Past our Café/);
+});
+
+it('leaves a buried entry out', async () => {
+  const { id: entryId, localDate, createdAt: buriedAt } = CAFE_ENTRY.data;
+  const data = {
+    id: randomUUID(),
+    label: 'That walk',
+    entryId,
+    photoMediaId: null,
+    localDate,
+    buriedAt,
+  };
+
+  await openJournal([{ type: 'buriedItem', data }]);
+
+  expect(screen.getAllByTestId('entry-card')).toHaveLength(2);
+  expect(screen.queryByText(/Past our Café/)).toBeNull();
+});
+
+it('highlights a match as the entry spells it', async () => {
+  await openJournal();
+
+  await searchJournal('cafe');
+
+  expect(screen.getByTestId('highlight')).toHaveTextContent('Café');
+});
+
+it('offers to search all entries when the tag hides every match', async () => {
+  await openJournal();
+  await pressControl('Sadness', 'radio');
+  await searchJournal('cafe');
+
+  await pressControl('Search all entries');
+
+  expect(screen.getByText('Found in 1 entry')).toBeOnTheScreen();
+});
+
+it('shows every entry again when the search closes', async () => {
+  await openJournal();
+  await searchJournal('cafe');
+
+  await pressControl('Close search');
+
+  expect(screen.getAllByTestId('entry-card')).toHaveLength(3);
+});
+
+it('opens a day’s entries and check-ins from the calendar', async () => {
+  await openJournal();
+  await pressControl('Calendar');
+
+  await pressControl('Tuesday 5 January, Heavy, 1 entry', 'radio');
+
+  expect(screen.getByText('Past our Café.')).toBeOnTheScreen();
+  expect(screen.getByText('Slept badly.')).toBeOnTheScreen();
+});
+
+it('selects the last active day of the previous month', async () => {
+  await openJournal();
+  await pressControl('Calendar');
+
+  await pressControl('Previous month');
+
+  expect(screen.getByRole('radio', { name: 'Friday 25 December, 1 entry' })).toBeChecked();
+});
