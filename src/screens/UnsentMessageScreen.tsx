@@ -1,0 +1,61 @@
+import { type ReactNode, useState } from 'react';
+
+import { playLightHaptic } from '@/animations/haptics';
+import { useConfirm } from '@/contexts/DialogContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { MessageComposer } from '@/features/noContact/MessageComposer';
+import { OutcomeChooser } from '@/features/noContact/OutcomeChooser';
+import { OUTCOME_LABELS, OutcomeSummary } from '@/features/noContact/OutcomeSummary';
+import {
+  applyMessageOutcome,
+  createMessageRecordIds,
+  type MessageOutcome,
+} from '@/features/noContact/unsentMessage';
+import { useUnsentMessage } from '@/features/noContact/useUnsentMessage';
+import { useRiskCheck } from '@/features/safety/useRiskCheck';
+import { useUserData } from '@/features/sync/UserDataContext';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+
+const DISCARD_DIALOG = {
+  title: 'Discard this message?',
+  message: 'These words will be gone for good.',
+  confirmLabel: 'Discard message',
+  cancelLabel: 'Not yet',
+  isDestructive: true,
+};
+
+export function UnsentMessageScreen(): ReactNode {
+  const userData = useUserData();
+  const { clock } = useServices();
+  const confirm = useConfirm();
+  const checkRisk = useRiskCheck();
+  const message = useUnsentMessage();
+  const [recordIds] = useState(createMessageRecordIds);
+  const [isComposing, setIsComposing] = useState(true);
+  const [appliedOutcome, setAppliedOutcome] = useState<MessageOutcome | null>(null);
+  const { text, storageError } = message;
+  useDiscardConfirmation(() => storageError !== null && appliedOutcome === null);
+
+  const choice = useAsyncAction(async (outcome: MessageOutcome) => {
+    if (outcome === 'discard' && !(await confirm(DISCARD_DIALOG))) return;
+    const content = { ...recordIds, text };
+    const entryId = await applyMessageOutcome(userData, content, outcome, clock.getNow());
+    playLightHaptic();
+    setAppliedOutcome(outcome);
+    const savedMessage = outcome === 'discard' ? undefined : OUTCOME_LABELS[outcome];
+    checkRisk({ text, entryId, savedMessage });
+  });
+
+  if (appliedOutcome) return <OutcomeSummary outcome={appliedOutcome} />;
+  if (isComposing)
+    return <MessageComposer message={message} onDone={() => setIsComposing(false)} />;
+  return (
+    <OutcomeChooser
+      text={text}
+      error={choice.error}
+      onChoose={choice.run}
+      onBack={() => setIsComposing(true)}
+    />
+  );
+}
