@@ -7,7 +7,9 @@ import { OnboardingScreen } from '@/screens/OnboardingScreen';
 
 import { MainTabs } from './MainTabs';
 import { accountRoutes, signedOutRoutes } from './routes/accountRoutes';
+import { calendarRoutes } from './routes/calendarRoutes';
 import { journalRoutes } from './routes/journalRoutes';
+import { noContactRoutes } from './routes/noContactRoutes';
 import { subscriptionRoutes } from './routes/subscriptionRoutes';
 import { tombstoneRoutes } from './routes/tombstoneRoutes';
 import { safetyRoutes } from './routes/safetyRoutes';
@@ -35,6 +37,8 @@ export const RootStack = createStackNavigator({
         Tabs: MainTabs,
         ...accountRoutes,
         ...journalRoutes,
+        ...calendarRoutes,
+        ...noContactRoutes,
         ...subscriptionRoutes,
         ...tombstoneRoutes,
       },

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { Entrance } from '@/animations/Entrance';
+import { Row } from '@/components/Flex';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { FirstEntryCard } from '@/features/home/FirstEntryCard';
 import { FirstVisitCards } from '@/features/home/FirstVisitCards';
 import { HomeHeader } from '@/features/home/HomeHeader';
 import { HopefulNote } from '@/features/home/HopefulNote';
+import { BeforeYouTextCard } from '@/features/noContact/BeforeYouTextCard';
 import { StrengthCard } from '@/features/strength/StrengthCard';
 import { useActiveDates } from '@/features/strength/useStrength';
 import { ConnectionBanner } from '@/features/sync/ConnectionBanner';
@@ -43,6 +45,9 @@ export function HomeScreen(): ReactNode {
             <FirstVisitCards />
           )}
           <HopefulNote />
+          <Row gap="sm">
+            <BeforeYouTextCard />
+          </Row>
         </Entrance>
       )}
     </Screen>
