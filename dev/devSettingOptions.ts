@@ -5,6 +5,7 @@ export const DEV_SETTING_OPTIONS = {
   mediaStorage: ['working', 'failing'],
   speechToText: ['working', 'failing'],
   realtime: ['server', 'fixedEvents', 'down'],
+  languageModel: ['normal', 'slow', 'invalid', 'refusing'],
   dayOffset: [0, 1, 2, 3, 7, 30, -1],
   store: ['available', 'waiting', 'unavailable', 'timeout'],
   purchase: ['approved', 'pending', 'cancelled', 'refused', 'timeout'],
