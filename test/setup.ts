@@ -23,8 +23,13 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => {
-  const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
-  return { getRandomBytes: randomBytes, randomUUID };
+  const { hash, randomBytes, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: (algorithm: string, text: string) => Promise.resolve(hash(algorithm, text)),
+    getRandomBytes: randomBytes,
+    randomUUID,
+  };
 });
 // FlashList measures native views, and the Jest setup that it ships does not load.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
