@@ -5,6 +5,7 @@ import { deviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/Services';
 
 import { browserConnectivity } from './browser/connectivity';
+import { BrowserDateTimePicker } from './browser/DateTimePicker';
 import { browserFiles } from './browser/files';
 import { browserPhotos } from './browser/photos';
 import { browserSecureStorage } from './browser/secureStorage';
@@ -26,6 +27,7 @@ declare global {
 /** Replacements for the Expo modules that do not work in a browser. */
 const browserServices: Partial<Services> = {
   connectivity: browserConnectivity,
+  DateTimePicker: BrowserDateTimePicker,
   files: browserFiles,
   openSystemSettings: openBrowserSettings,
   photos: browserPhotos,

@@ -1,7 +1,8 @@
-/** Generates the app's API types, enum values and limits from server/openapi.json. */
-import { readFileSync, writeFileSync } from 'node:fs';
+/** Generates the app's API types, enums and limits from server/openapi.json, and copies the legal texts. */
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 
 const SCHEMA_PATH = './server/openapi.json';
+const LEGAL_TEXTS_PATH = './server/src/mossrose/pages/legal.json';
 const OUTPUT_DIRECTORY = 'src/services/api/generated';
 const LIMIT_KEYWORDS = ['maxLength', 'maxItems', 'minimum', 'maximum'];
 
@@ -41,6 +42,7 @@ async function generateApi(): Promise<void> {
     plugins: ['@hey-api/typescript'],
     logs: { level: 'silent', file: false },
   });
+  copyFileSync(LEGAL_TEXTS_PATH, `${OUTPUT_DIRECTORY}/legal.gen.json`);
 
   const { components } = JSON.parse(readFileSync(SCHEMA_PATH, 'utf8')) as {
     components: { schemas: Record<string, Schema> };

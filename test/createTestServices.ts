@@ -7,6 +7,7 @@ import type { ApiStandIn } from './api';
 import { FakeBilling } from './fakes/FakeBilling';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeConnectivity } from './fakes/FakeConnectivity';
+import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { FakeMediaPermissions } from './fakes/FakeMediaPermissions';
 import { FakePhotos } from './fakes/FakePhotos';
 import { MemoryFiles } from './fakes/MemoryFiles';
@@ -25,6 +26,7 @@ export function createTestServices(api: ApiStandIn) {
     httpAdapter,
     billing: new FakeBilling(),
     clock: new FakeClock(),
+    DateTimePicker: FakeDateTimePicker,
     files: new MemoryFiles(),
     mediaPermissions: new FakeMediaPermissions(),
     openSystemSettings: jest.fn(async () => {}),

@@ -9,6 +9,7 @@ import { MainTabs } from './MainTabs';
 import { accountRoutes, signedOutRoutes } from './routes/accountRoutes';
 import { calendarRoutes } from './routes/calendarRoutes';
 import { journalRoutes } from './routes/journalRoutes';
+import { legalRoutes } from './routes/legalRoutes';
 import { noContactRoutes } from './routes/noContactRoutes';
 import { subscriptionRoutes } from './routes/subscriptionRoutes';
 import { tombstoneRoutes } from './routes/tombstoneRoutes';
@@ -44,7 +45,7 @@ export const RootStack = createStackNavigator({
       },
     },
     // Last, because the first available screen is the initial one.
-    Shared: { screens: safetyRoutes },
+    Shared: { screens: { ...safetyRoutes, ...legalRoutes } },
   },
 });
 

@@ -1,8 +1,10 @@
 import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
+import type { DateTimePickerProps } from './DateTimePicker';
 import type { FileStore } from './files';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { MediaPermissions } from './mediaPermissions';
@@ -17,6 +19,7 @@ export interface Services {
   billing: Billing;
   clock: Clock;
   connectivity: Connectivity;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   files: FileStore;
   mediaPermissions: MediaPermissions;
   /** Opens this app's page in the system settings. */

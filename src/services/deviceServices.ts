@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { deviceBilling } from './billing';
 import { deviceClock } from './clock';
 import { deviceConnectivity } from './connectivity';
+import { DeviceDateTimePicker } from './DateTimePicker';
 import { deviceFiles } from './files';
 import { deviceMediaPermissions } from './mediaPermissions';
 import { devicePhotos } from './photos';
@@ -20,6 +21,7 @@ export const deviceServices: Services = {
   billing: deviceBilling,
   clock: deviceClock,
   connectivity: deviceConnectivity,
+  DateTimePicker: DeviceDateTimePicker,
   files: deviceFiles,
   mediaPermissions: deviceMediaPermissions,
   openSystemSettings: () => Linking.openSettings(),
