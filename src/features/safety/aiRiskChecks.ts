@@ -46,11 +46,7 @@ async function requestCategory(
   return API_ENUMS.RiskCategory.find((category) => category === data?.category) ?? null;
 }
 
-async function runCheck(
-  dependencies: AiCheckDependencies,
-  entryId: string,
-  { hasKeywordFlag }: PendingCheck,
-): Promise<void> {
+async function runCheck(dependencies: AiCheckDependencies, entryId: string): Promise<void> {
   const { session, userData, onUnstoredFlag } = dependencies;
   const category = await requestCategory(dependencies, entryId).catch(async (error: unknown) => {
     if (!hasErrorCode(error, 'ai_consent_required')) throw error;
@@ -60,11 +56,14 @@ async function runCheck(
   });
 
   const { records, localData } = userData;
-  if (category === null || hasKeywordFlag || !records.getRecord('entry', entryId)) return;
-  if (localData.getItems(RISK_FLAGS).get(entryId)?.category === category) return;
-  await localData
-    .setItem(RISK_FLAGS, entryId, { category, isShown: false })
-    .catch(() => onUnstoredFlag(category));
+  if (category === null || !records.getRecord('entry', entryId)) return;
+  // Read after the request, during which an edit may have opened the sheet.
+  const isShown = localData.getItems(PENDING_AI_CHECKS).get(entryId)?.hasKeywordFlag ?? false;
+  const storedFlag = localData.getItems(RISK_FLAGS).get(entryId);
+  if (storedFlag && (isShown || storedFlag.category === category)) return;
+  await localData.setItem(RISK_FLAGS, entryId, { category, isShown }).catch(() => {
+    if (!isShown) onUnstoredFlag(category);
+  });
 }
 
 /**
@@ -82,7 +81,7 @@ export async function runPendingAiChecks(
     const failureCount = check.failureCount + 1;
     let shouldRetry = false;
     try {
-      await runCheck(dependencies, entryId, check);
+      await runCheck(dependencies, entryId);
     } catch (error) {
       const isModelFailure = hasErrorCode(error, 'language_model_unavailable');
       if (!isModelFailure && !isRejection(error)) throw error;

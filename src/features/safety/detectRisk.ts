@@ -67,11 +67,15 @@ function isFlagged(category: RiskCategory, labels: PhraseLabel[]): boolean {
   );
 }
 
+/** Compiles the phrases on the first call, which keeps that work out of the app's cold start. */
+export function loadRiskPhrases(): AutomatonState<PhraseLabel> {
+  startState ??= buildStartState();
+  return startState;
+}
+
 /** Returns the highest-priority risk category that English `text` suggests, or null for none. */
 export function detectRisk(text: string): RiskCategory | null {
-  // Built on first use to keep it out of the app's cold start.
-  startState ??= buildStartState();
   const tokens = tokenizeText(text).concat(SENTENCE_END_TOKEN);
-  const labels = getUncancelledLabels(findMatches(startState, tokens), tokens.length);
+  const labels = getUncancelledLabels(findMatches(loadRiskPhrases(), tokens), tokens.length);
   return CATEGORIES_BY_PRIORITY.find((category) => isFlagged(category, labels)) ?? null;
 }

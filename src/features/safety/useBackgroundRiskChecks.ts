@@ -8,9 +8,20 @@ import { createSerialQueue } from '@/utils/createSerialQueue';
 import { ignoreError } from '@/utils/ignoreError';
 
 import { PENDING_AI_CHECKS, runPendingAiChecks } from './aiRiskChecks';
+import { loadRiskPhrases } from './detectRisk';
 import { openSupportForEntry } from './openSupport';
 import { reconcileRiskFlags, RISK_FLAGS } from './riskFlags';
 import { useLateFlagDelivery } from './useLateFlagDelivery';
+
+// After the first screen has settled, and before anyone can have written and saved.
+const PHRASE_PRELOAD_DELAY_MS = 2000;
+
+function usePhrasePreload(): void {
+  useEffect(() => {
+    const timer = setTimeout(loadRiskPhrases, PHRASE_PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+}
 
 /** A new check runs at once. A failed one waits for a launch, a reconnect or the foreground. */
 function useAiCheckQueue(): void {
@@ -46,6 +57,7 @@ function useFlagReconciliation(): void {
 
 /** Finishes the work that `useRiskCheck` starts, whichever screen is open and across restarts. */
 export function useBackgroundRiskChecks(): void {
+  usePhrasePreload();
   useAiCheckQueue();
   useFlagReconciliation();
   useLateFlagDelivery();
