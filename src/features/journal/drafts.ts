@@ -1,12 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 
+import { type Attachment, selectUnsentMedia } from '@/features/media/attachments';
 import { defineCollection, type LocalDataStore } from '@/features/sync/LocalDataStore';
-import type { RecordData } from '@/features/sync/records';
+import type { LocalRecord } from '@/features/sync/records';
+import type { RecordStore } from '@/features/sync/RecordStore';
+import type { TranscribedText } from '@/features/voice/transcripts';
 import type { Emotion } from '@/services/api';
 
-export interface EntryValues {
-  text: string;
+export interface EntryValues extends TranscribedText {
   tags: Emotion[];
+  /** Media that is not part of the saved entry yet. */
+  addedMedia?: Attachment[];
+  /** Media of the saved entry that saving will delete. */
+  removedMediaIds?: string[];
 }
 
 export interface Draft extends EntryValues {
@@ -20,11 +26,29 @@ export interface Draft extends EntryValues {
 /** Drafts by `entryId`. */
 export const DRAFTS = defineCollection<Draft>('drafts');
 
-/** Keeps `entry` as the draft of a new entry, since a deleted id cannot be written again. */
-export function preserveAsDraft(
+/**
+ * Keeps the unsynced text and media of an entry that another device deleted. They become the draft
+ * of a new entry, since a deleted id cannot be written again.
+ */
+export async function preserveAsDraft(
+  records: RecordStore,
   localData: LocalDataStore,
-  { text, tags, updatedAt }: RecordData<'entry'>,
+  { data: entry, syncState }: LocalRecord<'entry'>,
 ): Promise<void> {
+  const addedMedia = selectUnsentMedia(records.listRecords('media'), entry.id).map(
+    (record) => record.data,
+  );
+  const isTextSynced = syncState === 'synced';
+  if (isTextSynced && addedMedia.length === 0) return;
+
+  const { text, noteTranscripts, tags, updatedAt } = entry;
   const entryId = randomUUID();
-  return localData.setItem(DRAFTS, entryId, { entryId, text, tags, baseRevision: null, updatedAt });
+  await localData.setItem(DRAFTS, entryId, {
+    ...(isTextSynced ? { text: '' } : { text, noteTranscripts }),
+    entryId,
+    tags,
+    addedMedia,
+    baseRevision: null,
+    updatedAt,
+  });
 }

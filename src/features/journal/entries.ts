@@ -1,35 +1,65 @@
 import { randomUUID } from 'expo-crypto';
 
+import { buildMediaRecord } from '@/features/media/attachments';
 import type { UserData } from '@/features/sync/openUserData';
+import { type LocalRecord, toDeletionMarker, toPendingRecord } from '@/features/sync/records';
+import type { RecordStore } from '@/features/sync/RecordStore';
+import { joinTranscripts } from '@/features/voice/transcripts';
 import { toLocalDate } from '@/utils/dates';
 import { ignoreError } from '@/utils/ignoreError';
 import { cleanText } from '@/utils/text';
 
 import { type Draft, DRAFTS } from './drafts';
 
-/** Stores `draft` as an entry and returns the entry's id. It never waits for the network. */
-export async function saveEntry(
-  { records, localData }: UserData,
-  draft: Omit<Draft, 'updatedAt'>,
+type DraftContent = Omit<Draft, 'updatedAt'>;
+
+/** The entry with `id`, its new media, and the markers of its removed media. */
+function buildEntryRecords(
+  records: RecordStore,
+  id: string,
+  draft: DraftContent,
   now: Date,
-): Promise<string> {
-  // Another device may have deleted the entry while it was open here.
-  const id = records.getRecord('deletion', draft.entryId) ? randomUUID() : draft.entryId;
+): LocalRecord[] {
+  const { addedMedia = [], removedMediaIds = [], noteTranscripts = [] } = draft;
+  const previous = records.getRecord('entry', id);
   const data = {
     id,
-    transcript: null,
     riskFlag: false,
     localDate: toLocalDate(now),
     createdAt: now.toISOString(),
-    ...records.getRecord('entry', id)?.data,
+    ...previous?.data,
     text: cleanText(draft.text),
     tags: draft.tags,
+    noteTranscripts,
+    transcript: joinTranscripts(noteTranscripts),
     updatedAt: now.toISOString(),
   };
-  await records.saveRecord(
-    { type: 'entry', data },
-    id === draft.entryId ? draft.baseRevision : null,
-  );
+  const revision = previous ? draft.baseRevision : null;
+  return [
+    { ...toPendingRecord({ type: 'entry', data }, previous), revision },
+    ...addedMedia
+      .filter((attachment) => !records.findRecord(attachment.id))
+      .map((attachment) =>
+        buildMediaRecord(attachment, { entryId: id, localDate: data.localDate }),
+      ),
+    ...removedMediaIds
+      .flatMap((mediaId) => records.getRecord('media', mediaId) ?? [])
+      .map((record) => toDeletionMarker(record, now)),
+  ];
+}
+
+/** Stores `draft` as an entry and returns the entry's id. It never waits for the network. */
+export async function saveEntry(
+  { records, localData }: UserData,
+  draft: DraftContent,
+  now: Date,
+): Promise<string> {
+  let id = draft.entryId;
+  await records.editRecords(() => {
+    // Another device may have deleted the entry while it was open here.
+    if (records.getRecord('deletion', id)) id = randomUUID();
+    return buildEntryRecords(records, id, draft, now);
+  });
   // The entry is stored. A leftover draft would only reopen the same entry with the same text.
   await localData.removeItem(DRAFTS, draft.entryId).catch(ignoreError);
   return id;

@@ -37,9 +37,22 @@ export class LocalDataStore {
   }
 
   setItem<Value>(collection: Collection<Value>, id: string, value: Value): Promise<void> {
+    return this.storage.enqueueWrite(() => this.writeItem(collection, id, value));
+  }
+
+  /**
+   * Merges the fields that `getChanges` derives from the item's latest value. Nothing is written
+   * when the item is gone or `getChanges` returns `null`.
+   */
+  updateItem<Value extends object>(
+    collection: Collection<Value>,
+    id: string,
+    getChanges: (value: Value) => Partial<Value> | null,
+  ): Promise<void> {
     return this.storage.enqueueWrite(async () => {
-      await this.storage.writeValues([[`local:${collection.name}:${id}`, value]]);
-      this.state.setState({ [collection.name]: new Map(this.getItems(collection)).set(id, value) });
+      const value = this.getItems(collection).get(id);
+      const changes = value && getChanges(value);
+      if (changes) await this.writeItem(collection, id, { ...value, ...changes });
     });
   }
 
@@ -50,5 +63,14 @@ export class LocalDataStore {
       await this.storage.removeValues([`local:${collection.name}:${id}`]);
       this.state.setState({ [collection.name]: items });
     });
+  }
+
+  private async writeItem<Value>(
+    collection: Collection<Value>,
+    id: string,
+    value: Value,
+  ): Promise<void> {
+    await this.storage.writeValues([[`local:${collection.name}:${id}`, value]]);
+    this.state.setState({ [collection.name]: new Map(this.getItems(collection)).set(id, value) });
   }
 }

@@ -1,8 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
 import { preserveAsDraft } from '@/features/journal/drafts';
+import { MediaFiles } from '@/features/media/MediaFiles';
+import { UploadQueue } from '@/features/media/UploadQueue';
+import { TranscriptionQueue } from '@/features/voice/TranscriptionQueue';
 import type { ApiClient } from '@/services/api';
 import type { Services } from '@/services/Services';
+import { ignoreError } from '@/utils/ignoreError';
 
 import { LocalDataStore } from './LocalDataStore';
 import { isValidStoredValue, RecordStore } from './RecordStore';
@@ -15,12 +19,15 @@ export interface UserData {
   records: RecordStore;
   localData: LocalDataStore;
   syncEngine: SyncEngine;
+  mediaFiles: MediaFiles;
+  uploads: UploadQueue;
+  transcriptions: TranscriptionQueue;
   /** Stops sync and refuses further writes. Call it before clearing the device. */
   close: () => Promise<void>;
 }
 
 interface OpenOptions {
-  services: Pick<Services, 'storage' | 'clock' | 'connectivity'>;
+  services: Pick<Services, 'storage' | 'clock' | 'connectivity' | 'files'>;
   api: ApiClient;
   userId: string;
 }
@@ -48,15 +55,28 @@ export async function openUserData({ services, api, userId }: OpenOptions): Prom
       records,
       localData,
       deviceId,
-      preserveDeletedEntry: (entry) => preserveAsDraft(localData, entry),
+      preserveDeletedEntry: (entry) => preserveAsDraft(records, localData, entry),
     },
     services.connectivity,
   );
 
+  const { files, clock, connectivity } = services;
+  const mediaFiles = new MediaFiles({ files, clock, api, records, localData, userId });
+  const uploads = new UploadQueue(records, mediaFiles, connectivity);
+  const transcriptions = new TranscriptionQueue(records, localData, mediaFiles, connectivity);
+  // Without a cursor the store may have been reset, and would not know which files are in use.
+  // A failure only leaves the files until the next launch.
+  if (localData.getItems(SYNC_METADATA).has('cursor')) {
+    await mediaFiles.deleteLeftovers().catch(ignoreError);
+  }
+
   function close(): Promise<void> {
     syncEngine.stop();
+    uploads.stop();
+    transcriptions.stop();
+    mediaFiles.close();
     return storage.close();
   }
 
-  return { records, localData, syncEngine, close };
+  return { records, localData, syncEngine, mediaFiles, uploads, transcriptions, close };
 }

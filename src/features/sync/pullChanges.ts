@@ -29,11 +29,16 @@ export async function pullChanges(
   }
 }
 
-async function pullPage({ api, records, localData }: SyncDependencies): Promise<ChangePage> {
+async function pullPage(dependencies: SyncDependencies): Promise<ChangePage> {
+  const { api, records, localData } = dependencies;
   const cursor = localData.getItems(SYNC_METADATA).get('cursor');
   const { data: page } = await api.get<ChangePage>('/changes', {
     params: { cursor, limit: PAGE_SIZE },
   });
+  for (const change of page.items) {
+    const entry = change.type === 'deletion' && records.getRecord('entry', change.record.id);
+    if (entry && shouldApplyChange(change, entry)) await dependencies.preserveDeletedEntry(entry);
+  }
   await records.writeRecords(() =>
     page.items.flatMap((change) => {
       const local = records.findRecord(change.record.id);
@@ -46,7 +51,8 @@ async function pullPage({ api, records, localData }: SyncDependencies): Promise<
 }
 
 function shouldApplyChange(change: Change, local: LocalRecord | undefined): boolean {
-  if (!local) return true;
+  // Media is immutable, so the server's version confirms an upload whose response was lost.
+  if (!local || local.type === 'media') return true;
   if (local.syncState !== 'synced' || local.type === 'deletion') return false;
   return change.record.revision > (local.revision ?? 0);
 }
@@ -54,9 +60,9 @@ function shouldApplyChange(change: Change, local: LocalRecord | undefined): bool
 /** The server was restored from a backup. Everything is sent again, then pulled from the start. */
 async function requeueRecords({ records, localData }: SyncDependencies): Promise<void> {
   await records.writeRecords(() =>
-    PUSHED_TYPES.flatMap((type) => records.listRecords(type)).map((record) =>
-      toPendingRecord(record, record),
-    ),
+    [...PUSHED_TYPES, 'media' as const]
+      .flatMap((type) => records.listRecords(type))
+      .map((record) => toPendingRecord(record, record)),
   );
   await localData.removeItem(SYNC_METADATA, 'cursor');
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { selectUnsentMedia } from '@/features/media/attachments';
 import { ApiError, hasErrorCode, isRejection, type RecordType } from '@/services/api';
 
 import {
@@ -64,7 +65,7 @@ async function pushRecord(
       await resolveConflict(records, toChange(type, error.body?.current));
     } else if (hasErrorCode(error, 'record_deleted')) {
       const entry = records.getRecord('entry', data.id);
-      if (entry) await dependencies.preserveDeletedEntry(entry.data);
+      if (entry) await dependencies.preserveDeletedEntry(entry);
       // A newer edit stays pending, and is preserved when it meets the same response.
       if (records.getRecord('entry', data.id) === entry) await records.deleteRecord(data.id);
     } else {
@@ -90,7 +91,11 @@ function resolveConflict(records: RecordStore, remote: Change): Promise<void> {
     ) {
       const data = { ...local.data, id: randomUUID() };
       const copy = { ...toPendingRecord({ type: 'entry', data }, undefined), isConflictCopy: true };
-      return [copy, toSyncedRecord(remote, local)];
+      // Media that was added in this version moves with it. Uploaded media stays with the original.
+      const movedMedia = selectUnsentMedia(records.listRecords('media'), local.data.id).map(
+        (media) => ({ ...media, data: { ...media.data, entryId: data.id } }),
+      );
+      return [copy, ...movedMedia, toSyncedRecord(remote, local)];
     }
     return [{ ...local, revision: remote.record.revision }];
   });

@@ -48,11 +48,13 @@ export const RECORD_ROUTES: Record<RecordType, RecordRoute> = {
   buriedItem: { path: '/buried-items', isPushed: true },
   noContactPlan: { path: '/no-contact-plans', isPushed: true },
   media: { path: '/media', isPushed: false },
+  reflection: { path: '/reflections', isPushed: false },
 };
 
 /** The id of the record whose deletion also removes `record`, or `null` if there is none. */
 export function getParentId(record: RecordContent): string | null {
   if (record.type === 'media') return record.data.entryId ?? record.data.buriedItemId;
+  if (record.type === 'reflection') return record.data.entryId;
   return null;
 }
 

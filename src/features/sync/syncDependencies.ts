@@ -1,7 +1,7 @@
 import type { ApiClient } from '@/services/api';
 
 import { defineCollection, type LocalDataStore } from './LocalDataStore';
-import type { RecordData } from './records';
+import type { LocalRecord } from './records';
 import type { RecordStore } from './RecordStore';
 
 /** Holds the items `cursor` and `deviceId`. */
@@ -12,6 +12,6 @@ export interface SyncDependencies {
   records: RecordStore;
   localData: LocalDataStore;
   deviceId: string;
-  /** Keeps the unsynced text of an entry that another device deleted. */
-  preserveDeletedEntry: (entry: RecordData<'entry'>) => Promise<void>;
+  /** Keeps the unsynced text and media of an entry that another device deleted. */
+  preserveDeletedEntry: (entry: LocalRecord<'entry'>) => Promise<void>;
 }

@@ -12,6 +12,7 @@ from mossrose.core.schemas import ApiModel
 from mossrose.entries.schemas import Entry
 from mossrose.media.schemas import Media
 from mossrose.no_contact.schemas import NoContactPlan
+from mossrose.reflections.schemas import Reflection
 from mossrose.sync.schemas import SyncedRecord
 
 
@@ -21,6 +22,7 @@ class RecordType(StrEnum):
     BURIED_ITEM = "buriedItem"
     NO_CONTACT_PLAN = "noContactPlan"
     MEDIA = "media"
+    REFLECTION = "reflection"
 
 
 class EntryChange(ApiModel):
@@ -48,7 +50,19 @@ class MediaChange(ApiModel):
     record: Media
 
 
-RecordChange = EntryChange | CheckInChange | BuriedItemChange | NoContactPlanChange | MediaChange
+class ReflectionChange(ApiModel):
+    type: Literal[RecordType.REFLECTION] = RecordType.REFLECTION
+    record: Reflection
+
+
+RecordChange = (
+    EntryChange
+    | CheckInChange
+    | BuriedItemChange
+    | NoContactPlanChange
+    | MediaChange
+    | ReflectionChange
+)
 
 RECORD_TYPE_BY_SCHEMA: dict[type[SyncedRecord], RecordType] = {
     change.model_fields["record"].annotation: change.model_fields["type"].default
