@@ -6,6 +6,8 @@ export const DEV_SETTING_OPTIONS = {
   speechToText: ['working', 'failing'],
   realtime: ['server', 'fixedEvents', 'down'],
   languageModel: ['normal', 'slow', 'invalid', 'refusing'],
+  notifications: ['allowed', 'denied'],
+  screenLock: ['accepting', 'refusing', 'noPasscode'],
   dayOffset: [0, 1, 2, 3, 7, 30, -1],
   store: ['available', 'waiting', 'unavailable', 'timeout'],
   purchase: ['approved', 'pending', 'cancelled', 'refused', 'timeout'],

@@ -9,7 +9,9 @@ import { FakeClock } from './fakes/FakeClock';
 import { FakeConnectivity } from './fakes/FakeConnectivity';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { FakeMediaPermissions } from './fakes/FakeMediaPermissions';
+import { FakeNotifications } from './fakes/FakeNotifications';
 import { FakePhotos } from './fakes/FakePhotos';
+import { FakeScreenLock } from './fakes/FakeScreenLock';
 import { MemoryFiles } from './fakes/MemoryFiles';
 import { MemoryStorage } from './fakes/MemoryStorage';
 
@@ -30,7 +32,9 @@ export function createTestServices(api: ApiStandIn) {
     files: new MemoryFiles(),
     mediaPermissions: new FakeMediaPermissions(),
     openSystemSettings: jest.fn(async () => {}),
+    notifications: new FakeNotifications(),
     photos: new FakePhotos(),
+    screenLock: new FakeScreenLock(),
     connectivity,
     secureStorage: new MemoryStorage(),
     sockets: new SocketStandIn(),

@@ -29,6 +29,7 @@ def build_default_environment(*, database_url: str, redis_url: str) -> dict[str,
         "REDIS_NAMESPACE": get_database_name(database_url),
         "JWT_SECRET": derive_secret("jwt"),
         "ENCRYPTION_KEYS": derive_secret("encryption"),
+        "CONTACT_EMAIL": "hello@mossrose.example",
         "LOG_FORMAT": "console",
         **rate_limits,
     }

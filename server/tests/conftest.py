@@ -81,6 +81,7 @@ def settings(database_url, redis_url, settings_overrides):
         "database_pool_size": 4,
         "redis_url": redis_url,
         "redis_namespace": f"{get_database_name(database_url)}:{secrets.token_hex(4)}",
+        "contact_email": "hello@mossrose.test",
         "jwt_secret": derive_secret("jwt"),
         "encryption_keys": derive_secret("encryption"),
     }

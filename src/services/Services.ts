@@ -8,7 +8,9 @@ import type { DateTimePickerProps } from './DateTimePicker';
 import type { FileStore } from './files';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { MediaPermissions } from './mediaPermissions';
+import type { Notifications } from './notifications';
 import type { Photos } from './photos';
+import type { ScreenLock } from './screenLock';
 import type { SecureStorage } from './secureStorage';
 import type { Sockets } from './sockets';
 
@@ -22,9 +24,11 @@ export interface Services {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   files: FileStore;
   mediaPermissions: MediaPermissions;
+  notifications: Notifications;
   /** Opens this app's page in the system settings. */
   openSystemSettings: () => Promise<void>;
   photos: Photos;
+  screenLock: ScreenLock;
   secureStorage: SecureStorage;
   sockets: Sockets;
   storage: KeyValueStorage;

@@ -9,7 +9,9 @@ import { deviceConnectivity } from './connectivity';
 import { DeviceDateTimePicker } from './DateTimePicker';
 import { deviceFiles } from './files';
 import { deviceMediaPermissions } from './mediaPermissions';
+import { deviceNotifications } from './notifications';
 import { devicePhotos } from './photos';
+import { deviceScreenLock } from './screenLock';
 import { deviceSecureStorage } from './secureStorage';
 import type { Services } from './Services';
 import { deviceSockets } from './sockets';
@@ -24,8 +26,10 @@ export const deviceServices: Services = {
   DateTimePicker: DeviceDateTimePicker,
   files: deviceFiles,
   mediaPermissions: deviceMediaPermissions,
+  notifications: deviceNotifications,
   openSystemSettings: () => Linking.openSettings(),
   photos: devicePhotos,
+  screenLock: deviceScreenLock,
   secureStorage: deviceSecureStorage,
   sockets: deviceSockets,
   storage: AsyncStorage,

@@ -38,6 +38,8 @@ class Settings(BaseSettings):
     jwt_secret: SecretStr
     encryption_keys: SecretStr
 
+    contact_email: str = Field(pattern=r"^[\w.+-]+@[\w-]+(\.[\w-]+)+$")
+
     store_app_id: str = "app.mossrose"
     play_service_account_key: ServiceAccountKey | None = None
 
