@@ -15,6 +15,7 @@ import { createFakeBilling } from './standIns/billing';
 import { offsetClock } from './standIns/clock';
 import { addDenialSwitch } from './standIns/mediaPermissions';
 import { addOfflineSwitch } from './standIns/network';
+import { addServerFailureSwitches } from './standIns/serverFailures';
 import { addSocketSwitch } from './standIns/sockets';
 
 const API_PORT = 8000;
@@ -40,7 +41,10 @@ const apiHost = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.s
 
 export const devServices: Services = {
   ...platformServices,
-  ...addOfflineSwitch(platformServices),
+  ...addOfflineSwitch({
+    connectivity: platformServices.connectivity,
+    httpAdapter: addServerFailureSwitches(platformServices.httpAdapter),
+  }),
   apiUrl: globalThis.devApiUrl ?? `http://${apiHost ?? 'localhost'}:${API_PORT}`,
   billing: createFakeBilling(platformServices),
   clock: offsetClock,

@@ -4,6 +4,7 @@ import { StorageGate } from '@/components/StorageGate';
 import { useServices } from '@/contexts/ServicesContext';
 import { useApi } from '@/features/account/SessionContext';
 import { useSessionRefresh } from '@/features/account/useSessionRefresh';
+import { useBackgroundUploads } from '@/features/media/useBackgroundUploads';
 import { OnlineDataProvider } from '@/features/realtime/OnlineDataProvider';
 import { useBackgroundRiskChecks } from '@/features/safety/useBackgroundRiskChecks';
 import { useEntitlementRefresh } from '@/features/subscription/useEntitlement';
@@ -19,6 +20,7 @@ function BackgroundTasks(): null {
   useSessionRefresh();
   useEntitlementRefresh();
   useBackgroundSync();
+  useBackgroundUploads();
   useBackgroundRiskChecks();
   useOrphanItemCleanup();
   useStageBaseline();

@@ -2,6 +2,8 @@
 
 import base64
 import hashlib
+import tempfile
+from pathlib import Path
 
 from dev.database import get_database_name
 from mossrose.settings import Settings
@@ -14,6 +16,12 @@ RATE_LIMIT_PER_HOUR = 100_000
 def derive_secret(name: str) -> str:
     """Return a value that is not secret but stable, so tokens and data survive a restart."""
     return base64.b64encode(hashlib.sha256(f"mossrose-dev:{name}".encode()).digest()).decode()
+
+
+def create_media_directory(database_url: str) -> Path:
+    directory = Path(tempfile.gettempdir(), f"{get_database_name(database_url)}_media")
+    directory.mkdir(mode=0o700, exist_ok=True)
+    return directory
 
 
 def build_default_environment(*, database_url: str, redis_url: str) -> dict[str, str]:
@@ -30,6 +38,7 @@ def build_default_environment(*, database_url: str, redis_url: str) -> dict[str,
         "JWT_SECRET": derive_secret("jwt"),
         "ENCRYPTION_KEYS": derive_secret("encryption"),
         "CONTACT_EMAIL": "hello@mossrose.example",
+        "MEDIA_DIRECTORY": str(create_media_directory(database_url)),
         "LOG_FORMAT": "console",
         **rate_limits,
     }

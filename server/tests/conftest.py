@@ -75,10 +75,11 @@ def settings_overrides(request):
 
 
 @pytest.fixture
-def settings(database_url, redis_url, settings_overrides):
+def settings(database_url, redis_url, settings_overrides, tmp_path_factory):
     defaults = {
         "database_url": database_url,
         "database_pool_size": 4,
+        "media_directory": tmp_path_factory.mktemp("media"),
         "redis_url": redis_url,
         "redis_namespace": f"{get_database_name(database_url)}:{secrets.token_hex(4)}",
         "contact_email": "hello@mossrose.test",

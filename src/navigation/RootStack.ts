@@ -9,6 +9,7 @@ import { MainTabs } from './MainTabs';
 import { accountRoutes, signedOutRoutes } from './routes/accountRoutes';
 import { calendarRoutes } from './routes/calendarRoutes';
 import { journalRoutes } from './routes/journalRoutes';
+import { mediaRoutes } from './routes/mediaRoutes';
 import { legalRoutes } from './routes/legalRoutes';
 import { noContactRoutes } from './routes/noContactRoutes';
 import { subscriptionRoutes } from './routes/subscriptionRoutes';
@@ -38,6 +39,7 @@ export const RootStack = createStackNavigator({
         Tabs: MainTabs,
         ...accountRoutes,
         ...journalRoutes,
+        ...mediaRoutes,
         ...calendarRoutes,
         ...noContactRoutes,
         ...subscriptionRoutes,

@@ -3,6 +3,7 @@
 from typing import Literal
 
 from pydantic import (
+    DirectoryPath,
     Field,
     HttpUrl,
     PositiveFloat,
@@ -47,6 +48,13 @@ class Settings(BaseSettings):
     language_model_name: str = "default"
     language_model_api_key: SecretStr | None = None
     language_model_timeout_sec: PositiveFloat = 20
+
+    speech_to_text_url: HttpUrl | None = Field(default=None, repr=False)
+    speech_to_text_model: str = "default"
+    speech_to_text_timeout_sec: PositiveFloat = 180
+
+    media_directory: DirectoryPath
+    media_quota_bytes_per_user: PositiveInt = 2 * 1024**3
 
     forwarded_allow_ips: str = "127.0.0.1"
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
