@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "98c8a10f0c62"
-down_revision = "9b8ee8191edb"
+down_revision = "49661763977c"
 
 
 def upgrade() -> None:
