@@ -1,6 +1,7 @@
 from sqlmodel import select
 
 from dev.demo.accounts import create_demo_accounts
+from dev.demo.community import load_community
 from dev.demo.journal import load_journal
 from mossrose.accounts.models import User
 from mossrose.core.resources import Resources
@@ -13,3 +14,4 @@ async def load_demo_data(resources: Resources) -> None:
             return
         accounts = await create_demo_accounts(session)
         await load_journal(session, accounts)
+        await load_community(session, accounts)

@@ -4,6 +4,7 @@ from mossrose.accounts import service
 from mossrose.accounts.dependencies import CurrentUser
 from mossrose.accounts.schemas import Profile, ProfileUpdate, Session, SessionRequest
 from mossrose.accounts.tokens import create_token
+from mossrose.community.content_check import check_content
 from mossrose.core.dependencies import ResourcesDep, SessionDep
 from mossrose.core.rate_limits import RateLimit, enforce_rate_limit, get_client_address
 
@@ -38,5 +39,7 @@ async def get_profile(user: CurrentUser) -> Profile:
 
 @router.patch("/me")
 async def update_profile(body: ProfileUpdate, user: CurrentUser) -> Profile:
+    if isinstance(body.display_name, str):
+        check_content(body.display_name, field_name="displayName")
     user.sqlmodel_update(body.model_dump(by_alias=False))
     return Profile.model_validate(user)
