@@ -1,4 +1,4 @@
-"""Accepts the proofs of the app's Billing fake: `active.<purchase id>` or `lapsed.<purchase id>`."""
+"""Accepts the Billing fake's proofs: `active.<purchase id>` and `lapsed.<purchase id>`."""
 
 from datetime import timedelta
 

@@ -92,7 +92,10 @@ async def verify_purchase_token(client: httpx.AsyncClient, purchase_token: str) 
         response = await client.post(
             f"subscriptions/{PRODUCT_ID}/{token_path}:acknowledge", json={}
         )
-        response.raise_for_status()
+        # On Android, closing the purchase dialog also triggers the app's foreground check, so two
+        # requests can acknowledge concurrently. Play answers one of them with a conflict.
+        if response.status_code != HTTPStatus.CONFLICT:
+            response.raise_for_status()
 
     return VerifiedPurchase(
         # The token authorizes a restore, so the unencrypted column holds only its digest.

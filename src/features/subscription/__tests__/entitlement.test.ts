@@ -1,0 +1,119 @@
+import { ApiStandIn, StandInError } from '@test/api';
+import { createTestServices } from '@test/createTestServices';
+import {
+  ACTIVE_PROFILE,
+  addSubscriptionRoute,
+  LAPSED_PROFILE,
+  SUBSCRIPTION_ROUTE,
+} from '@test/subscription';
+
+import { SessionManager } from '@/features/account/SessionManager';
+import { openUserData } from '@/features/sync/openUserData';
+import { BillingError } from '@/services/billing';
+
+import { refreshEntitlement, sendWithProofRetry } from '../entitlement';
+import { runCheckout } from '../runCheckout';
+
+const PAID_ROUTE = 'POST /reflections';
+
+/** A phone that last saw an active subscription, whose paid period has since ended on the server. */
+async function openSubscriberDevice(proof: string | null) {
+  const api = new ApiStandIn(ACTIVE_PROFILE);
+  addSubscriptionRoute(api);
+  api.routes[PAID_ROUTE] = () => {
+    if (!api.profile.isSubscriber) throw new StandInError(402, 'subscription_required');
+    return 'reflection';
+  };
+  const services = createTestServices(api);
+  const { billing } = services;
+  billing.entitlement = proof === null ? null : { proof, willRenew: true };
+  const session = await SessionManager.open(services);
+  await session.signIn(api.profile.birthYear);
+  const { localData } = await openUserData({ services, api: session.api, userId: api.profile.id });
+  Object.assign(api.profile, LAPSED_PROFILE);
+
+  const dependencies = { billing, session, localData };
+  const sendPaidRequest = () =>
+    sendWithProofRetry(dependencies, () => session.api.post('/reflections'));
+  return { ...dependencies, api, sendPaidRequest };
+}
+
+describe('sendWithProofRetry', () => {
+  test('a renewal lets the repeated request succeed', async () => {
+    const { sendPaidRequest } = await openSubscriberDevice('active');
+
+    await expect(sendPaidRequest()).resolves.toMatchObject({ data: 'reflection' });
+  });
+
+  test('the request is repeated only once', async () => {
+    const { api, sendPaidRequest } = await openSubscriberDevice('active');
+    api.routes[SUBSCRIPTION_ROUTE] = () => ACTIVE_PROFILE;
+
+    await expect(sendPaidRequest()).rejects.toMatchObject({ status: 402 });
+
+    expect(api.listRequests(PAID_ROUTE)).toHaveLength(2);
+  });
+
+  test.each(['expired', null])('with the proof %s, the profile becomes lapsed', async (proof) => {
+    const { session, sendPaidRequest } = await openSubscriberDevice(proof);
+
+    await expect(sendPaidRequest()).rejects.toMatchObject({ status: 402 });
+
+    expect(session.state.getState().profile).toMatchObject(LAPSED_PROFILE);
+  });
+
+  test('a store failure is reported as the 402', async () => {
+    const { billing, sendPaidRequest } = await openSubscriberDevice('active');
+    billing.getEntitlement.mockRejectedValue(new BillingError('unavailable'));
+
+    await expect(sendPaidRequest()).rejects.toMatchObject({ status: 402 });
+  });
+
+  test('another error does not query the store', async () => {
+    const { api, billing, sendPaidRequest } = await openSubscriberDevice('active');
+    api.isTokenExpired = true;
+
+    await expect(sendPaidRequest()).rejects.toMatchObject({ status: 401 });
+
+    expect(billing.getEntitlement).not.toHaveBeenCalled();
+  });
+});
+
+test('a phone without a purchase sends no proof', async () => {
+  const device = await openSubscriberDevice(null);
+
+  await refreshEntitlement(device);
+
+  expect(device.api.listRequests(SUBSCRIPTION_ROUTE)).toEqual([]);
+});
+
+describe('runCheckout', () => {
+  test.each([
+    ['restore', true],
+    ['subscribe', false],
+    ['getEntitlement', false],
+  ] as const)('%s sends isRestore %s', async (method, isRestore) => {
+    const device = await openSubscriberDevice('active');
+
+    await runCheckout(device, method);
+
+    expect(device.api.listRequests(SUBSCRIPTION_ROUTE)).toMatchObject([{ body: { isRestore } }]);
+  });
+
+  test.each(['expired', null])('restoring the proof %s finds no subscription', async (proof) => {
+    const device = await openSubscriberDevice(proof);
+
+    expect(await runCheckout(device, 'restore')).toBe('noSubscription');
+  });
+
+  test.each([
+    [409, 'purchase_in_use', 'purchaseInUse'],
+    [422, 'invalid_proof', 'invalidProof'],
+    [503, 'store_unavailable', 'unconfirmed'],
+  ])('the response %i %s becomes %s', async (status, code, expectedFailure) => {
+    const device = await openSubscriberDevice(null);
+    device.api.routes[SUBSCRIPTION_ROUTE] = () => Promise.reject(new StandInError(status, code));
+
+    expect(await runCheckout(device, 'subscribe')).toBe(expectedFailure);
+  });
+});

@@ -1,0 +1,88 @@
+import { changeAppState } from '@test/appState';
+import { openScreen, pressControl, renderApp, restartApp, type TestApp } from '@test/renderApp';
+import { addSubscriptionRoute, SUBSCRIPTION_ROUTE } from '@test/subscription';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { BillingError } from '@/services/billing';
+
+const SUBSCRIBED_TITLE = 'Plus is yours.';
+const PURCHASE = { proof: 'active', willRenew: true };
+
+async function openPaywall(prepare?: (app: TestApp) => unknown) {
+  const app = await renderApp({
+    prepare: (preparedApp) => {
+      addSubscriptionRoute(preparedApp.api);
+      prepare?.(preparedApp);
+    },
+  });
+  await openScreen('Paywall');
+  return app;
+}
+
+test('subscribing shows the renewal date', async () => {
+  await openPaywall();
+
+  await pressControl('Subscribe');
+
+  expect(await screen.findByText(/Renews on 2 February/)).toBeOnTheScreen();
+});
+
+test('a subscription that the user cancelled does not claim to renew', async () => {
+  await openPaywall(({ services }) => {
+    services.billing.entitlement = { ...PURCHASE, willRenew: false };
+  });
+
+  expect(await screen.findByText(/Yours until 2 February/)).toBeOnTheScreen();
+});
+
+test('the price loads on a retry after the store was unavailable', async () => {
+  await openPaywall(({ services }) =>
+    services.billing.getPrice.mockRejectedValueOnce(new BillingError('unavailable')),
+  );
+
+  await pressControl('Try again');
+
+  expect(screen.getByText('£4.99 a month')).toBeOnTheScreen();
+});
+
+test('a purchase that the server missed is confirmed without a second payment', async () => {
+  const { api, services } = await openPaywall();
+  api.routes[SUBSCRIPTION_ROUTE] = () => Promise.reject(new Error('Connection reset.'));
+  await pressControl('Subscribe');
+  addSubscriptionRoute(api);
+
+  await pressControl('Confirm my purchase');
+
+  expect(await screen.findByText(SUBSCRIBED_TITLE)).toBeOnTheScreen();
+  expect(services.billing.subscribe).toHaveBeenCalledTimes(1);
+});
+
+test('a pending purchase takes effect on the first foreground after its approval', async () => {
+  const { services } = await openPaywall();
+  services.billing.subscribe.mockRejectedValue(new BillingError('pending'));
+  await pressControl('Subscribe');
+  services.billing.entitlement = PURCHASE;
+
+  await changeAppState('active');
+
+  expect(await screen.findByText(SUBSCRIBED_TITLE)).toBeOnTheScreen();
+});
+
+test('leaving the Paywall checks the entitlement', async () => {
+  const { api, services } = await openPaywall();
+  services.billing.entitlement = PURCHASE;
+
+  await pressControl('Close');
+
+  await waitFor(() => expect(api.profile.isSubscriber).toBe(true));
+});
+
+test('the last known entitlement holds after an offline launch', async () => {
+  const app = await openPaywall();
+  await pressControl('Subscribe');
+
+  await restartApp(app, () => app.services.connectivity.setOnline(false));
+  await openScreen('Paywall');
+
+  expect(screen.getByText(SUBSCRIBED_TITLE)).toBeOnTheScreen();
+});
