@@ -13,6 +13,7 @@ import { openBrowserSettings } from './browser/systemSettings';
 import { devSettings } from './devSettings';
 import { createFakeBilling } from './standIns/billing';
 import { offsetClock } from './standIns/clock';
+import { addLanguageModelSwitch } from './standIns/languageModel';
 import { addDenialSwitch } from './standIns/mediaPermissions';
 import { addOfflineSwitch } from './standIns/network';
 import { addServerFailureSwitches } from './standIns/serverFailures';
@@ -36,7 +37,11 @@ const browserServices: Partial<Services> = {
 };
 
 const isBrowser = Platform.OS === 'web';
-const platformServices: Services = { ...deviceServices, ...(isBrowser && browserServices) };
+const platformServices: Services = {
+  ...deviceServices,
+  httpAdapter: addLanguageModelSwitch(deviceServices.httpAdapter),
+  ...(isBrowser && browserServices),
+};
 const apiHost = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
 
 export const devServices: Services = {
