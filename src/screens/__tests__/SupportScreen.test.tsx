@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
+
+import { enterText, pressControl, renderApp, restartApp } from '@test/renderApp';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getLocales: () => [{ regionCode: 'NZ' }],
+}));
+
+async function openSupportFromHome() {
+  const app = await renderApp({ profile: { country: 'GB' } });
+  await pressControl('Get help');
+  return app;
+}
+
+async function selectRegion(countryName: string) {
+  await pressControl(/change country$/);
+  await enterText('Search countries', countryName);
+  await pressControl(countryName, 'radio');
+}
+
+describe('links', () => {
+  it('calls the line of the country in the profile', async () => {
+    await openSupportFromHome();
+
+    await pressControl('Call 116 123');
+
+    expect(jest.spyOn(Linking, 'openURL')).toHaveBeenLastCalledWith('tel:116123');
+  });
+
+  it('gives the number to dial when the phone cannot call', async () => {
+    await openSupportFromHome();
+    jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No app handles tel:.'));
+
+    await pressControl('In immediate danger, call 999');
+
+    expect(screen.getByText(/You can dial 999 from any phone/)).toBeOnTheScreen();
+  });
+
+  it('opens the help page in the browser', async () => {
+    await openSupportFromHome();
+
+    await pressControl('Find more help');
+
+    expect(openBrowserAsync).toHaveBeenCalledWith(expect.stringContaining('samaritans.org'));
+  });
+});
+
+describe('region', () => {
+  it('follows the locale before sign-in', async () => {
+    await renderApp({ isSignedIn: false });
+
+    await pressControl('Get help');
+
+    expect(screen.getByText('Call 1737')).toBeOnTheScreen();
+  });
+
+  it('stores nothing when a refused minor changes it', async () => {
+    const { services } = await renderApp({ isSignedIn: false });
+    await enterText('The year you were born', '2012');
+    await pressControl('Continue');
+    await pressControl('Find someone to talk to');
+
+    await selectRegion('France');
+
+    expect(screen.getByText('Call 3114')).toBeOnTheScreen();
+    expect(services.storage.dumpContents()).toBe('');
+  });
+
+  it('is remembered after a restart', async () => {
+    const app = await openSupportFromHome();
+    await selectRegion('France');
+
+    await restartApp(app);
+    await pressControl('Get help');
+
+    expect(screen.getByText('Call 3114')).toBeOnTheScreen();
+  });
+
+  it('does not change the profile', async () => {
+    const { api } = await openSupportFromHome();
+
+    await selectRegion('France');
+
+    expect(api.profile.country).toBe('GB');
+  });
+});
