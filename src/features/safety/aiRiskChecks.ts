@@ -1,6 +1,7 @@
 import type { SessionManager } from '@/features/account/SessionManager';
 import { defineCollection } from '@/features/sync/LocalDataStore';
 import type { UserData } from '@/features/sync/openUserData';
+import { getOverflowTranscript } from '@/features/voice/transcripts';
 import {
   API_ENUMS,
   hasErrorCode,
@@ -10,7 +11,7 @@ import {
 } from '@/services/api';
 
 import type { RiskCategory } from './detectRisk';
-import { RISK_FLAGS } from './riskFlags';
+import { RISK_FLAGS, storeRiskFlag } from './riskFlags';
 
 // The server's 20-second deadline for the model, plus time for the network.
 const REQUEST_TIMEOUT_MS = 25_000;
@@ -28,8 +29,6 @@ export const PENDING_AI_CHECKS = defineCollection<PendingCheck>('pendingAiRiskCh
 interface AiCheckDependencies {
   session: SessionManager;
   userData: UserData;
-  /** Receives a flag that storage refused, and that therefore cannot be shown later. */
-  onUnstoredFlag: (category: RiskCategory) => void;
 }
 
 /** Resolves to `null`, without a request, when the entry has no text or consent is withdrawn. */
@@ -37,9 +36,10 @@ async function requestCategory(
   { session, userData }: AiCheckDependencies,
   entryId: string,
 ): Promise<RiskCategory | null> {
-  const entry = userData.records.getRecord('entry', entryId);
-  const body: RiskRequest = { text: entry?.data.text ?? '' };
-  if (body.text === '' || !session.state.getState().profile?.hasAiConsent) return null;
+  const entry = userData.records.getRecord('entry', entryId)?.data;
+  const text = entry && [entry.text, getOverflowTranscript(entry)].filter(Boolean).join('\n\n');
+  if (!text || !session.state.getState().profile?.hasAiConsent) return null;
+  const body: RiskRequest = { text };
   const { data } = await session.api.post<Partial<RiskResult> | null>('/risk', body, {
     timeout: REQUEST_TIMEOUT_MS,
   });
@@ -47,7 +47,7 @@ async function requestCategory(
 }
 
 async function runCheck(dependencies: AiCheckDependencies, entryId: string): Promise<void> {
-  const { session, userData, onUnstoredFlag } = dependencies;
+  const { session, userData } = dependencies;
   const category = await requestCategory(dependencies, entryId).catch(async (error: unknown) => {
     if (!hasErrorCode(error, 'ai_consent_required')) throw error;
     // Consent that was given offline has not reached the server, or another phone withdrew it.
@@ -61,9 +61,7 @@ async function runCheck(dependencies: AiCheckDependencies, entryId: string): Pro
   const isShown = localData.getItems(PENDING_AI_CHECKS).get(entryId)?.hasKeywordFlag ?? false;
   const storedFlag = localData.getItems(RISK_FLAGS).get(entryId);
   if (storedFlag && (isShown || storedFlag.category === category)) return;
-  await localData.setItem(RISK_FLAGS, entryId, { category, isShown }).catch(() => {
-    if (!isShown) onUnstoredFlag(category);
-  });
+  await storeRiskFlag(localData, entryId, { category, isShown });
 }
 
 /**

@@ -9,7 +9,6 @@ import { ignoreError } from '@/utils/ignoreError';
 
 import { PENDING_AI_CHECKS, runPendingAiChecks } from './aiRiskChecks';
 import { loadRiskPhrases } from './detectRisk';
-import { openSupportForEntry } from './openSupport';
 import { reconcileRiskFlags, RISK_FLAGS } from './riskFlags';
 import { useLateFlagDelivery } from './useLateFlagDelivery';
 
@@ -34,9 +33,8 @@ function useAiCheckQueue(): void {
 
   function startRun(options: { includeFailed: boolean }): void {
     if (!canRequest) return;
-    const dependencies = { session, userData, onUnstoredFlag: openSupportForEntry };
     // The keyword result stands, and the checks stay pending.
-    enqueueRun(() => runPendingAiChecks(dependencies, options)).catch(ignoreError);
+    enqueueRun(() => runPendingAiChecks({ session, userData }, options)).catch(ignoreError);
   }
 
   const runNewChecks = useEffectEvent(() => startRun({ includeFailed: false }));

@@ -7,10 +7,16 @@ import { navigationRef } from '@/navigation/navigationRef';
 import { API_ENUMS } from '@/services/api';
 import { ignoreError } from '@/utils/ignoreError';
 
-import { openSupportForEntry } from './openSupport';
-import { RISK_FLAGS, type RiskFlag } from './riskFlags';
+import { openSupportForEntry, RISK_FLAGS, type RiskFlag } from './riskFlags';
 
-const WRITING_ROUTE_NAMES = ['EntryEditor', 'CheckIn'];
+const WRITING_ROUTE_NAMES: string[] = [
+  'EntryEditor',
+  'Camera',
+  'CheckIn',
+  'Bury',
+  'UnsentMessage',
+  'ReasonEditor',
+] satisfies (keyof ReactNavigation.RootParamList)[];
 
 function canOpenSupport(): boolean {
   if (AppState.currentState !== 'active' || !navigationRef.isReady()) return false;
