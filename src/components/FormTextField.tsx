@@ -15,7 +15,7 @@ interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps 
   name: FieldPathByValue<Values, string>;
   /** Makes the field required, and is shown when it holds only whitespace. */
   requiredMessage?: string;
-  validate?: (text: string) => true | string;
+  validate?: (text: string) => true | string | Promise<true | string>;
 }
 
 /** A `TextField` bound to react-hook-form. It enforces `characterLimit` on submit. */
