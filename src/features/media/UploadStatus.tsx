@@ -6,11 +6,12 @@ import { Banner } from '@/components/Banner';
 import { Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { ThemedText } from '@/components/ThemedText';
-import { useRecords, useUserData } from '@/features/sync/UserDataContext';
+import { useUserData } from '@/features/sync/UserDataContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { createThemedStyles, radii } from '@/theme';
 
-import { describeAttachments, type MediaRecord, selectMedia } from './attachments';
+import { describeAttachments, type MediaRecord } from './attachments';
+import { useMediaRecords } from './useMediaRecords';
 
 const REASONS_BY_CODE: Partial<Record<string, string>> = {
   storage_quota_exceeded: 'Your backup is full. Delete some older photos or voice notes first.',
@@ -25,7 +26,7 @@ function describeRecords(records: MediaRecord[]): string {
 export function UploadStatus({ parentId }: { parentId: string }): ReactNode {
   const styles = useStyles();
   const { uploads } = useUserData();
-  const media = selectMedia(useRecords('media').values(), parentId);
+  const media = useMediaRecords(parentId);
   const activeUpload = useStore(uploads.activeUpload);
   const retry = useAsyncAction(() => uploads.retryUploads(parentId));
 

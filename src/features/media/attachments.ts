@@ -43,13 +43,13 @@ export function buildMediaRecord(attachment: Attachment, parent: MediaParent): M
 }
 
 /** The media of an entry or buried item, oldest first. */
-export function selectMedia(media: Iterable<MediaRecord>, parentId: string): MediaRecord[] {
-  const children = [...media].filter((record) => getParentId(record) === parentId);
+export function selectMedia(media: MediaRecord[], parentId: string): MediaRecord[] {
+  const children = media.filter((record) => getParentId(record) === parentId);
   return sortNewestFirst(children.reverse(), (record) => record.data.createdAt).reverse();
 }
 
 /** The media of `parentId` that the server has never confirmed, so this phone has the only copy. */
-export function selectUnsentMedia(media: Iterable<MediaRecord>, parentId: string): MediaRecord[] {
+export function selectUnsentMedia(media: MediaRecord[], parentId: string): MediaRecord[] {
   return selectMedia(media, parentId).filter((record) => record.revision === null);
 }
 

@@ -51,11 +51,13 @@ export class TranscriptionQueue extends RetryQueue<PendingNote> {
     return () => this.listeners.delete(listener);
   }
 
-  retryNote(mediaId: string): Promise<void> {
+  async retryNote(mediaId: string): Promise<void> {
+    // A request that was sent before new consent reached the server is about to fail.
+    await this.requestRun();
     const failedIds = new Set(this.state.getState().failedIds);
     failedIds.delete(mediaId);
     this.state.setState({ failedIds });
-    return this.requestRun();
+    await this.requestRun();
   }
 
   protected listReadyItems(): Map<string, PendingNote> {

@@ -4,16 +4,19 @@ import { cleanText, countCodePoints } from '@/utils/text';
 const PARAGRAPH_SEPARATOR = '\n\n';
 const { text: textLimit, transcript: transcriptLimit } = API_LIMITS.EntryWrite;
 
+export interface NoteTranscripts {
+  noteTranscripts?: NoteTranscript[];
+}
+
 /**
  * An entry, a draft or the editor's values. Both fields are always written together, so
  * `noteTranscripts` records exactly which voice notes `text` has received.
  */
-export interface TranscribedText {
+export interface TranscribedText extends NoteTranscripts {
   text: string;
-  noteTranscripts?: NoteTranscript[];
 }
 
-export function hasTranscript({ noteTranscripts = [] }: TranscribedText, mediaId: string): boolean {
+export function hasTranscript({ noteTranscripts = [] }: NoteTranscripts, mediaId: string): boolean {
   return noteTranscripts.some((transcript) => transcript.mediaId === mediaId);
 }
 
@@ -40,6 +43,6 @@ export function joinTranscripts(noteTranscripts: readonly NoteTranscript[]): str
 }
 
 /** The speech that is not part of the text, because it did not fit. */
-export function getOverflowTranscript({ noteTranscripts = [] }: TranscribedText): string | null {
+export function getOverflowTranscript({ noteTranscripts = [] }: NoteTranscripts): string | null {
   return joinTranscripts(noteTranscripts.filter((transcript) => transcript.isOverflow));
 }
