@@ -13,6 +13,7 @@ import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
 import { UserDataContext } from '@/features/sync/UserDataContext';
 import { useOrphanItemCleanup } from '@/features/tombstone/useOrphanItemCleanup';
 import { useStageBaseline } from '@/features/tombstone/useStageGrowth';
+import { useBackgroundTranscription } from '@/features/voice/useBackgroundTranscription';
 import { RootNavigator } from '@/navigation/RootNavigator';
 
 /** The work that runs for as long as a user is signed in, whichever screen is open. */
@@ -21,6 +22,7 @@ function BackgroundTasks(): null {
   useEntitlementRefresh();
   useBackgroundSync();
   useBackgroundUploads();
+  useBackgroundTranscription();
   useBackgroundRiskChecks();
   useOrphanItemCleanup();
   useStageBaseline();

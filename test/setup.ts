@@ -22,6 +22,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-audio', () => jest.requireActual('./fakes/expoAudio').expoAudioMock);
 jest.mock('expo-crypto', () => {
   const { hash, randomBytes, randomUUID } = jest.requireActual('node:crypto');
   return {

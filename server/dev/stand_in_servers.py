@@ -23,4 +23,11 @@ STAND_IN_SERVERS: list[StandInServer] = [
         url_variable="LANGUAGE_MODEL_URL",
         url_path="/v1",
     ),
+    StandInServer(
+        name="speech to text",
+        app_factory="dev.speech_server:create_stand_in_app",
+        port_offset=2,
+        url_variable="SPEECH_TO_TEXT_URL",
+        url_path="/v1",
+    ),
 ]
