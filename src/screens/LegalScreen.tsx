@@ -1,6 +1,7 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Flex';
 import { Screen } from '@/components/Screen';
@@ -10,7 +11,10 @@ import { LEGAL_DOCUMENTS, type LegalPage } from '@/features/legal/legalDocuments
 import { spacing } from '@/theme';
 
 export function LegalScreen({ route }: StaticScreenProps<{ page: LegalPage }>): ReactNode {
-  const { title, summary, sections } = LEGAL_DOCUMENTS[route.params.page];
+  const navigation = useNavigation();
+  const { page } = route.params;
+  const { title, summary, sections } = LEGAL_DOCUMENTS[page];
+
   return (
     <Screen header={<ScreenHeader title={title} />} contentStyle={{ gap: spacing.lg }}>
       <Card isTinted>
@@ -28,6 +32,20 @@ export function LegalScreen({ route }: StaticScreenProps<{ page: LegalPage }>): 
           ))}
         </Column>
       ))}
+      {page === 'disclaimer' ? (
+        <Button
+          label="Get support now"
+          icon="life-buoy"
+          onPress={() => navigation.navigate('Support', {})}
+        />
+      ) : (
+        <Button
+          label="Contact us"
+          icon="mail"
+          variant="secondary"
+          onPress={() => navigation.navigate('Contact')}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,5 @@
+from mossrose.core.schemas import ApiModel
+
+
+class ContactDetails(ApiModel):
+    email: str

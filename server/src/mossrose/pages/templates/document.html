@@ -1,0 +1,11 @@
+{% extends "base.html" %}
+{% block title %}{{ document.title }}{% endblock %}
+{% block content %}
+  <p class="card summary">{{ document.summary }}</p>
+  {% for section in document.sections %}
+    <h2>{{ section.heading }}</h2>
+    {% for paragraph in section.paragraphs %}
+      <p>{{ paragraph }}</p>
+    {% endfor %}
+  {% endfor %}
+{% endblock %}

@@ -1,0 +1,51 @@
+import { type ReactNode, useEffect } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Column } from '@/components/Flex';
+import { RoseArt } from '@/components/RoseArt';
+import { ScreenBackground } from '@/components/ScreenBackground';
+import { ThemedText } from '@/components/ThemedText';
+import { useSafeBottomInset } from '@/components/useBottomInset';
+import { spacing } from '@/theme';
+
+interface LockCoverProps {
+  /** Without it the cover only hides the app in the app switcher. */
+  isLocked: boolean;
+  onUnlock: () => void;
+}
+
+export function LockCover({ isLocked, onUnlock }: LockCoverProps): ReactNode {
+  const paddingBottom = useSafeBottomInset();
+
+  useEffect(() => {
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    // Android's Back would otherwise close the screens under the cover.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isLocked]);
+
+  return (
+    <View style={[styles.cover, { paddingBottom }]}>
+      <ScreenBackground />
+      <Column fill gap="xs" justify="center">
+        <RoseArt size={220} />
+        <ThemedText role="heading" variant="title" align="center">
+          Mossrose
+        </ThemedText>
+        <ThemedText variant="quote" color="textSecondary" align="center">
+          For your eyes only.
+        </ThemedText>
+      </Column>
+      {isLocked && <Button label="Unlock" icon="unlock" onPress={onUnlock} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { ...StyleSheet.absoluteFill, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,37 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ThemedText } from '@/components/ThemedText';
+import { useToast } from '@/contexts/ToastContext';
+
+export function ContactActions({ email }: { email: string }): ReactNode {
+  const showToast = useToast();
+
+  function openMailApp(): void {
+    Linking.openURL(`mailto:${email}`).catch(() =>
+      showToast('No mail app opened. You can copy the address instead.', 'danger'),
+    );
+  }
+
+  function copyAddress(): void {
+    setStringAsync(email).then(
+      () => showToast('Address copied'),
+      () => showToast('The address wasn’t copied.', 'danger'),
+    );
+  }
+
+  return (
+    <>
+      <Card>
+        <ThemedText variant="bodyStrong" align="center" selectable>
+          {email}
+        </ThemedText>
+      </Card>
+      <Button label="Write an email" icon="mail" onPress={openMailApp} />
+      <Button label="Copy the address" icon="copy" variant="secondary" onPress={copyAddress} />
+    </>
+  );
+}
