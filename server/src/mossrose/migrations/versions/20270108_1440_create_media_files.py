@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "5aa75bfcb22d"
-down_revision = "98c8a10f0c62"
+down_revision = "b36bcab38d6f"
 
 
 def upgrade() -> None:
