@@ -7,7 +7,9 @@ import type { Services } from '@/services/Services';
 import { browserConnectivity } from './browser/connectivity';
 import { BrowserDateTimePicker } from './browser/DateTimePicker';
 import { browserFiles } from './browser/files';
+import { browserNotifications } from './browser/notifications';
 import { browserPhotos } from './browser/photos';
+import { browserScreenLock } from './browser/screenLock';
 import { browserSecureStorage } from './browser/secureStorage';
 import { openBrowserSettings } from './browser/systemSettings';
 import { devSettings } from './devSettings';
@@ -31,8 +33,10 @@ const browserServices: Partial<Services> = {
   connectivity: browserConnectivity,
   DateTimePicker: BrowserDateTimePicker,
   files: browserFiles,
+  notifications: browserNotifications,
   openSystemSettings: openBrowserSettings,
   photos: browserPhotos,
+  screenLock: browserScreenLock,
   secureStorage: browserSecureStorage,
 };
 

@@ -4,9 +4,13 @@ import { StorageGate } from '@/components/StorageGate';
 import { useServices } from '@/contexts/ServicesContext';
 import { useApi } from '@/features/account/SessionContext';
 import { useSessionRefresh } from '@/features/account/useSessionRefresh';
+import { AppLockProvider } from '@/features/appLock/AppLockProvider';
 import { useBackgroundUploads } from '@/features/media/useBackgroundUploads';
 import { OnlineDataProvider } from '@/features/realtime/OnlineDataProvider';
+import { useReminderSchedule } from '@/features/reminders/useReminderSchedule';
+import { useReminderTaps } from '@/features/reminders/useReminderTaps';
 import { useBackgroundRiskChecks } from '@/features/safety/useBackgroundRiskChecks';
+import { AppearanceProvider } from '@/features/settings/AppearanceProvider';
 import { useEntitlementRefresh } from '@/features/subscription/useEntitlement';
 import { openUserData } from '@/features/sync/openUserData';
 import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
@@ -26,6 +30,8 @@ function BackgroundTasks(): null {
   useBackgroundRiskChecks();
   useOrphanItemCleanup();
   useStageBaseline();
+  useReminderSchedule();
+  useReminderTaps();
   return null;
 }
 
@@ -37,7 +43,11 @@ export function SignedInApp({ userId }: { userId: string }): ReactNode {
       {(userData) => (
         <UserDataContext value={userData}>
           <OnlineDataProvider>
-            <RootNavigator />
+            <AppearanceProvider>
+              <AppLockProvider>
+                <RootNavigator />
+              </AppLockProvider>
+            </AppearanceProvider>
           </OnlineDataProvider>
           <BackgroundTasks />
         </UserDataContext>

@@ -12,6 +12,7 @@ import { journalRoutes } from './routes/journalRoutes';
 import { mediaRoutes } from './routes/mediaRoutes';
 import { legalRoutes } from './routes/legalRoutes';
 import { noContactRoutes } from './routes/noContactRoutes';
+import { settingsRoutes } from './routes/settingsRoutes';
 import { subscriptionRoutes } from './routes/subscriptionRoutes';
 import { tombstoneRoutes } from './routes/tombstoneRoutes';
 import { safetyRoutes } from './routes/safetyRoutes';
@@ -42,6 +43,7 @@ export const RootStack = createStackNavigator({
         ...mediaRoutes,
         ...calendarRoutes,
         ...noContactRoutes,
+        ...settingsRoutes,
         ...subscriptionRoutes,
         ...tombstoneRoutes,
       },

@@ -10,9 +10,10 @@ import type { ProfileChanges } from '@/features/account/sessionStorage';
 import { AiConsentStep } from '@/features/onboarding/AiConsentStep';
 import { CountryStep } from '@/features/onboarding/CountryStep';
 import { NameStep } from '@/features/onboarding/NameStep';
+import { ReminderStep } from '@/features/reminders/ReminderStep';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
-const STEPS = [NameStep, CountryStep, AiConsentStep];
+const STEPS = [NameStep, CountryStep, ReminderStep, AiConsentStep];
 
 export function OnboardingScreen(): ReactNode {
   const session = useSession();

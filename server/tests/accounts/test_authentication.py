@@ -10,7 +10,7 @@ from mossrose.accounts.dependencies import AiConsentingUser, DetachedUser
 from mossrose.core.clock import get_current_time
 from tests.support.clients import create_client, get_error, update_user
 
-PUBLIC_OPERATIONS = {"post /auth/session", "get /health/live", "get /health/ready"}
+PUBLIC_OPERATIONS = {"post /auth/session", "get /contact", "get /health/live", "get /health/ready"}
 
 
 async def test_every_private_operation_requires_a_token(app, client):
