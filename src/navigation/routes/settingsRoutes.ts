@@ -1,10 +1,12 @@
 import { AppearanceScreen } from '@/screens/AppearanceScreen';
 import { FeedbackScreen } from '@/screens/FeedbackScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 
 import { sheetOptions } from '../screenOptions';
 
 export const settingsRoutes = {
+  Settings: SettingsScreen,
   Profile: ProfileScreen,
   Appearance: { screen: AppearanceScreen, options: sheetOptions },
   Feedback: FeedbackScreen,
