@@ -4,6 +4,7 @@ import { Column, Row } from '@/components/Flex';
 import { ThemedText } from '@/components/ThemedText';
 import { useProfile } from '@/features/account/SessionContext';
 import { SupportButton } from '@/features/safety/SupportButton';
+import { SettingsButton } from '@/features/settings/SettingsButton';
 import { useClockValue, useToday } from '@/hooks/useClock';
 import { type DayPeriod, formatDate, getDayPeriod } from '@/utils/dates';
 
@@ -29,6 +30,7 @@ export function HomeHeader({ isFirstVisit }: { isFirstVisit: boolean }): ReactNo
         </ThemedText>
       </Column>
       <SupportButton />
+      <SettingsButton />
     </Row>
   );
 }
