@@ -1,4 +1,4 @@
-import { TabActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -31,7 +31,7 @@ export function StonePreviewCard(): ReactNode {
   return (
     <Card
       accessibilityLabel={`${title}: ${STAGE_NAMES[stage]}. ${itemSummary}. ${growthSummary}.`}
-      onPress={() => navigation.dispatch(TabActions.jumpTo('Tombstone'))}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Tombstone' })}
     >
       <StonePreviewImage stage={stage} />
       <Column gap="md" justify="space-between" style={styles.summary}>
