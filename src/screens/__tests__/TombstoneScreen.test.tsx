@@ -1,0 +1,214 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import * as Reanimated from 'react-native-reanimated';
+
+import { buildBuriedItem } from '@test/buriedItems';
+import { buildCheckIn, buildEntry, type SeedRecord, writeFromOtherDevice } from '@test/records';
+import {
+  enterText,
+  flushUpdates,
+  openScreen,
+  pressControl,
+  renderApp,
+  restartApp,
+  type TestApp,
+} from '@test/renderApp';
+
+const GROWTH_MESSAGE = 'Your stone has grown.';
+const TWO_ACTIVE_DAYS = ['2027-01-01', '2027-01-02'].map((localDate) =>
+  buildCheckIn({ localDate }),
+);
+const ENTRY = buildEntry({ text: 'I kept the key.', localDate: '2027-01-03' });
+const ENTRY_ITEM = buildBuriedItem({ label: 'I kept the key.', entryId: ENTRY.data.id });
+
+async function openTombstone(records: SeedRecord[] = []) {
+  const app = await renderApp({ records });
+  await pressControl('Tombstone', 'tab');
+  return app;
+}
+
+async function buryLabel(label: string) {
+  await pressControl('Bury something');
+  await enterText('Words for the stone', label);
+  await pressControl('Bury it');
+}
+
+async function removeItem(label: RegExp) {
+  await pressControl(label);
+  await pressControl('Remove for good');
+  await pressControl('Remove');
+}
+
+async function reconnectDevice({ services }: TestApp) {
+  act(() => services.connectivity.setOnline(false));
+  act(() => services.connectivity.setOnline(true));
+  await flushUpdates();
+}
+
+function dumpStoredData({ api, services }: TestApp) {
+  return services.storage.dumpContents() + JSON.stringify(api.records.listChanges());
+}
+
+describe('burying', () => {
+  // Reanimated's mock completes an animation at once. These tests need one that is still playing.
+  let timingSpy: jest.SpyInstance;
+  beforeEach(() => {
+    timingSpy = jest.spyOn(Reanimated, 'withTiming').mockImplementation((value) => value);
+  });
+  afterEach(() => timingSpy.mockRestore());
+
+  it('stores the item before the animation ends', async () => {
+    const { services } = await openTombstone();
+
+    await buryLabel('our song');
+
+    expect(screen.getByRole('button', { name: 'Skip' })).toBeOnTheScreen();
+    expect(services.storage.dumpContents()).toContain('our song');
+  });
+
+  it('ends the animation on Skip', async () => {
+    await openTombstone();
+    await buryLabel('our song');
+
+    await pressControl('Skip');
+
+    expect(screen.getByRole('button', { name: 'Bury something' })).toBeOnTheScreen();
+  });
+
+  it('shows the Support sheet instead of the animation for a flagged label', async () => {
+    const { services } = await openTombstone();
+
+    await buryLabel('I want to kill myself');
+
+    expect(screen.getByText('Your words are saved')).toBeOnTheScreen();
+    expect(screen.queryByText('Skip', { includeHiddenElements: true })).toBeNull();
+    expect(services.storage.dumpContents()).toContain('I want to kill myself');
+  });
+
+  it('accepts a label of 280 emoji', async () => {
+    await openTombstone();
+
+    await buryLabel('💔'.repeat(280));
+
+    expect(screen.getByText('Laid to rest · 1')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['blank', ' \n ', 'Give it a few words first.'],
+    ['281-character', 'a'.repeat(281), 'That is 1 character too long.'],
+  ])('refuses a %s label', async (_, label, expectedMessage) => {
+    await openTombstone();
+
+    await buryLabel(label);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('keeps the label on screen when storage is full', async () => {
+    const { services } = await openTombstone();
+    services.storage.isFull = true;
+
+    await buryLabel('our song');
+
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('our song')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding a label that another screen passed in', async () => {
+    await renderApp();
+    await openScreen('Bury', { label: 'I miss you' });
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+});
+
+describe('a buried item', () => {
+  it('leaves the device and the server when it is removed', async () => {
+    const app = await openTombstone([buildBuriedItem({ label: 'our song' })]);
+
+    await removeItem(/our song/);
+
+    await waitFor(() => expect(dumpStoredData(app)).not.toContain('our song'));
+  });
+
+  it('returns its entry to the Journal when it is brought back', async () => {
+    await openTombstone([ENTRY, ENTRY_ITEM]);
+    await pressControl(/I kept the key/);
+
+    await pressControl('Bring it back');
+
+    expect(screen.queryByTestId('buried-item')).toBeNull();
+    await pressControl('Journal', 'tab');
+    expect(screen.getByText('I kept the key.')).toBeOnTheScreen();
+  });
+
+  it('leaves no excerpt when its entry is deleted', async () => {
+    const app = await openTombstone([ENTRY, ENTRY_ITEM]);
+    await pressControl(/I kept the key/);
+    await pressControl('Read the entry');
+
+    await pressControl('Delete entry');
+    await pressControl('Delete');
+
+    await waitFor(() => expect(dumpStoredData(app)).not.toContain('I kept the key'));
+  });
+
+  it('leaves no excerpt when another device deletes its entry', async () => {
+    const app = await openTombstone([ENTRY, ENTRY_ITEM]);
+
+    app.api.records.deleteRecord('entry', ENTRY.data.id, ENTRY.data.localDate);
+    await reconnectDevice(app);
+
+    await waitFor(() => expect(dumpStoredData(app)).not.toContain('I kept the key'));
+  });
+
+  it('stays while its entry has not synced yet', async () => {
+    await openTombstone([ENTRY_ITEM]);
+
+    expect(screen.getByTestId('buried-item')).toBeOnTheScreen();
+  });
+});
+
+describe('the stage', () => {
+  it('does not drop when an entry is buried', async () => {
+    await renderApp({ records: [...TWO_ACTIVE_DAYS, ENTRY] });
+    await openScreen('EntryDetail', { entryId: ENTRY.data.id });
+
+    await pressControl('Bury at the tombstone');
+    await pressControl('Bury it');
+
+    expect(screen.getByText('Stage 2 · First moss')).toBeOnTheScreen();
+  });
+
+  it('does not drop when an entry is deleted', async () => {
+    await openTombstone([...TWO_ACTIVE_DAYS, ENTRY, ENTRY_ITEM]);
+
+    await removeItem(/I kept the key/);
+
+    expect(screen.queryByTestId('buried-item')).toBeNull();
+    expect(screen.getByText('Stage 2 · First moss')).toBeOnTheScreen();
+  });
+
+  it('is announced once', async () => {
+    const app = await openTombstone(TWO_ACTIVE_DAYS);
+    writeFromOtherDevice(app.api, ENTRY);
+    await reconnectDevice(app);
+    expect(await screen.findByText(GROWTH_MESSAGE)).toBeOnTheScreen();
+    await flushUpdates();
+
+    await restartApp(app);
+    await pressControl('Tombstone', 'tab');
+
+    expect(screen.queryByText(GROWTH_MESSAGE)).toBeNull();
+  });
+
+  it('is not announced when a new device restores it over several pages', async () => {
+    const firstPage = Array.from({ length: 200 }, () => buildCheckIn({ localDate: '2027-01-01' }));
+
+    await openTombstone([...firstPage, ...TWO_ACTIVE_DAYS, ENTRY]);
+
+    expect(screen.getByText('Stage 2 · First moss')).toBeOnTheScreen();
+    expect(screen.queryByText(GROWTH_MESSAGE)).toBeNull();
+  });
+});
