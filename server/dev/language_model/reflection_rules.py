@@ -11,9 +11,12 @@ from mossrose.reflections.prompt import MAX_QUOTE_LENGTH, ReflectionReply
 
 MAX_EMOTION_COUNT = 3
 # The number of words kept on each side of a match in a long clause.
-QUOTE_CONTEXT_WORD_COUNT = 9
+QUOTE_CONTEXT_WORD_COUNT = 14
 
-CLAUSE_SEPARATOR = re.compile(r"[.!?;,\u2026]+(?:\s|$)|\n|\s(?:and|then)\s(?=(?:i|my)\b)", re.I)
+CLAUSE_SEPARATOR = re.compile(
+    r"[.!?;,\u2026]+[\"\u201d]?(?:\s(?:and\s)?(?:then\s)?|$)|\n|\s(?:and|then)\s(?=(?:i|my)\b)",
+    re.IGNORECASE,
+)
 QUOTATION_MARK = re.compile(r"['\"\u2018\u2019\u201c\u201d]")
 TRAILING_NEGATION = re.compile(
     r"\b(not|never|no|without|stopped|instead of|(did|do|was|is|have)nt)( \w+){0,2} $"
