@@ -2,14 +2,9 @@ from dataclasses import replace
 
 import pytest
 
-from mossrose.language_model.client import ChatCompletionsClient
+from tests.support.language_model import create_model_client
 from tests.support.records import create_entry
 from tests.support.reflections import ENTRY_TEXT, ModelTransport, create_subscriber
-
-
-@pytest.fixture
-def settings_overrides(settings_overrides):
-    return {"language_model_url": "http://model.test/v1"} | settings_overrides
 
 
 @pytest.fixture
@@ -19,7 +14,7 @@ def model():
 
 @pytest.fixture
 def adapters(adapters, settings, model):
-    return replace(adapters, language_model=ChatCompletionsClient(settings, transport=model))
+    return replace(adapters, language_model=create_model_client(settings, model))
 
 
 @pytest.fixture

@@ -8,6 +8,7 @@ import httpx
 from dev.language_model.app import create_stand_in_app
 from mossrose.core.clock import get_current_time
 from tests.support.clients import create_signed_in_user
+from tests.support.language_model import build_completion
 from tests.support.records import create_entry, get_change_page
 
 ENTRY_TEXT = "Replayed our messages all night. My chest was tight. But I didn\u2019t text."
@@ -35,8 +36,7 @@ class ModelTransport(httpx.ASGITransport):
             await self.before_reply()
         if self.reply is None:
             return await super().handle_async_request(request)
-        choice = {"finish_reason": "stop", "message": {"content": json.dumps(self.reply)}}
-        return httpx.Response(200, json={"choices": [choice]})
+        return httpx.Response(200, json=build_completion(json.dumps(self.reply)))
 
 
 async def create_subscriber(app, **columns):
