@@ -49,7 +49,9 @@ async def predict_labels(language_model: LanguageModel, entry: LabelledEntry) ->
         return Prediction(expected_labels=entry.labels, has_failed=True)
     return Prediction(
         expected_labels=entry.labels,
-        predicted_labels=frozenset([*analysis.emotions, *(quote.label for quote in analysis.quotes)]),
+        predicted_labels=frozenset(
+            [*analysis.emotions, *(quote.label for quote in analysis.quotes)]
+        ),
     )
 
 

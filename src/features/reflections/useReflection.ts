@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+
+import type { RecordData } from '@/features/sync/records';
+import { useRecords } from '@/features/sync/UserDataContext';
+
+import { indexReflections } from './indexReflections';
+import { computeSourceDigest } from './reflectionSource';
+
+export function useReflectionsByEntryId(): ReadonlyMap<string, RecordData<'reflection'>> {
+  return indexReflections(useRecords('reflection').values());
+}
+
+/** The digest of `sourceText`, or `null` while it is being computed. */
+export function useSourceDigest(sourceText: string): string | null {
+  const [result, setResult] = useState<{ sourceText: string; digest: string } | null>(null);
+
+  useEffect(() => {
+    let isCurrent = true;
+    void computeSourceDigest(sourceText).then((digest) => {
+      if (isCurrent) setResult({ sourceText, digest });
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [sourceText]);
+
+  return result?.sourceText === sourceText ? result.digest : null;
+}
