@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "3f8f59cbe915"
-down_revision = "98c8a10f0c62"
+down_revision = "b36bcab38d6f"
 
 
 def upgrade() -> None:
