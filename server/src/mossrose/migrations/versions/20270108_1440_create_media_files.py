@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "5aa75bfcb22d"
-down_revision = "b36bcab38d6f"
+down_revision = "3f8f59cbe915"
 
 
 def upgrade() -> None:
