@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Profile, ProfileUpdate } from '@/services/api';
 
-import { createAccount, expect, updateDevSettings } from './fixtures';
+import { createAccount, expect, pressControl, updateDevSettings } from './fixtures';
 
 /** Creates a new account that is a subscriber before its first sign-in. */
 export async function createSubscriber(profile: ProfileUpdate = {}) {
@@ -25,4 +25,10 @@ export async function setEntitlement(page: Page, entitlement: 'active' | 'lapsed
   await updateDevSettings(page, { entitlement });
   await profileResponse;
   await expect(page.getByTestId('strength-value')).toBeVisible();
+}
+
+/** Opens the Paywall from Home, as a free user. */
+export async function openPaywall(page: Page) {
+  await pressControl(page, 'Settings');
+  await pressControl(page, 'See Plus');
 }

@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ThemedText } from '@/components/ThemedText';
 import { PlusBenefits } from '@/features/subscription/PlusBenefits';
 import { PurchaseOffer } from '@/features/subscription/PurchaseOffer';
+import { RenewalTerms } from '@/features/subscription/RenewalTerms';
 import { SubscribedView } from '@/features/subscription/SubscribedView';
 import { useCheckout } from '@/features/subscription/useCheckout';
 import { useEntitlementCheck } from '@/features/subscription/useEntitlement';
@@ -40,6 +41,7 @@ export function PaywallScreen(): ReactNode {
       footer={
         <Column gap="xs">
           <PurchaseOffer checkout={checkout} />
+          <RenewalTerms />
         </Column>
       }
     >

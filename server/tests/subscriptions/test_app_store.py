@@ -1,6 +1,10 @@
+from datetime import UTC, datetime
+from pathlib import Path
+
 import jwt
 import pytest
 
+from mossrose.subscriptions.app_store import JwsHeader
 from mossrose.subscriptions.errors import InvalidProofError
 from mossrose.subscriptions.verification import Store
 from mossrose.subscriptions.verifiers import create_purchase_verifiers
@@ -80,6 +84,24 @@ async def test_transaction_for_anything_else_is_rejected(user, chain, overrides)
 
 async def test_untrusted_root_is_rejected(user):
     response = await put_apple_proof(user, SigningChain().sign_transaction())
+
+    assert get_error(response) == INVALID_PROOF
+
+
+def test_production_verifier_accepts_apples_certificate_chain(settings):
+    # Apple's public certificates, as the App Store sent them with every transaction in 2022.
+    header_json = (Path(__file__).parent / "app_store_header.json").read_bytes()
+    verifier = create_purchase_verifiers(settings)[Store.APP_STORE]
+
+    public_key = verifier.verify_chain(
+        JwsHeader.model_validate_json(header_json), signed_at=datetime(2022, 6, 1, tzinfo=UTC)
+    )
+
+    assert isinstance(public_key, jwt.Key)
+
+
+async def test_root_presented_as_the_leaf_is_rejected(user, chain):
+    response = await put_apple_proof(user, chain.sign_transaction(x5c=[chain.x5c[2]] * 3))
 
     assert get_error(response) == INVALID_PROOF
 

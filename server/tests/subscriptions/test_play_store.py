@@ -1,5 +1,4 @@
 import json
-from datetime import timedelta
 from urllib.parse import parse_qs
 
 import httpx
@@ -131,7 +130,7 @@ async def test_assertion_is_signed_by_the_service_account(user, play_api):
     [assertion] = parse_qs(play_api.token_route.calls.last.request.content.decode())["assertion"]
     claims = jwt.decode(
         assertion,
-        PRIVATE_KEY.public_key(),
+        jwt.Key.load(PRIVATE_KEY.public_key(), "RS256"),
         ["RS256"],
         audience=SERVICE_ACCOUNT_KEY["token_uri"],
         issuer=SERVICE_ACCOUNT_KEY["client_email"],
@@ -144,7 +143,7 @@ async def test_access_token_is_reused_until_it_expires(
     user, play_api, time_machine, day_offset, expected_call_count
 ):
     await put_play_proof(user)
-    time_machine.shift(timedelta(days=day_offset))
+    time_machine.move_to(get_time(day_offset))
 
     await put_play_proof(user)
 

@@ -88,4 +88,6 @@ class SigningChain:
             "expiresDate": get_time_ms(20),
         }
         headers = {"x5c": self.x5c if x5c is None else x5c}
-        return jwt.encode(payload | overrides, self.leaf_key, "ES256", headers)
+        return jwt.encode(
+            payload | overrides, jwt.Key.load(self.leaf_key, "ES256"), "ES256", headers
+        )

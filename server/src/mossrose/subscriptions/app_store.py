@@ -7,8 +7,8 @@ from typing import Literal
 
 import jwt
 from cryptography import x509
-from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePublicKey
 from cryptography.hazmat.primitives.hashes import SHA256
+from cryptography.hazmat.primitives.serialization import Encoding, PublicFormat
 from cryptography.x509 import verification
 from pydantic import AwareDatetime, BaseModel
 
@@ -79,7 +79,7 @@ class AppStoreVerifier:
         )
         return SignedTransaction.model_validate(jwt.decode(proof, public_key, algorithms=["ES256"]))
 
-    def verify_chain(self, header: JwsHeader, *, signed_at: datetime) -> EllipticCurvePublicKey:
+    def verify_chain(self, header: JwsHeader, *, signed_at: datetime) -> jwt.Key:
         """Return the leaf's public key, if `header.x5c` is the App Store's chain."""
         leaf, intermediate, root = (
             x509.load_der_x509_certificate(b64decode(encoded)) for encoded in header.x5c
@@ -99,7 +99,5 @@ class AppStoreVerifier:
         chain = policy.build_client_verifier().verify(leaf, [intermediate]).chain
         chain[0].extensions.get_extension_for_oid(LEAF_MARKER_OID)
         chain[1].extensions.get_extension_for_oid(INTERMEDIATE_MARKER_OID)
-        public_key = leaf.public_key()
-        if not isinstance(public_key, EllipticCurvePublicKey):
-            raise jwt.InvalidKeyError("The leaf certificate has no elliptic curve key.")
-        return public_key
+        pem = leaf.public_key().public_bytes(Encoding.PEM, PublicFormat.SubjectPublicKeyInfo)
+        return jwt.Key.load(pem, "ES256")

@@ -56,7 +56,8 @@ class AccessTokenCache:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        assertion = jwt.encode(claims, self.key.private_key.get_secret_value(), algorithm="RS256")
+        signing_key = jwt.Key.load(self.key.private_key.get_secret_value(), "RS256")
+        assertion = jwt.encode(claims, signing_key, "RS256")
         response = await client.post(
             self.key.token_uri, data={"grant_type": JWT_BEARER_GRANT_TYPE, "assertion": assertion}
         )
