@@ -13,6 +13,7 @@ import { mediaRoutes } from './routes/mediaRoutes';
 import { legalRoutes } from './routes/legalRoutes';
 import { noContactRoutes } from './routes/noContactRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
+import { reflectionRoutes } from './routes/reflectionRoutes';
 import { subscriptionRoutes } from './routes/subscriptionRoutes';
 import { tombstoneRoutes } from './routes/tombstoneRoutes';
 import { safetyRoutes } from './routes/safetyRoutes';
@@ -44,6 +45,7 @@ export const RootStack = createStackNavigator({
         ...calendarRoutes,
         ...noContactRoutes,
         ...settingsRoutes,
+        ...reflectionRoutes,
         ...subscriptionRoutes,
         ...tombstoneRoutes,
       },

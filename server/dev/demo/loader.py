@@ -3,6 +3,7 @@ from sqlmodel import select
 from dev.demo.accounts import create_demo_accounts
 from dev.demo.community import load_community
 from dev.demo.journal import load_journal
+from dev.demo.reflections import load_reflections
 from mossrose.accounts.models import User
 from mossrose.core.resources import Resources
 
@@ -14,4 +15,5 @@ async def load_demo_data(resources: Resources) -> None:
             return
         accounts = await create_demo_accounts(session)
         await load_journal(session, accounts)
+        await load_reflections(session, accounts)
         await load_community(session, accounts)
