@@ -1,0 +1,47 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Flex';
+import { ThemedText } from '@/components/ThemedText';
+import { useApi } from '@/features/account/SessionContext';
+import type { BlockedAuthor } from '@/services/api';
+
+import { ANONYMOUS_NAME } from './labels';
+import { removeCachedItem } from './pagedQuery';
+import { useErrorToast } from './storyErrors';
+
+export function BlockedAuthorCard({ block }: { block: BlockedAuthor }): ReactNode {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const removal = useMutation({
+    mutationFn: () => api.delete(`/me/blocks/${block.id}`),
+    onSuccess: () => {
+      removeCachedItem(queryClient, '/me/blocks', block.id);
+      void queryClient.invalidateQueries({ queryKey: ['/stories'] });
+    },
+    onError: useErrorToast(),
+  });
+
+  return (
+    <Card>
+      <Row gap="sm">
+        <Column fill>
+          <ThemedText variant="bodyStrong">{block.authorName ?? ANONYMOUS_NAME}</ThemedText>
+          <ThemedText variant="small" color="textSecondary">
+            Wrote “{block.storyTitle}”
+          </ThemedText>
+        </Column>
+        <Button
+          label="Unblock"
+          accessibilityLabel={`Unblock the author of ${block.storyTitle}`}
+          variant="secondary"
+          isCompact
+          isLoading={removal.isPending}
+          onPress={removal.mutate}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,123 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { MessageState } from '@/components/MessageState';
+import { useListPadding } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { describeError } from '@/services/api';
+import { spacing, useTheme } from '@/theme';
+
+import type { PagedQuery } from './pagedQuery';
+import { useErrorToast } from './storyErrors';
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  /** Replaces the query's items, to show only some of them. */
+  items?: Item[];
+  renderItem: (item: Item) => ReactNode;
+  emptyState: ReactNode;
+  header?: ReactElement;
+  onRefreshed?: () => void;
+  listRef?: Ref<FlashListRef<Item>>;
+}
+
+function UnloadedState({ query }: { query: PagedQuery<unknown> }): ReactNode {
+  if (query.isPaused) {
+    return (
+      <MessageState
+        icon="cloud-off"
+        title="This needs a connection."
+        message="It will load by itself when you’re back online."
+      />
+    );
+  }
+  if (query.isError) {
+    return (
+      <MessageState
+        icon="alert-circle"
+        title="This didn’t load."
+        message={describeError(query.error)}
+        action={{ label: 'Try again', onPress: () => void query.refetch() }}
+      />
+    );
+  }
+  return <Skeleton accessibilityLabel="Loading" />;
+}
+
+function NextPageState({ query }: { query: PagedQuery<unknown> }): ReactNode {
+  if (query.isFetchingNextPage) return <Skeleton accessibilityLabel="Loading more" cardCount={1} />;
+  if (!query.isFetchNextPageError) return null;
+  const action = { label: 'Retry', onPress: () => void query.fetchNextPage() };
+  return <Banner tone="danger" message="We couldn’t load more." action={action} />;
+}
+
+/** A virtualized list of a paged route, with pull to refresh and all of its loading states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  items,
+  renderItem,
+  emptyState,
+  header,
+  onRefreshed,
+  listRef,
+}: PagedListProps<Item>): ReactNode {
+  const { colors } = useTheme();
+  const padding = useListPadding();
+  const isOnline = useIsOnline();
+  const showErrorToast = useErrorToast();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList(): Promise<void> {
+    // Offline, the refetch would pause and keep the spinner on screen.
+    if (!isOnline) return;
+    setIsRefreshing(true);
+    const { error } = await query.refetch();
+    setIsRefreshing(false);
+    if (error) showErrorToast(error);
+    else onRefreshed?.();
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items ?? query.data}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      keyExtractor={(item) => item.id}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.item}
+      ListEmptyComponent={
+        <View style={!query.isLoading && styles.message}>
+          {query.data ? emptyState : <UnloadedState query={query} />}
+        </View>
+      }
+      ListFooterComponent={<NextPageState query={query} />}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={() => void refreshList()}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.sheet}
+        />
+      }
+      // The default would keep a new first item above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={padding}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: spacing.sm },
+  message: { paddingTop: '12%' },
+});

@@ -1,0 +1,20 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { removeCachedItem } from '../pagedQuery';
+
+test('a response that was in flight does not restore a removed item', async () => {
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const response = queryClient.fetchInfiniteQuery({
+    queryKey: ['/stories'],
+    queryFn: async () => ({ items: [{ id: 'removed' }, { id: 'kept' }], nextCursor: null }),
+    initialPageParam: '',
+    getNextPageParam: () => null,
+  });
+
+  removeCachedItem(queryClient, '/stories', 'removed');
+  await response;
+
+  expect(queryClient.getQueryData(['/stories'])).toMatchObject({
+    pages: [{ items: [{ id: 'kept' }] }],
+  });
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+import { playLightHaptic } from '@/animations/haptics';
+import { useToast } from '@/contexts/ToastContext';
+import { useSession } from '@/features/account/SessionContext';
+import type { SessionManager } from '@/features/account/SessionManager';
+import { useRiskCheck } from '@/features/safety/useRiskCheck';
+import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
+import { type FeedStory, hasErrorCode } from '@/services/api';
+import { cleanText } from '@/utils/text';
+
+import { insertFeedStory } from './feedCache';
+import { createEmptyDraft, type StoryDraft } from './useStoryDraft';
+
+async function postStory(session: SessionManager, draft: StoryDraft): Promise<FeedStory> {
+  // The accepted rules and the display name may not have reached the server yet.
+  await session.refreshProfile();
+  const request = { ...draft, title: cleanText(draft.title), body: cleanText(draft.body) };
+  return (await session.api.post<FeedStory>('/stories', request)).data;
+}
+
+/** Posts the form's story. Its text gets the risk check whether or not the post succeeds. */
+export function useStorySubmission(form: UseFormReturn<StoryDraft>): AsyncAction<[]> {
+  const navigation = useNavigation();
+  const session = useSession();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  const checkRisk = useRiskCheck();
+  const [checkedText, setCheckedText] = useState('');
+
+  /** Returns whether it opened the Support sheet, which a retry of the same text does not reopen. */
+  function checkDraftRisk({ title, body }: StoryDraft, savedMessage?: string): boolean {
+    const text = `${title}\n${body}`;
+    setCheckedText(text);
+    return text !== checkedText && checkRisk({ text, savedMessage });
+  }
+
+  async function submitDraft(draft: StoryDraft): Promise<void> {
+    const story = await postStory(session, draft).catch((error: unknown) => {
+      if (hasErrorCode(error, 'story_already_posted')) form.setValue('id', randomUUID());
+      checkDraftRisk(draft);
+      throw error;
+    });
+    form.reset(createEmptyDraft());
+    insertFeedStory(queryClient, story);
+    void queryClient.invalidateQueries({ queryKey: ['/me/stories'] });
+    playLightHaptic();
+    if (navigation.isFocused()) navigation.goBack();
+    if (!checkDraftRisk(draft, 'Your story is shared')) showToast('Your story is shared.');
+  }
+
+  return useAsyncAction(() =>
+    form.handleSubmit(submitDraft, () => checkDraftRisk(form.getValues()))(),
+  );
+}

@@ -1,0 +1,107 @@
+import { act, screen } from '@testing-library/react-native';
+
+import * as storyCardModule from '@/features/community/StoryCard';
+import { StandInError } from '@test/api';
+import { changeAppState } from '@test/appState';
+import { buildStory, emitEvent, flushQueries, openCommunity } from '@test/community';
+import { pressControl } from '@test/renderApp';
+
+const STORY = buildStory({ roseCount: 4 });
+const NEW_STORY = buildStory({ title: 'A later story', createdAt: '2027-01-02T12:00:00Z' });
+const ROSE_ROUTE = 'PUT /stories/:id/rose';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a new story waits behind the pill until it is pressed', async () => {
+  const app = await openCommunity([STORY]);
+
+  await emitEvent(app, { type: 'newStory', story: NEW_STORY });
+  expect(screen.queryByText(NEW_STORY.title)).toBeNull();
+  await pressControl('1 new story');
+
+  expect(screen.getByText(NEW_STORY.title)).toBeOnTheScreen();
+});
+
+test('a new story appears at once in an empty feed', async () => {
+  const app = await openCommunity([]);
+
+  await emitEvent(app, { type: 'newStory', story: NEW_STORY });
+
+  expect(screen.getByText(NEW_STORY.title)).toBeOnTheScreen();
+});
+
+test('a hidden story leaves the feed', async () => {
+  const app = await openCommunity([STORY]);
+
+  await emitEvent(app, { type: 'storyHidden', storyId: STORY.id });
+
+  expect(screen.queryByText(STORY.title)).toBeNull();
+});
+
+test('a rose event re-renders one card', async () => {
+  const renderCard = jest.spyOn(storyCardModule, 'StoryCard');
+  const app = await openCommunity([NEW_STORY, STORY, buildStory()]);
+  renderCard.mockClear();
+
+  await emitEvent(app, { type: 'roseCount', storyId: STORY.id, roseCount: 5 });
+
+  expect(renderCard.mock.calls.map(([{ story }]) => story.id)).toEqual([STORY.id]);
+});
+
+test('a rose blooms before the response, and its own event does not count it twice', async () => {
+  const app = await openCommunity([STORY]);
+  let resolveResponse: (body: unknown) => void = jest.fn();
+  app.api.routes[ROSE_ROUTE] = () => new Promise((resolve) => (resolveResponse = resolve));
+
+  await pressControl('Give a rose, 4 roses');
+  await screen.findByLabelText('Rose given, 5 roses');
+  await emitEvent(app, { type: 'roseCount', storyId: STORY.id, roseCount: 5 });
+
+  expect(screen.getByLabelText('Rose given, 5 roses')).toBeOnTheScreen();
+  resolveResponse({ roseCount: 5 });
+  await flushQueries();
+});
+
+test('a failed rose rolls back', async () => {
+  const app = await openCommunity([STORY]);
+  app.api.routes[ROSE_ROUTE] = () => Promise.reject(new StandInError(500, 'internal_error'));
+
+  await pressControl('Give a rose, 4 roses');
+  await screen.findByText(/Something went wrong/);
+  await flushQueries();
+
+  expect(screen.getByLabelText('Give a rose, 4 roses')).toBeOnTheScreen();
+});
+
+test('sent care shows on the card', async () => {
+  const app = await openCommunity([STORY]);
+  app.api.routes['POST /stories/:id/care-messages'] = () => null;
+
+  await pressControl('Send care');
+  await pressControl('That took courage', 'radio');
+  await pressControl('Send note');
+
+  expect(await screen.findByLabelText('Care sent')).toBeOnTheScreen();
+  expect(screen.getByText('“That took courage”')).toBeOnTheScreen();
+});
+
+test('a reconnect refetches, and missed stories wait behind the pill', async () => {
+  const stories = [STORY];
+  const app = await openCommunity(stories);
+
+  stories.unshift(NEW_STORY);
+  act(() => app.services.sockets.dropConnections());
+
+  expect(await screen.findByLabelText('1 new story')).toBeOnTheScreen();
+});
+
+test('the socket closes in the background and reconnects on foreground', async () => {
+  const { services } = await openCommunity([STORY]);
+
+  await changeAppState('background');
+  expect(services.sockets.connectionCount).toBe(0);
+  await changeAppState('active');
+  await flushQueries();
+
+  expect(services.sockets.connectionCount).toBe(1);
+});

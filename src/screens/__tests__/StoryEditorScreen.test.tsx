@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+
+import type { StoryRequest } from '@/services/api';
+import { StandInError } from '@test/api';
+import { buildStory, flushQueries, openCommunity } from '@test/community';
+import { enterText, pressControl, renderApp, restartApp, type TestApp } from '@test/renderApp';
+
+const BODY = 'I measured one cup.';
+const RISK_TEXT = 'I want to kill myself.';
+
+function acceptPosts({ api }: TestApp) {
+  api.routes['POST /stories'] = ({ body }) => buildStory({ ...(body as object), isOwn: true });
+}
+
+function failPosts({ api }: TestApp, error: Error) {
+  api.routes['POST /stories'] = () => Promise.reject(error);
+}
+
+function listPosts({ api }: TestApp) {
+  return api.listRequests('POST /stories').map(({ body }) => body as StoryRequest);
+}
+
+async function writeStory(body = BODY) {
+  const app = await openCommunity([], { hasAcceptedCommunityRules: true, displayName: 'Jo' });
+  acceptPosts(app);
+  await pressControl('Share a story');
+  await enterText('Title', 'Coffee');
+  await enterText('Your story', body);
+  return app;
+}
+
+async function submitStory() {
+  await pressControl('Share story');
+  await flushQueries();
+}
+
+async function resumeAfterRestart(app: TestApp) {
+  await restartApp(app);
+  await pressControl('Community', 'tab');
+  await flushQueries();
+  await pressControl('Continue your story');
+}
+
+test('the form opens only after the rules are accepted', async () => {
+  await openCommunity([]);
+
+  await pressControl('Share a story');
+  expect(screen.queryByLabelText('Title')).toBeNull();
+  await pressControl('I agree');
+
+  expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+});
+
+test('a story is anonymous by default', async () => {
+  const app = await writeStory();
+
+  await submitStory();
+
+  expect(listPosts(app)).toMatchObject([{ title: 'Coffee', body: BODY, showName: false }]);
+});
+
+test('a shared story is in the feed and leaves no draft', async () => {
+  await writeStory();
+
+  await submitStory();
+
+  expect(screen.getByText(BODY)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Share a story')).toBeOnTheScreen();
+});
+
+test('a story being written survives a restart', async () => {
+  const app = await writeStory();
+
+  await resumeAfterRestart(app);
+
+  expect(screen.getByDisplayValue(BODY)).toBeOnTheScreen();
+});
+
+test('a retry after a restart repeats the same request', async () => {
+  const app = await writeStory();
+  failPosts(app, new Error('The response was lost.'));
+  await submitStory();
+
+  await resumeAfterRestart(app);
+  await submitStory();
+
+  const [firstPost] = listPosts(app);
+  expect(listPosts(app)).toEqual([firstPost, firstPost]);
+});
+
+test('text that differs from an already posted version gets a new id', async () => {
+  const app = await writeStory();
+  failPosts(app, new StandInError(409, 'story_already_posted'));
+
+  await submitStory();
+  await submitStory();
+
+  expect(new Set(listPosts(app).map(({ id }) => id)).size).toBe(2);
+});
+
+test.each([
+  [422, 'contains_link', /has a link in it/],
+  [429, 'daily_limit_reached', /three stories today/],
+  [403, 'posting_suspended', /paused sharing/],
+])('a %d %s is explained and keeps the text', async (status, code, expectedMessage) => {
+  failPosts(await writeStory(), new StandInError(status, code));
+
+  await submitStory();
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(BODY)).toBeOnTheScreen();
+});
+
+test.each([
+  ['shared', null],
+  ['refused', new StandInError(422, 'contains_link')],
+  ['not delivered', new Error('The network failed.')],
+])('a story that suggests danger opens the Support sheet when it is %s', async (_, error) => {
+  const app = await writeStory(RISK_TEXT);
+  if (error) failPosts(app, error);
+
+  await submitStory();
+
+  expect(await screen.findByText('Find more help')).toBeOnTheScreen();
+});
+
+test('a refused display name is explained during onboarding', async () => {
+  const { api } = await renderApp({ profile: { hasCompletedOnboarding: false } });
+  api.routes['POST /me/display-name-checks'] = () =>
+    Promise.reject(new StandInError(422, 'contains_email_address'));
+
+  await enterText('Your name', 'jo@example.com');
+  await pressControl('Continue');
+
+  expect(await screen.findByText(/has an email address in it/)).toBeOnTheScreen();
+});
