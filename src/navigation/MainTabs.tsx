@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import type { IconName } from '@/components/Icon';
+import { CommunityScreen } from '@/screens/CommunityScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { JournalScreen } from '@/screens/JournalScreen';
 import { TombstoneScreen } from '@/screens/TombstoneScreen';
@@ -11,6 +12,7 @@ const TAB_ICONS: Record<string, IconName> = {
   Home: 'home',
   Journal: 'book-open',
   Tombstone: 'tombstone',
+  Community: 'rose',
 };
 
 export const MainTabs = createBottomTabNavigator({
@@ -20,5 +22,6 @@ export const MainTabs = createBottomTabNavigator({
     Home: HomeScreen,
     Journal: JournalScreen,
     Tombstone: TombstoneScreen,
+    Community: CommunityScreen,
   },
 });

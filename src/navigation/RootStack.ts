@@ -8,6 +8,7 @@ import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { MainTabs } from './MainTabs';
 import { accountRoutes, signedOutRoutes } from './routes/accountRoutes';
 import { calendarRoutes } from './routes/calendarRoutes';
+import { communityRoutes } from './routes/communityRoutes';
 import { journalRoutes } from './routes/journalRoutes';
 import { mediaRoutes } from './routes/mediaRoutes';
 import { legalRoutes } from './routes/legalRoutes';
@@ -41,6 +42,7 @@ export const RootStack = createStackNavigator({
         Tabs: MainTabs,
         ...accountRoutes,
         ...journalRoutes,
+        ...communityRoutes,
         ...mediaRoutes,
         ...calendarRoutes,
         ...noContactRoutes,
