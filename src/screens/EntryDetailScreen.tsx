@@ -1,22 +1,24 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { EmotionChips } from '@/components/EmotionChips';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { HighlightedText } from '@/components/HighlightedText';
 import { IconButton } from '@/components/IconButton';
 import { MessageState } from '@/components/MessageState';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { ThemedText } from '@/components/ThemedText';
 import { useConfirm } from '@/contexts/DialogContext';
 import { deleteEntry } from '@/features/journal/entries';
 import { EntrySyncNotice } from '@/features/journal/EntrySyncNotice';
 import { SyncMarker } from '@/features/journal/SyncMarker';
+import { ReflectionSection } from '@/features/reflections/ReflectionSection';
 import { FlaggedEntryNotice } from '@/features/safety/FlaggedEntryNotice';
 import { useRecord, useUserData } from '@/features/sync/UserDataContext';
 import { EntryBurialButton } from '@/features/tombstone/EntryBurialButton';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useClock';
+import type { ReflectionQuote } from '@/services/api';
 import { formatRelativeDate, formatTime } from '@/utils/dates';
 
 export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string }>): ReactNode {
@@ -26,6 +28,7 @@ export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string
   const confirm = useConfirm();
   const today = useToday();
   const entry = useRecord('entry', entryId);
+  const [selectedQuote, setSelectedQuote] = useState<ReflectionQuote | null>(null);
 
   const deletion = useAsyncAction(async () => {
     const isConfirmed = await confirm({
@@ -70,11 +73,21 @@ export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string
       <ErrorBanner error={deletion.error} />
       <EntrySyncNotice entry={entry} />
       <FlaggedEntryNotice entry={entry.data} />
-      <ThemedText variant="editor" selectable>
-        {text}
-      </ThemedText>
+      {text !== '' && (
+        <HighlightedText
+          text={text}
+          phrases={selectedQuote ? [selectedQuote.text] : []}
+          variant="editor"
+          selectable
+        />
+      )}
       <EmotionChips emotions={tags} />
       {entry.syncState === 'pending' && <SyncMarker syncState="pending" />}
+      <ReflectionSection
+        entry={entry.data}
+        selectedQuote={selectedQuote}
+        onSelectQuote={setSelectedQuote}
+      />
     </Screen>
   );
 }

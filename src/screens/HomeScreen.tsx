@@ -8,6 +8,7 @@ import { FirstEntryCard } from '@/features/home/FirstEntryCard';
 import { FirstVisitCards } from '@/features/home/FirstVisitCards';
 import { HomeHeader } from '@/features/home/HomeHeader';
 import { HopefulNote } from '@/features/home/HopefulNote';
+import { PatternsCard } from '@/features/insights/PatternsCard';
 import { BeforeYouTextCard } from '@/features/noContact/BeforeYouTextCard';
 import { StrengthCard } from '@/features/strength/StrengthCard';
 import { useActiveDates } from '@/features/strength/useStrength';
@@ -47,6 +48,7 @@ export function HomeScreen(): ReactNode {
           <HopefulNote />
           <Row gap="sm">
             <BeforeYouTextCard />
+            <PatternsCard />
           </Row>
         </Entrance>
       )}
