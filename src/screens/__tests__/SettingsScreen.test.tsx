@@ -1,0 +1,114 @@
+import { screen } from '@testing-library/react-native';
+
+import { navigationRef } from '@/navigation/navigationRef';
+import type { Profile } from '@/services/api';
+import { colorsByScheme } from '@/theme/colors';
+import { enterText, openScreen, pressControl, renderApp, restartApp } from '@test/renderApp';
+
+async function openSettingsRow(name: string | RegExp, profile: Partial<Profile> = {}) {
+  const app = await renderApp({ profile });
+  await openScreen('Settings');
+  await pressControl(name);
+  return app;
+}
+
+function failRequest() {
+  throw new Error('The connection was lost.');
+}
+
+it('keeps the chosen appearance after a restart', async () => {
+  const app = await openSettingsRow(/Appearance/);
+  await pressControl('Dark', 'radio');
+
+  await restartApp(app);
+  await openScreen('Settings');
+
+  expect(screen.getByText('Settings')).toHaveStyle({ color: colorsByScheme.dark.textPrimary });
+});
+
+it('withdraws AI consent while the server is unreachable', async () => {
+  const { api } = await renderApp({ profile: { hasAiConsent: true } });
+  api.routes['PATCH /me'] = failRequest;
+  await openScreen('Settings');
+
+  await pressControl(/Let AI help/, 'switch');
+
+  expect(screen.getByRole('switch', { name: /Let AI help/ })).not.toBeChecked();
+});
+
+it('shows the privacy policy while signed out', async () => {
+  await renderApp({ isSignedIn: false });
+
+  await openScreen('Legal', { page: 'privacy' });
+
+  expect(screen.getByText(/can decrypt your entries/)).toBeOnTheScreen();
+});
+
+it('shows the contact address after a retry', async () => {
+  const { api } = await openSettingsRow('Contact us');
+  api.routes['GET /contact'] = () => ({ email: 'hello@mossrose.test' });
+
+  await pressControl('Try again');
+
+  expect(screen.getByText('hello@mossrose.test')).toBeOnTheScreen();
+});
+
+describe('name and country', () => {
+  it('saves a trimmed name and returns to Settings', async () => {
+    const { api } = await openSettingsRow(/Name and country/);
+    await enterText('Your name', '  Maya ');
+
+    await pressControl('Save');
+
+    expect(api.profile.displayName).toBe('Maya');
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Settings');
+  });
+
+  it('asks before discarding a change', async () => {
+    await openSettingsRow(/Name and country/, { country: 'GB' });
+    await pressControl('Remove country');
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+});
+
+describe('feedback', () => {
+  async function sendFeedback(message: string, handleRequest: () => unknown = () => null) {
+    const { api } = await openSettingsRow('Send feedback');
+    api.routes['POST /feedback'] = handleRequest;
+    await pressControl('A problem', 'radio');
+    await enterText('Your message', message);
+    await pressControl('Send');
+    return api.listRequests('POST /feedback').map(({ body }) => body);
+  }
+
+  it('sends the topic and the trimmed message', async () => {
+    const bodies = await sendFeedback(' The map is slow. ');
+
+    expect(bodies).toEqual([{ topic: 'problem', message: 'The map is slow.' }]);
+    expect(screen.getByText('Thank you.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Write a few words first.', ' \n'],
+    ['That is 1 character too long.', 'a'.repeat(2001)],
+  ])('refuses a message with "%s"', async (expected, message) => {
+    expect(await sendFeedback(message)).toEqual([]);
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('keeps the message when the request fails', async () => {
+    await sendFeedback('The map is slow.', failRequest);
+
+    expect(screen.getByText(/couldn’t reach Mossrose/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your message')).toHaveDisplayValue('The map is slow.');
+  });
+
+  it('offers support for a risk phrase even when the request fails', async () => {
+    await sendFeedback('I want to kill myself.', failRequest);
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Support');
+  });
+});
