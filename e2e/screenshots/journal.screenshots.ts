@@ -7,7 +7,7 @@ import {
   test,
   updateDevSettings,
 } from '../support/fixtures';
-import { startEntry } from '../support/journal';
+import { startEntry, writeEntry } from '../support/journal';
 
 test('journal with history', async ({ page }) => {
   await signIn(page, await openTestLogin('subscriber'));
@@ -15,6 +15,36 @@ test('journal with history', async ({ page }) => {
   await captureScreen(page, 'journal');
   await pressControl(page, 'Sadness', 'radio');
   await captureScreen(page, 'journal-filtered');
+});
+
+test('journal search', async ({ page }) => {
+  await signIn(page, await openTestLogin('subscriber'));
+  await pressControl(page, 'Journal', 'tab');
+  await pressControl(page, 'Search');
+  await page.getByLabel('Search your journal').fill('night');
+  await captureScreen(page, 'journal-search');
+  await page.getByLabel('Search your journal').fill('zeppelin');
+  await captureScreen(page, 'journal-no-match');
+});
+
+test('journal calendar', async ({ page }) => {
+  await signIn(page, await openTestLogin('subscriber'));
+  await pressControl(page, 'Journal', 'tab');
+  await pressControl(page, 'Calendar');
+  await captureScreen(page, 'calendar-today');
+  await pressControl(page, 'Previous month');
+  await captureScreen(page, 'calendar');
+});
+
+test('rejected entry', async ({ page }) => {
+  await signIn(page, await createAccount());
+  await page.route('**/entries/*', (route) =>
+    route.continue({ postData: { ...route.request().postDataJSON(), tags: ['unknown'] } }),
+  );
+  await writeEntry(page, 'Three years, and I got a ten minute phone call.', ['Anger']);
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Journal', 'tab');
+  await captureScreen(page, 'journal-sync-rejected');
 });
 
 test('first entry', async ({ page }) => {

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
 
 import { playLightHaptic } from '@/animations/haptics';
 import { useConfirm } from '@/contexts/DialogContext';
@@ -26,6 +27,7 @@ const DISCARD_DIALOG = {
 };
 
 export function UnsentMessageScreen(): ReactNode {
+  const navigation = useNavigation();
   const userData = useUserData();
   const { clock } = useServices();
   const confirm = useConfirm();
@@ -35,16 +37,24 @@ export function UnsentMessageScreen(): ReactNode {
   const [isComposing, setIsComposing] = useState(true);
   const [appliedOutcome, setAppliedOutcome] = useState<MessageOutcome | null>(null);
   const { text, storageError } = message;
-  useDiscardConfirmation(() => storageError !== null && appliedOutcome === null);
+  // A burial leaves the screen before `appliedOutcome` renders.
+  const isAppliedRef = useRef(false);
+  useDiscardConfirmation(() => storageError !== null && !isAppliedRef.current);
 
   const choice = useAsyncAction(async (outcome: MessageOutcome) => {
     if (outcome === 'discard' && !(await confirm(DISCARD_DIALOG))) return;
     const content = { ...recordIds, text };
     const entryId = await applyMessageOutcome(userData, content, outcome, clock.getNow());
+    isAppliedRef.current = true;
     playLightHaptic();
     setAppliedOutcome(outcome);
     const savedMessage = outcome === 'discard' ? undefined : OUTCOME_LABELS[outcome];
-    checkRisk({ text, entryId, savedMessage });
+    const isFlagged = checkRisk({ text, entryId, savedMessage });
+    // The Support sheet replaces the burial animation.
+    if (outcome === 'bury' && !isFlagged) {
+      const params = { burialItemId: recordIds.buriedItemId };
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Tombstone', params }));
+    }
   });
 
   if (appliedOutcome) return <OutcomeSummary outcome={appliedOutcome} />;

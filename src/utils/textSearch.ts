@@ -76,7 +76,7 @@ function buildTokenSource(token: string): string {
 export function compileSearchPattern(phrase: string): RegExp | null {
   const baseForm = toBaseForm(phrase).replace(/\s+/g, ' ').trim();
   const tokens = baseForm.match(BASE_FORM_TOKEN)?.slice(0, MAX_PHRASE_LENGTH);
-  return tokens ? new RegExp(tokens.map(buildTokenSource).join(IGNORED_RUN_SOURCE), 'gi') : null;
+  return tokens ? new RegExp(tokens.map(buildTokenSource).join(IGNORED_RUN_SOURCE), 'giu') : null;
 }
 
 /** The ranges of `text` that match any of `phrases`, in order, with overlaps merged. */
