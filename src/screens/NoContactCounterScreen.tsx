@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 
+import { DateTimeRow } from '@/components/DateTimeRow';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Column } from '@/components/Flex';
 import { Hero } from '@/components/Hero';
@@ -15,7 +16,7 @@ import { StreakSummary } from '@/features/noContact/StreakSummary';
 import { useNoContactPlan } from '@/features/noContact/useNoContactPlan';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useClock';
-import { formatRelativeDate } from '@/utils/dates';
+import { toLocalDate } from '@/utils/dates';
 
 export function NoContactCounterScreen(): ReactNode {
   const confirm = useConfirm();
@@ -55,12 +56,21 @@ export function NoContactCounterScreen(): ReactNode {
         ) : (
           <Hero
             title="Only if it helps."
-            message="Some people like to count the days since they last reached out. If you need to stay in touch, leave this off."
+            message="Count the days since you last reached out. If you need to stay in touch, leave this off."
           />
         )}
       </Column>
       <ErrorBanner error={update.error ?? reset.error} />
       <ListGroup>
+        {startDate && (
+          <DateTimeRow
+            label="Start date"
+            mode="date"
+            value={parseISO(startDate)}
+            maximumDate={parseISO(today)}
+            onChange={(date) => update.run(() => ({ startDate: toLocalDate(date) }))}
+          />
+        )}
         {startDate && <LinkRow icon="rotate-ccw" label="Begin again" onPress={reset.run} />}
         <SwitchRow
           icon="sunrise"

@@ -6,7 +6,11 @@ import { useConfirm } from '@/contexts/DialogContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { MessageComposer } from '@/features/noContact/MessageComposer';
 import { OutcomeChooser } from '@/features/noContact/OutcomeChooser';
-import { OUTCOME_LABELS, OutcomeSummary } from '@/features/noContact/OutcomeSummary';
+import {
+  OUTCOME_LABELS,
+  type OutcomeResult,
+  OutcomeSummary,
+} from '@/features/noContact/OutcomeSummary';
 import {
   applyMessageOutcome,
   createMessageRecordIds,
@@ -35,9 +39,9 @@ export function UnsentMessageScreen(): ReactNode {
   const message = useUnsentMessage();
   const [recordIds] = useState(createMessageRecordIds);
   const [isComposing, setIsComposing] = useState(true);
-  const [appliedOutcome, setAppliedOutcome] = useState<MessageOutcome | null>(null);
+  const [result, setResult] = useState<OutcomeResult | null>(null);
   const { text, storageError } = message;
-  // A burial leaves the screen before `appliedOutcome` renders.
+  // A burial leaves the screen before `result` renders.
   const isAppliedRef = useRef(false);
   useDiscardConfirmation(() => storageError !== null && !isAppliedRef.current);
 
@@ -47,9 +51,9 @@ export function UnsentMessageScreen(): ReactNode {
     const entryId = await applyMessageOutcome(userData, content, outcome, clock.getNow());
     isAppliedRef.current = true;
     playLightHaptic();
-    setAppliedOutcome(outcome);
     const savedMessage = outcome === 'discard' ? undefined : OUTCOME_LABELS[outcome];
     const isFlagged = checkRisk({ text, entryId, savedMessage });
+    setResult({ outcome, isFlagged });
     // The Support sheet replaces the burial animation.
     if (outcome === 'bury' && !isFlagged) {
       const params = { burialItemId: recordIds.buriedItemId };
@@ -57,7 +61,7 @@ export function UnsentMessageScreen(): ReactNode {
     }
   });
 
-  if (appliedOutcome) return <OutcomeSummary outcome={appliedOutcome} />;
+  if (result) return <OutcomeSummary {...result} />;
   if (isComposing)
     return <MessageComposer message={message} onDone={() => setIsComposing(false)} />;
   return (

@@ -6,6 +6,10 @@ import { EmotionChips } from '@/components/EmotionChips';
 import { Column, Row } from '@/components/Flex';
 import { HighlightedText } from '@/components/HighlightedText';
 import { ThemedText } from '@/components/ThemedText';
+import { describeAttachments } from '@/features/media/attachments';
+import { MediaIcons } from '@/features/media/MediaIcons';
+import { useMediaRecords } from '@/features/media/useMediaRecords';
+import { ReflectionMarker } from '@/features/reflections/ReflectionMarker';
 import type { LocalRecord } from '@/features/sync/records';
 import { useTheme } from '@/theme';
 import { formatRelativeDate, formatTime, type LocalDate } from '@/utils/dates';
@@ -24,6 +28,8 @@ export function EntryCard({ entry, today, query = '' }: EntryCardProps): ReactNo
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { id, text, tags, localDate, createdAt } = entry.data;
+  const media = useMediaRecords(id).map(({ data }) => data);
+  const excerpt = buildExcerpt(text || describeAttachments(media), query);
 
   return (
     <Card
@@ -39,7 +45,7 @@ export function EntryCard({ entry, today, query = '' }: EntryCardProps): ReactNo
           {formatTime(createdAt)}
         </ThemedText>
       </Row>
-      <HighlightedText {...buildExcerpt(text, query)} color="textSecondary" numberOfLines={3} />
+      <HighlightedText {...excerpt} color="textSecondary" numberOfLines={3} />
       {entry.isConflictCopy && (
         <ThemedText variant="caption" color="highlight">
           Edited on two phones. Both versions are kept.
@@ -49,6 +55,8 @@ export function EntryCard({ entry, today, query = '' }: EntryCardProps): ReactNo
         <Column fill>
           <EmotionChips emotions={tags} />
         </Column>
+        <MediaIcons media={media} />
+        <ReflectionMarker entryId={id} />
         <SyncMarker syncState={entry.syncState} />
       </Row>
     </Card>

@@ -26,8 +26,8 @@ export function JournalEmptyState({
   if (hasQuery && tag) {
     return (
       <MessageState
-        title="Nothing with those words."
-        message={`We only looked in entries tagged ${tag}.`}
+        title="No matches."
+        message={`We only looked in ${tag}.`}
         action={{ label: 'Search all entries', onPress: onClearTag }}
       />
     );
@@ -35,8 +35,8 @@ export function JournalEmptyState({
   if (hasQuery) {
     return (
       <MessageState
-        title="Nothing with those words."
-        message="Try fewer words, or just the start of one."
+        title="No matches."
+        message="Try fewer or shorter words."
         action={{ label: 'Clear search', onPress: onClearQuery }}
       />
     );

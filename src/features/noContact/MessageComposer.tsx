@@ -54,7 +54,7 @@ export function MessageComposer({ message, onDone }: MessageComposerProps): Reac
       }
     >
       <ErrorBanner error={storageError} />
-      <Card isTinted gap="sm" style={styles.card}>
+      <Card gap="sm" style={styles.card}>
         <Row gap="sm">
           <RoseArt variant="pink" size={30} />
           <ThemedText variant="quote" color="textSecondary" fill>

@@ -18,7 +18,24 @@ export const OUTCOME_LABELS: Record<MessageOutcome, string> = {
   discard: 'Let go',
 };
 
-export function OutcomeSummary({ outcome }: { outcome: MessageOutcome }): ReactNode {
+const DEFAULT_WORDING = {
+  title: 'You said it, and you didn’t send it.',
+  message: 'That was hard to do. If the urge comes back, you can come back too.',
+};
+
+// Someone who may be in danger must not be praised for telling no one.
+const FLAGGED_WORDING = {
+  title: 'You don’t have to hold this alone.',
+  message: 'Someone you trust, or someone at a helpline, would want to hear from you.',
+};
+
+export interface OutcomeResult {
+  outcome: MessageOutcome;
+  /** Whether the risk check flagged the message. */
+  isFlagged: boolean;
+}
+
+export function OutcomeSummary({ outcome, isFlagged }: OutcomeResult): ReactNode {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const streakLabel = useStreakLabel();
@@ -33,20 +50,27 @@ export function OutcomeSummary({ outcome }: { outcome: MessageOutcome }): ReactN
             label="Back to Home"
             onPress={() => navigation.dispatch(StackActions.popToTop())}
           />
-          <Button
-            label="Remind me why"
-            variant="secondary"
-            onPress={() => navigation.navigate('Reasons')}
-          />
+          {isFlagged ? (
+            <Button
+              label="Get support now"
+              variant="secondary"
+              onPress={() => navigation.navigate('Support', {})}
+            />
+          ) : (
+            <Button
+              label="Remind me why"
+              variant="secondary"
+              onPress={() => navigation.navigate('Reasons')}
+            />
+          )}
         </>
       }
     >
       <Hero
         eyebrow={OUTCOME_LABELS[outcome]}
-        title="You said it, and you didn’t send it."
-        message="That was hard to do. If the urge comes back, you can come back too."
+        {...(isFlagged ? FLAGGED_WORDING : DEFAULT_WORDING)}
       />
-      {streakLabel && (
+      {streakLabel && !isFlagged && (
         <Row justify="center">
           <Chip icon="sunrise" label={streakLabel} tint={colors.highlight} />
         </Row>

@@ -21,7 +21,7 @@ export function PauseSummary({ isSkipped }: { isSkipped: boolean }): ReactNode {
         <ActionCard
           icon="sunrise"
           title={streakLabel ?? 'Days of space'}
-          description={streakLabel ? 'One day at a time.' : 'Count them, only if it helps.'}
+          description={streakLabel ? 'One day at a time.' : 'Count them, if it helps.'}
           onPress={() => navigation.navigate('NoContactCounter')}
         />
       </Entrance>

@@ -13,7 +13,7 @@ const WIDTH_RATIO = 0.76;
 const HEIGHT_RATIO = 0.36;
 const ROSE_SIZE_RATIO = 0.15;
 
-/** The day count inside a wreath that gains a rose a day, and is whole after three weeks. */
+/** The day count inside a wreath with a rose for each date from the start date to today. */
 export function StreakWreath({ streakDays }: { streakDays: number }): ReactNode {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();

@@ -131,6 +131,17 @@ describe('the counter', () => {
     expect(screen.getByText('12 days of space')).toBeOnTheScreen();
   });
 
+  it('counts from a start date that the user picks', async () => {
+    await renderApp();
+    await openScreen('NoContactCounter');
+    await pressControl(/Count my days/, 'switch');
+    await pressControl(/Start date/);
+
+    await enterText('Start date', '2027-01-02T00:00');
+
+    expect(screen.getByLabelText('6 days of space')).toBeOnTheScreen();
+  });
+
   it('shows the longest run after a reset', async () => {
     await renderWithPlan({ startDate: '2026-12-27' });
     await openScreen('NoContactCounter');
