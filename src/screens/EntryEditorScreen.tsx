@@ -1,96 +1,104 @@
-import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { playLightHaptic } from '@/animations/haptics';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ChipScroller } from '@/components/ChipScroller';
-import { EmotionChoices } from '@/components/EmotionChoices';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { useConfirm } from '@/contexts/DialogContext';
-import { useServices } from '@/contexts/ServicesContext';
 import { DraftStatusLine } from '@/features/editor/DraftStatusLine';
-import { DraftWriter } from '@/features/editor/DraftWriter';
+import { EditorAttachments } from '@/features/editor/EditorAttachments';
+import { EditorTags } from '@/features/editor/EditorTags';
+import { EditorToolbar } from '@/features/editor/EditorToolbar';
 import { EntryTextInput } from '@/features/editor/EntryTextInput';
-import { openDraft } from '@/features/editor/openDraft';
+import { RestoredDraftBanner } from '@/features/editor/RestoredDraftBanner';
 import { useDraftAutosave } from '@/features/editor/useDraftAutosave';
-import { DRAFTS, type EntryValues } from '@/features/journal/drafts';
-import { saveEntry } from '@/features/journal/entries';
+import { useAttachments, useDraftEditor } from '@/features/editor/useDraftEditor';
+import { useSaveEntry } from '@/features/editor/useSaveEntry';
+import { WritingPrompt } from '@/features/journal/WritingPrompt';
+import { filterByKind, MEDIA_KINDS } from '@/features/media/attachments';
+import { PhotoPickerNotice } from '@/features/media/PhotoPickerNotice';
+import { usePhotoPicker } from '@/features/media/usePhotoPicker';
 import { ConnectionBanner } from '@/features/sync/ConnectionBanner';
-import { useUserData } from '@/features/sync/UserDataContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { RecordingNotice } from '@/features/voice/RecordingNotice';
+import { RecordingPanel } from '@/features/voice/RecordingPanel';
+import { useVoiceRecording } from '@/features/voice/useVoiceRecording';
+import { spacing } from '@/theme';
+
+// A shorter window has room only for the text above the keyboard.
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: string }>): ReactNode {
-  const navigation = useNavigation();
-  const userData = useUserData();
-  const { clock } = useServices();
-  const confirm = useConfirm();
-  const [draft] = useState(() => openDraft(userData, route.params.entryId));
-  const { control, getValues, handleSubmit } = useForm<EntryValues>({
-    defaultValues: { text: draft.text, tags: draft.tags },
+  const editor = useDraftEditor(route.params.entryId);
+  const attachments = useAttachments(editor);
+  const recording = useVoiceRecording((note) => editor.addAttachment(note));
+  const picker = usePhotoPicker({
+    maxCount: MEDIA_KINDS.photo.maxCountPerEntry - filterByKind(attachments, 'photo').length,
+    onAdd: (photo) => editor.addAttachment(photo),
   });
-  const [writer] = useState(() => new DraftWriter(userData.localData, clock, draft, getValues));
-  useDraftAutosave(writer);
+  const save = useSaveEntry(editor, recording.recorder);
+  useDraftAutosave(editor, recording.recorder);
 
-  const save = useAsyncAction(
-    handleSubmit(async (values) => {
-      const entryId = await writer.finishDraft(() =>
-        saveEntry(userData, { ...draft, ...values }, clock.getNow()),
-      );
-      playLightHaptic();
-      navigation.dispatch(StackActions.popTo('EntryDetail', { entryId }));
-    }),
-  );
-
-  const discard = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
-      title: 'Discard this draft?',
-      message: draft.isNewEntry ? 'These words won’t be kept.' : 'Your saved entry stays as it is.',
-      confirmLabel: 'Discard draft',
-      cancelLabel: 'Keep writing',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await writer.finishDraft(() => userData.localData.removeItem(DRAFTS, draft.entryId));
-    navigation.goBack();
-  });
+  const { isNewEntry, isRestored } = editor.draft;
+  const { isRecording } = recording;
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const hasMedia = attachments.length > 0;
+  const isIdle = !isTyping && !isRecording;
 
   return (
     <Screen
       layout="fixed"
       header={
-        <ScreenHeader title={draft.isNewEntry ? 'New entry' : 'Edit entry'} leading="close">
-          <Button label="Save" isCompact onPress={save.run} />
+        <ScreenHeader title={isNewEntry ? 'New entry' : 'Edit entry'} leading="close">
+          <Button label="Save" isCompact isDisabled={picker.isBusy} onPress={save.run} />
         </ScreenHeader>
       }
     >
-      <ConnectionBanner />
-      <ErrorBanner error={save.error ?? discard.error} />
-      {draft.isRestored && (
-        <Banner
-          icon="rotate-ccw"
-          tone="success"
-          message="We kept your draft."
-          action={{ label: 'Discard', onPress: discard.run }}
+      <ErrorBanner error={save.error} />
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        alwaysBounceVertical={false}
+        style={[styles.notices, isTyping && !isWindowTall && styles.hidden]}
+        contentContainerStyle={styles.noticeList}
+      >
+        {/* With the negative margin, this keeps an empty list from adding a gap. */}
+        <View />
+        <RecordingNotice recording={recording} />
+        {isIdle && <PhotoPickerNotice picker={picker} />}
+        {!isTyping && <ConnectionBanner />}
+        {isRestored && isIdle && <RestoredDraftBanner editor={editor} />}
+        {isNewEntry && !hasMedia && (isWindowTall || !isRecording) && <WritingPrompt />}
+      </ScrollView>
+      <Card style={styles.page}>
+        <EntryTextInput
+          editor={editor}
+          hasMedia={hasMedia || isRecording}
+          shouldValidate={save.hasFailedValidation}
+        />
+        {isIdle && <EditorAttachments editor={editor} attachments={attachments} />}
+        <DraftStatusLine editor={editor}>
+          {isTyping && <Button label="Done" variant="text" onPress={() => Keyboard.dismiss()} />}
+        </DraftStatusLine>
+      </Card>
+      {!isRecording && (isWindowTall || !isTyping) && <EditorTags editor={editor} />}
+      {isIdle && (
+        <EditorToolbar
+          attachments={attachments}
+          picker={picker}
+          onRecord={recording.startRecording}
         />
       )}
-      <Card style={{ flex: 1 }}>
-        <EntryTextInput control={control} />
-        <DraftStatusLine writer={writer} />
-      </Card>
-      <Controller
-        control={control}
-        name="tags"
-        render={({ field }) => (
-          <ChipScroller>
-            <EmotionChoices selected={field.value} onChange={field.onChange} />
-          </ChipScroller>
-        )}
-      />
+      {isRecording && <RecordingPanel recorder={recording.recorder} isCompact={isTyping} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notices: { flexGrow: 0, marginTop: -spacing.sm },
+  noticeList: { gap: spacing.sm },
+  hidden: { display: 'none' },
+  page: { flex: 1, minHeight: 148 },
+});

@@ -5,7 +5,7 @@ import { Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { ThemedText } from '@/components/ThemedText';
 
-import type { DraftStatus, DraftWriter } from './DraftWriter';
+import type { DraftEditor, DraftStatus } from './DraftEditor';
 
 const STATUS_LABELS: Record<DraftStatus, string> = {
   none: '',
@@ -13,8 +13,14 @@ const STATUS_LABELS: Record<DraftStatus, string> = {
   failed: 'Draft not saved',
 };
 
-export function DraftStatusLine({ writer }: { writer: DraftWriter }): ReactNode {
-  const status = useStore(writer.status);
+interface DraftStatusLineProps {
+  editor: DraftEditor;
+  /** An action at the trailing edge. */
+  children: ReactNode;
+}
+
+export function DraftStatusLine({ editor, children }: DraftStatusLineProps): ReactNode {
+  const status = useStore(editor.status);
   return (
     <Row gap="xxs">
       <Icon name="lock" size={12} color="textTertiary" />
@@ -24,6 +30,7 @@ export function DraftStatusLine({ writer }: { writer: DraftWriter }): ReactNode 
       <ThemedText variant="caption" color={status === 'failed' ? 'danger' : 'textTertiary'}>
         {STATUS_LABELS[status]}
       </ThemedText>
+      {children}
     </Row>
   );
 }

@@ -1,29 +1,31 @@
 import type { ReactNode } from 'react';
-import { type Control, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { CharacterCounter } from '@/components/CharacterCounter';
 import { FieldError } from '@/components/FieldError';
 import { ThemedTextInput } from '@/components/TextField';
-import type { EntryValues } from '@/features/journal/drafts';
-import { API_LIMITS } from '@/services/api';
 import { typography } from '@/theme';
-import { cleanText, validateLength } from '@/utils/text';
 
-const MAX_TEXT_LENGTH = API_LIMITS.EntryWrite.text.maxLength;
+import type { DraftEditor } from './DraftEditor';
+import { MAX_TEXT_LENGTH, validateEntry } from './validateEntry';
 
-function validateText(text: string): true | string {
-  if (cleanText(text) === '') return 'Write a few words first.';
-  return validateLength(text, MAX_TEXT_LENGTH);
+const MIN_VISIBLE_LINE_COUNT = 3;
+
+interface EntryTextInputProps {
+  editor: DraftEditor;
+  hasMedia: boolean;
+  shouldValidate: boolean;
 }
 
 /** The only subscriber to the text, so a keystroke renders nothing else. */
-export function EntryTextInput({ control }: { control: Control<EntryValues> }): ReactNode {
-  const { field, fieldState } = useController({
-    control,
-    name: 'text',
-    rules: { validate: validateText },
-  });
+export function EntryTextInput({
+  editor,
+  hasMedia,
+  shouldValidate,
+}: EntryTextInputProps): ReactNode {
+  const text = useStore(editor.values, (values) => values.text);
+  const validation = !shouldValidate || validateEntry(text, hasMedia);
 
   return (
     <>
@@ -31,16 +33,22 @@ export function EntryTextInput({ control }: { control: Control<EntryValues> }): 
         aria-label="Entry text"
         placeholder="Put it down here."
         multiline
-        value={field.value}
-        onChangeText={field.onChange}
+        value={text}
+        onChangeText={(nextText) => editor.values.setState({ text: nextText })}
         style={styles.input}
       />
-      <CharacterCounter text={field.value} maxLength={MAX_TEXT_LENGTH} />
-      <FieldError message={fieldState.error?.message} />
+      <CharacterCounter text={text} maxLength={MAX_TEXT_LENGTH} />
+      <FieldError message={validation === true ? null : validation} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { ...typography.editor, flex: 1, padding: 0, textAlignVertical: 'top' },
+  input: {
+    ...typography.editor,
+    flex: 1,
+    minHeight: typography.editor.lineHeight * MIN_VISIBLE_LINE_COUNT,
+    padding: 0,
+    textAlignVertical: 'top',
+  },
 });

@@ -1,12 +1,26 @@
 import { randomUUID } from 'expo-crypto';
 
-import { type Draft, DRAFTS } from '@/features/journal/drafts';
+import { type Draft, DRAFTS, type EntryValues } from '@/features/journal/drafts';
 import type { UserData } from '@/features/sync/openUserData';
 import { sortNewestFirst } from '@/utils/dates';
 
-export interface OpenedDraft extends Omit<Draft, 'updatedAt'> {
+export type EditorValues = Required<EntryValues>;
+
+export interface OpenedDraft extends Pick<Draft, 'entryId' | 'baseRevision'> {
+  initialValues: EditorValues;
   isRestored: boolean;
   isNewEntry: boolean;
+}
+
+/** The editable fields of an entry or a draft. */
+export function toEditorValues({
+  text = '',
+  tags = [],
+  noteTranscripts = [],
+  addedMedia = [],
+  removedMediaIds = [],
+}: Partial<EntryValues> = {}): EditorValues {
+  return { text, tags, noteTranscripts, addedMedia, removedMediaIds };
 }
 
 /**
@@ -26,10 +40,8 @@ export function openDraft({ records, localData }: UserData, entryId?: string): O
 
   return {
     entryId: id,
-    text: entry?.data.text ?? '',
-    tags: entry?.data.tags ?? [],
-    baseRevision: entry?.revision ?? null,
-    ...draft,
+    baseRevision: draft ? draft.baseRevision : (entry?.revision ?? null),
+    initialValues: toEditorValues(draft ?? entry?.data),
     isRestored: draft !== undefined,
     isNewEntry: entry === undefined,
   };

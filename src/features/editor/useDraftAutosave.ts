@@ -1,31 +1,33 @@
 import { useEffect } from 'react';
 
 import { useConfirm } from '@/contexts/DialogContext';
+import type { VoiceRecorder } from '@/features/voice/VoiceRecorder';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useBeforeRemove } from '@/hooks/useBeforeRemove';
 
-import type { DraftWriter } from './DraftWriter';
+import type { DraftEditor } from './DraftEditor';
 
 const AUTOSAVE_INTERVAL_MS = 5000;
 
 /** Saves the draft every 5 seconds, when the app leaves the foreground, and when the editor closes. */
-export function useDraftAutosave(writer: DraftWriter): void {
+export function useDraftAutosave(editor: DraftEditor, recorder: VoiceRecorder): void {
   const confirm = useConfirm();
 
   useEffect(() => {
-    const timer = setInterval(() => void writer.saveDraft(), AUTOSAVE_INTERVAL_MS);
+    const timer = setInterval(() => void editor.saveDraft(), AUTOSAVE_INTERVAL_MS);
     return () => {
       clearInterval(timer);
-      void writer.saveDraft();
+      void editor.saveDraft();
     };
-  }, [writer]);
+  }, [editor]);
 
   useAppStateChange((status) => {
-    if (status !== 'active') void writer.saveDraft();
+    if (status !== 'active') void editor.saveDraft();
   });
 
   async function saveBeforeLeaving(): Promise<boolean> {
-    if (await writer.saveDraft()) return true;
+    const isRecordingStored = await recorder.stopRecording();
+    if ((await editor.saveDraft()) && isRecordingStored) return true;
     return confirm({
       title: 'This draft isn’t saved.',
       message: 'Your phone may be out of space. If you leave now, your latest words will be lost.',
@@ -35,5 +37,5 @@ export function useDraftAutosave(writer: DraftWriter): void {
     });
   }
 
-  useBeforeRemove(() => !writer.hasUnsavedChanges() || saveBeforeLeaving());
+  useBeforeRemove(() => (recorder.isIdle() && !editor.hasUnsavedChanges()) || saveBeforeLeaving());
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { changeAppState } from '@test/appState';
 import { buildEntry } from '@test/records';
@@ -16,7 +17,27 @@ it('refuses a blank entry', async () => {
 
   await pressControl('Save');
 
-  expect(screen.getByText('Write a few words first.')).toBeOnTheScreen();
+  expect(screen.getByText('Add a few words, a voice note or a photo first.')).toBeOnTheScreen();
+});
+
+it('does not render the screen again on a keystroke', async () => {
+  await startEntry('Half a');
+  // The screen calls this hook once per render.
+  const renderCount = jest.mocked(useKeyboardState).mock.calls.length;
+
+  await enterText('Entry text', 'Half a thought');
+
+  expect(useKeyboardState).toHaveBeenCalledTimes(renderCount);
+});
+
+it('replaces the media buttons with Done while the keyboard is open', async () => {
+  await jest.mocked(useKeyboardState).withImplementation(
+    () => true,
+    async () => void (await startEntry('Half a thought')),
+  );
+
+  expect(screen.queryByRole('button', { name: 'Say it instead' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
 });
 
 it('keeps an oversized text on screen and says how far over it is', async () => {

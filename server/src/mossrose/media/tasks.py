@@ -1,0 +1,34 @@
+from apscheduler.triggers.interval import IntervalTrigger
+from sqlmodel import col, or_, select
+
+from mossrose.core.clock import get_current_time
+from mossrose.core.resources import Resources
+from mossrose.jobs.definitions import Job
+from mossrose.media.models import MediaFile
+
+BATCH_FILE_COUNT = 100
+
+
+async def delete_orphaned_files(resources: Resources) -> None:
+    """Delete the files of deleted records and of uploads that never finished."""
+    reserved_until = col(MediaFile.reserved_until)
+    query = (
+        select(MediaFile)
+        .where(
+            col(MediaFile.record_id).is_(None),
+            or_(reserved_until.is_(None), reserved_until < get_current_time()),
+        )
+        .limit(BATCH_FILE_COUNT)
+        .with_for_update(skip_locked=True)
+    )
+    while True:
+        async with resources.session_factory.begin() as session:
+            rows = (await session.exec(query)).all()
+            for row in rows:
+                await resources.adapters.media_storage.delete_file(row.id)
+                await session.delete(row)
+        if len(rows) < BATCH_FILE_COUNT:
+            return
+
+
+JOBS = [Job(delete_orphaned_files, IntervalTrigger(minutes=15))]

@@ -1,0 +1,21 @@
+from fastapi import APIRouter, Depends, UploadFile
+
+from mossrose.accounts.dependencies import limit_user_rate, require_ai_consent
+from mossrose.core.dependencies import AdaptersDep
+from mossrose.core.rate_limits import RateLimit
+from mossrose.media.decoding import MAX_UPLOAD_BODY_SIZE_BYTES
+from mossrose.transcription.schemas import Transcription
+from mossrose.transcription.service import transcribe_upload
+
+router = APIRouter(tags=["transcription"])
+
+
+@router.post(
+    "/transcribe",
+    dependencies=[Depends(require_ai_consent), limit_user_rate(RateLimit.AI_CALLS)],
+    max_body_size=MAX_UPLOAD_BODY_SIZE_BYTES,
+)
+async def transcribe_audio(file: UploadFile, adapters: AdaptersDep) -> Transcription:
+    """Recognize the speech in `file`, which is not stored. Silence gives an empty transcript."""
+    transcript = await transcribe_upload(adapters.speech_recognizer, upload=file)
+    return Transcription(transcript=transcript)

@@ -1,0 +1,43 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { playLightHaptic } from '@/animations/haptics';
+import { useServices } from '@/contexts/ServicesContext';
+import { saveEntry } from '@/features/journal/entries';
+import { useRiskCheck } from '@/features/safety/useRiskCheck';
+import { useUserData } from '@/features/sync/UserDataContext';
+import { getOverflowTranscript } from '@/features/voice/transcripts';
+import type { VoiceRecorder } from '@/features/voice/VoiceRecorder';
+import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
+
+import type { DraftEditor } from './DraftEditor';
+import { validateEntry } from './validateEntry';
+
+/** Saves the entry with any recording in progress, opens it, and runs the risk check. */
+export function useSaveEntry(
+  editor: DraftEditor,
+  recorder: VoiceRecorder,
+): AsyncAction<[]> & { hasFailedValidation: boolean } {
+  const navigation = useNavigation();
+  const userData = useUserData();
+  const { clock } = useServices();
+  const checkRisk = useRiskCheck();
+  const [hasFailedValidation, setHasFailedValidation] = useState(false);
+
+  const save = useAsyncAction(async () => {
+    if (!(await recorder.stopRecording())) return;
+    const values = editor.values.getState();
+    if (validateEntry(values.text, editor.listAttachments().length > 0) !== true) {
+      setHasFailedValidation(true);
+      return;
+    }
+    const entryId = await editor.finishDraft(() =>
+      saveEntry(userData, { ...editor.draft, ...values }, clock.getNow()),
+    );
+    playLightHaptic();
+    navigation.dispatch(StackActions.popTo('EntryDetail', { entryId }));
+    checkRisk({ text: [values.text, getOverflowTranscript(values)].join('\n'), entryId });
+  });
+
+  return { ...save, hasFailedValidation };
+}

@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { sizes } from '@/theme';
+
+import { LevelBars } from './LevelBars';
+import { formatDuration, MAX_LEVEL } from './waveform';
+
+const ACCESSIBILITY_STEP_SEC = 5;
+// A drag seeks only after this horizontal distance, so that the screen can still scroll.
+const MIN_DRAG_DISTANCE = 6;
+// A quieter note is not scaled up, so that silence looks flat.
+const MIN_PEAK_LEVEL = 40;
+
+interface SeekBarProps {
+  accessibilityLabel: string;
+  waveform: number[];
+  positionSec: number;
+  durationSec: number;
+  onSeek: (positionSec: number) => void;
+}
+
+/** A note's waveform. A tap or a drag on it moves the playback position. */
+export function SeekBar({
+  accessibilityLabel,
+  waveform,
+  positionSec,
+  durationSec,
+  onSeek,
+}: SeekBarProps): ReactNode {
+  const [width, setWidth] = useState(1);
+  const peakLevel = Math.max(MIN_PEAK_LEVEL, ...waveform);
+
+  function seekWithinNote(targetSec: number): void {
+    onSeek(Math.min(Math.max(targetSec, 0), durationSec));
+  }
+
+  function seekToTouch({ x }: { x: number }): void {
+    seekWithinNote((x / width) * durationSec);
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
+      .onChange(seekToTouch),
+    Gesture.Tap().runOnJS(true).onEnd(seekToTouch),
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label={accessibilityLabel}
+        aria-valuemin={0}
+        aria-valuemax={durationSec}
+        aria-valuenow={Math.floor(positionSec)}
+        aria-valuetext={`${formatDuration(positionSec)} of ${formatDuration(durationSec)}`}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+          seekWithinNote(positionSec + direction * ACCESSIBILITY_STEP_SEC);
+        }}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={styles.track}
+      >
+        <LevelBars
+          levels={waveform.map((level) => (level / peakLevel) * MAX_LEVEL)}
+          progress={positionSec / durationSec}
+          height={28}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,183 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { StandInError } from '@test/api';
+import { changeAppState } from '@test/appState';
+import { getLatestRecorder } from '@test/fakes/expoAudio';
+import { addMediaRoutes, SPOKEN_WORDS } from '@test/media';
+import { enterText, openScreen, pressControl, renderApp, restartApp } from '@test/renderApp';
+
+async function openEditor({ hasAiConsent = true } = {}) {
+  const app = await renderApp({
+    profile: { hasAiConsent },
+    prepare: ({ api }) => addMediaRoutes(api),
+  });
+  await openScreen('EntryEditor', {});
+  return app;
+}
+
+async function startRecording() {
+  await pressControl('Say it instead');
+  getLatestRecorder().durationMillis = 3000;
+  await screen.findByText('0:03');
+}
+
+async function recordNote() {
+  await startRecording();
+  await pressControl('Stop recording');
+}
+
+function findButton(name: string) {
+  return screen.findByRole('button', { name });
+}
+
+it('adds a transcript after the words that were typed while it was awaited', async () => {
+  const { api } = await openEditor();
+  let sendReply: (reply: object) => void;
+  api.routes['POST /transcribe'] = () => new Promise((resolve) => (sendReply = resolve));
+  await recordNote();
+  await enterText('Entry text', 'Typed meanwhile.');
+
+  await act(async () => sendReply({ transcript: SPOKEN_WORDS }));
+
+  expect(await screen.findByDisplayValue(`Typed meanwhile.\n\n${SPOKEN_WORDS}`)).toBeOnTheScreen();
+});
+
+it.each([
+  ['the app goes to the background', () => changeAppState('background')],
+  ['a call pauses the recorder', async () => void (getLatestRecorder().isRecording = false)],
+  ['five minutes pass', async () => void (getLatestRecorder().durationMillis = 300_000)],
+  ['the entry is saved', () => pressControl('Save')],
+])('stops and keeps the recording when %s', async (_event, triggerEvent) => {
+  await openEditor();
+  await startRecording();
+
+  await triggerEvent();
+
+  expect(await findButton('Play voice note')).toBeOnTheScreen();
+  expect(getLatestRecorder().stop).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the recording in the draft when the editor is closed', async () => {
+  const app = await openEditor();
+  await startRecording();
+
+  await pressControl('Close');
+  await restartApp(app);
+  await openScreen('EntryEditor', {});
+
+  expect(await findButton('Play voice note')).toBeEnabled();
+});
+
+it('stores a recording on retry after the disk was full', async () => {
+  const { services } = await openEditor();
+  services.files.isFull = true;
+  await recordNote();
+  services.files.isFull = false;
+
+  await pressControl('Retry');
+
+  expect(await findButton('Play voice note')).toBeOnTheScreen();
+});
+
+it('transcribes a note on retry after a failure', async () => {
+  const { api } = await openEditor();
+  api.routes['POST /transcribe'] = () => Promise.reject(new StandInError(422, 'invalid_media'));
+  await recordNote();
+  addMediaRoutes(api);
+
+  await pressControl('Try again');
+
+  expect(await screen.findByDisplayValue(SPOKEN_WORDS)).toBeOnTheScreen();
+});
+
+it('sends audio only after the user consents', async () => {
+  const { api } = await openEditor({ hasAiConsent: false });
+  await recordNote();
+  expect(api.listRequests('POST /transcribe')).toEqual([]);
+
+  await pressControl('Turn on');
+  await pressControl('Allow AI');
+
+  expect(await screen.findByDisplayValue(SPOKEN_WORDS)).toBeOnTheScreen();
+});
+
+it('flags an entry whose late transcript has a risk phrase', async () => {
+  const { api, services } = await openEditor();
+  api.routes['POST /transcribe'] = () => ({ transcript: 'I want to kill myself.' });
+  act(() => services.connectivity.setOnline(false));
+  await recordNote();
+  await pressControl('Save');
+
+  await act(async () => services.connectivity.setOnline(true));
+
+  expect(await screen.findByText(/Your entry is saved/)).toBeOnTheScreen();
+});
+
+it('removes the transcript of a removed note, and keeps the text', async () => {
+  const { api } = await openEditor();
+  await recordNote();
+
+  await pressControl('Remove voice note');
+  await pressControl('Remove');
+  await pressControl('Save');
+
+  expect(api.records.listChanges()).toMatchObject([
+    { record: { text: SPOKEN_WORDS, transcript: null } },
+  ]);
+});
+
+it('plays one note at a time', async () => {
+  await openEditor();
+  await recordNote();
+  await recordNote();
+  await pressControl('Play voice note 1');
+
+  await pressControl('Play voice note 2');
+
+  expect(screen.getByRole('button', { name: /^Pause/ })).toHaveAccessibleName('Pause voice note 2');
+});
+
+it('links to the system settings when the microphone is denied', async () => {
+  const { services } = await openEditor();
+  services.mediaPermissions.deniedNames.add('microphone');
+  await pressControl('Say it instead');
+
+  await pressControl('Settings');
+
+  expect(services.openSystemSettings).toHaveBeenCalled();
+});
+
+it('disables the photo button until photo access is granted again', async () => {
+  const { services } = await openEditor();
+  services.mediaPermissions.deniedNames.add('photos');
+  await pressControl('Choose a photo');
+  expect(await findButton('Choose a photo')).toBeDisabled();
+
+  services.mediaPermissions.deniedNames.clear();
+  await changeAppState('active');
+
+  expect(await findButton('Choose a photo')).toBeEnabled();
+});
+
+it('takes at most four photos', async () => {
+  const { services } = await openEditor();
+  services.photos.selectedUris = ['first', 'second', 'third'];
+
+  await pressControl('Choose a photo');
+  await pressControl('Choose a photo');
+
+  expect(screen.getAllByRole('button', { name: /^Open photo/ })).toHaveLength(4);
+  expect(await findButton('Take a photo')).toBeDisabled();
+});
+
+it('deletes the files of a discarded draft', async () => {
+  const { services } = await openEditor();
+  await pressControl('Choose a photo');
+  await pressControl('Close');
+  await openScreen('EntryEditor', {});
+
+  await pressControl('Discard');
+  await pressControl('Discard draft');
+
+  expect(services.files.contents.size).toBe(0);
+});
