@@ -28,5 +28,9 @@ function findChromium() {
 
 export const CHROMIUM_OPTIONS = {
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--use-fake-device-for-media-stream'],
+  args: [
+    '--disable-gpu',
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-audio-capture=${path.resolve('server/tests/fixtures/speech.wav')}`,
+  ],
 };

@@ -7,6 +7,7 @@ from fastapi import APIRouter
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
 
+from dev.failure_injection import FailureInjectionMiddleware, add_failure_injection
 from dev.purchase_verifier import FAKE_PURCHASE_VERIFIERS
 from mossrose.accounts.dependencies import CurrentUser
 from mossrose.accounts.tokens import create_token
@@ -27,7 +28,8 @@ def create_dev_app() -> ASGIApp:
     settings = initialize_process()
     adapters = create_adapters(settings)
     adapters = replace(adapters, purchase_verifiers=FAKE_PURCHASE_VERIFIERS)
-    app = create_app(settings, adapters)
+    app = create_app(settings, add_failure_injection(adapters, settings))
+    app.add_middleware(FailureInjectionMiddleware)
     app.include_router(router)
     # Wrapping the whole app gives 500 responses CORS headers too.
     return CORSMiddleware(

@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useConfirm } from '@/contexts/DialogContext';
 import { deleteEntry } from '@/features/journal/entries';
+import { EntryMedia } from '@/features/journal/EntryMedia';
 import { EntrySyncNotice } from '@/features/journal/EntrySyncNotice';
 import { SyncMarker } from '@/features/journal/SyncMarker';
 import { ReflectionSection } from '@/features/reflections/ReflectionSection';
@@ -81,6 +82,7 @@ export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string
           selectable
         />
       )}
+      <EntryMedia entry={entry.data} />
       <EmotionChips emotions={tags} />
       {entry.syncState === 'pending' && <SyncMarker syncState="pending" />}
       <ReflectionSection

@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from mossrose.accounts.dependencies import CurrentUser
 from mossrose.buried_items.schemas import BuriedItem, BuriedItemWrite
 from mossrose.core.dependencies import SessionDep
+from mossrose.media.dependencies import FILE_CLEANUP
 from mossrose.sync.dependencies import MarkerDate, RecordId
 from mossrose.sync.errors import PUT_RECORD_RESPONSES
 from mossrose.sync.service import delete_record, put_record
@@ -19,7 +20,7 @@ async def put_buried_item(
     return await put_record(session, BuriedItem, user_id=user.id, record_id=record_id, write=body)
 
 
-@router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)
+@router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT, dependencies=[FILE_CLEANUP])
 async def delete_buried_item(
     record_id: RecordId, local_date: MarkerDate, user: CurrentUser, session: SessionDep
 ) -> None:

@@ -3,6 +3,7 @@ import typer
 from mossrose.core.resources import run_with_resources
 from mossrose.core.startup import initialize_process
 from mossrose.encryption.rotation import reencrypt_database
+from mossrose.media.rotation import reencrypt_files
 
 cli = typer.Typer()
 
@@ -13,3 +14,5 @@ def rotate_keys() -> None:
     settings = initialize_process()
     value_count = run_with_resources(settings, reencrypt_database)
     typer.echo(f"Re-encrypted database values: {value_count}")
+    file_count = run_with_resources(settings, reencrypt_files)
+    typer.echo(f"Re-encrypted media files: {file_count}")

@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from mossrose.accounts.dependencies import CurrentUser
 from mossrose.core.dependencies import SessionDep
 from mossrose.entries.schemas import Entry, EntryWrite
+from mossrose.media.dependencies import FILE_CLEANUP
 from mossrose.sync.dependencies import MarkerDate, RecordId
 from mossrose.sync.errors import PUT_RECORD_RESPONSES
 from mossrose.sync.service import delete_record, put_record
@@ -19,7 +20,7 @@ async def put_entry(
     return await put_record(session, Entry, user_id=user.id, record_id=record_id, write=body)
 
 
-@router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)
+@router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT, dependencies=[FILE_CLEANUP])
 async def delete_entry(
     record_id: RecordId, local_date: MarkerDate, user: CurrentUser, session: SessionDep
 ) -> None:
