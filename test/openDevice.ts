@@ -6,7 +6,11 @@ import { createTestServices } from './createTestServices';
 
 const openedUserData: UserData[] = [];
 
-afterEach(() => Promise.all(openedUserData.splice(0).map((userData) => userData.close())));
+export function closeDevices() {
+  return Promise.all(openedUserData.splice(0).map((userData) => userData.close()));
+}
+
+afterEach(closeDevices);
 
 /** A phone's store and running sync engine, without screens. Pass its `services` to restart it. */
 export async function openDevice(api = new ApiStandIn(), services = createTestServices(api)) {
