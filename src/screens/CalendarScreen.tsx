@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Entrance } from '@/animations/Entrance';
+import { Button } from '@/components/Button';
 import { Screen, useListPadding } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
@@ -18,7 +19,6 @@ import { useRecords } from '@/features/sync/UserDataContext';
 import { useToday } from '@/hooks/useClock';
 import { spacing } from '@/theme';
 import { formatDate } from '@/utils/dates';
-import { Button } from '@/components/Button';
 
 export function CalendarScreen(): ReactNode {
   const today = useToday();

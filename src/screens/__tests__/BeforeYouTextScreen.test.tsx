@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_PLAN, type PlanChanges } from '@/features/noContact/plan';
+import { navigationRef } from '@/navigation/navigationRef';
 import { writeFromOtherDevice } from '@test/records';
 import { enterText, openScreen, pressControl, renderApp, restartApp } from '@test/renderApp';
-import { navigationRef } from '@/navigation/navigationRef';
 
 function renderWithPlan(plan: PlanChanges) {
   return renderApp({
