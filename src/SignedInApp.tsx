@@ -46,10 +46,10 @@ export function SignedInApp({ userId }: { userId: string }): ReactNode {
             <AppearanceProvider>
               <AppLockProvider>
                 <RootNavigator />
+                <BackgroundTasks />
               </AppLockProvider>
             </AppearanceProvider>
           </OnlineDataProvider>
-          <BackgroundTasks />
         </UserDataContext>
       )}
     </StorageGate>
