@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Entrance } from '@/animations/Entrance';
 import { Button } from '@/components/Button';
@@ -15,7 +16,13 @@ import { useCheckout } from '@/features/subscription/useCheckout';
 import { useEntitlementCheck } from '@/features/subscription/useEntitlement';
 import { useSubscription } from '@/features/subscription/useSubscription';
 
+// On a shorter screen the rose would push the benefits out of view.
+const MIN_HERO_SCREEN_HEIGHT_PT = 720;
+// With larger text a fixed footer can be taller than the screen.
+const MAX_FIXED_FOOTER_FONT_SCALE = 1.4;
+
 export function PaywallScreen(): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
   const { status } = useSubscription();
   const checkout = useCheckout();
   const checkEntitlement = useEffectEvent(useEntitlementCheck());
@@ -25,10 +32,19 @@ export function PaywallScreen(): ReactNode {
 
   if (status === 'active') return <SubscribedView />;
 
+  const hasHero = height >= MIN_HERO_SCREEN_HEIGHT_PT;
+  const hasFixedFooter = fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
+  const offer = (
+    <Column gap="xs">
+      <PurchaseOffer checkout={checkout} />
+      <RenewalTerms />
+    </Column>
+  );
+
   return (
     <Screen
       header={
-        <ScreenHeader leading="close">
+        <ScreenHeader leading="close" title={hasHero ? undefined : 'Mossrose Plus'}>
           <Button
             variant="text"
             label="Restore"
@@ -38,14 +54,12 @@ export function PaywallScreen(): ReactNode {
           />
         </ScreenHeader>
       }
-      footer={
-        <Column gap="xs">
-          <PurchaseOffer checkout={checkout} />
-          <RenewalTerms />
-        </Column>
-      }
+      footer={hasFixedFooter && offer}
+      contentStyle={!hasHero && { justifyContent: 'center' }}
     >
-      <Hero eyebrow="Mossrose Plus" title="Hear what your own words are telling you." />
+      {hasHero && (
+        <Hero eyebrow="Mossrose Plus" title="Hear what your own words are telling you." />
+      )}
       <Entrance groupIndex={1}>
         <Column gap="sm">
           <PlusBenefits />
@@ -54,6 +68,7 @@ export function PaywallScreen(): ReactNode {
           </ThemedText>
         </Column>
       </Entrance>
+      {!hasFixedFooter && offer}
     </Screen>
   );
 }

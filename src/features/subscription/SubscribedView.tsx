@@ -6,7 +6,6 @@ import { Button } from '@/components/Button';
 import { Hero } from '@/components/Hero';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { ThemedText } from '@/components/ThemedText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { describeSubscription } from './describeSubscription';
@@ -23,19 +22,12 @@ export function SubscribedView(): ReactNode {
   return (
     <Screen
       header={<ScreenHeader leading="close" />}
-      footer={
-        <>
-          <ThemedText variant="small" color="textSecondary" align="center">
-            {`${describeSubscription(subscription)}.\nManage it any time in Settings.`}
-          </ThemedText>
-          <Button label="Continue" onPress={() => navigation.goBack()} />
-        </>
-      }
+      footer={<Button label="Continue" onPress={() => navigation.goBack()} />}
     >
       <Hero
         eyebrow="Thank you"
         title={TITLE}
-        message="Reflections and Insights are ready whenever you are."
+        message={`${describeSubscription(subscription)}.\nManage it any time in Settings.`}
       />
       <Entrance groupIndex={1}>
         <PlusBenefits />
