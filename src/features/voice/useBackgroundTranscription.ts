@@ -16,7 +16,7 @@ export function useBackgroundTranscription(): void {
   const checkTranscript = useEffectEvent(({ mediaId, entryId, speech }: TranscriptEvent) => {
     // A draft's transcript is checked when the draft is saved.
     const isSaved = records.getRecord('media', mediaId)?.data.entryId === entryId;
-    if (isSaved && speech !== '') checkRisk({ text: speech, entryId });
+    if (isSaved && speech !== '') checkRisk({ text: speech, entryId, isLate: true });
   });
   useEffect(() => transcriptions.subscribe((event) => checkTranscript(event)), [transcriptions]);
 }

@@ -3,6 +3,7 @@ import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useEffect } from 'react';
 import { createStore } from 'zustand';
 
+import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { ignoreError } from '@/utils/ignoreError';
 
 import { setAudioMode } from './VoiceRecorder';
@@ -36,6 +37,9 @@ export function useNotePlayback(uri: string | null): NotePlayback {
     if (!isFocused || didJustFinish) player.pause();
     if (didJustFinish) void player.seekTo(0);
   }, [player, isFocused, didJustFinish]);
+
+  // expo-audio resumes by itself on return to the foreground, where others may now be listening.
+  useAppStateChange(() => player.pause());
 
   async function startPlayback(): Promise<void> {
     await setAudioMode(false);
