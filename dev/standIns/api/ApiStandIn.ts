@@ -86,7 +86,8 @@ export class ApiStandIn {
     const response = { statusText: '', headers: {}, config };
     try {
       const body = await this.handleRequest(parseRequest(config));
-      return { ...response, status: 200, data: JSON.stringify(body) };
+      const data = config.responseType === 'arraybuffer' ? body : JSON.stringify(body);
+      return { ...response, status: 200, data };
     } catch (error) {
       if (!(error instanceof StandInError)) {
         throw new AxiosError(String(error), AxiosError.ERR_NETWORK, config);
