@@ -100,6 +100,7 @@ test('own stories', async ({ page }) => {
   await signIn(page, account);
   await openFeed(page);
   await pressControl(page, 'Your stories');
+  await findText(page, 'In review').waitFor();
   await captureScreen(page, 'community-own-stories');
   await account.api.delete(`/stories/${story.id}`);
 });
@@ -126,6 +127,7 @@ test('moderation', async ({ page }) => {
   await captureScreen(page, 'moderation-empty');
   await page.unrouteAll();
   await pressControl(page, 'Check again');
+  await findText(page, 'Reunion Coach').waitFor();
   await captureScreen(page, 'moderation-queue');
   await pressControl(page, 'Hidden', 'radio');
   await captureScreen(page, 'moderation-hidden');

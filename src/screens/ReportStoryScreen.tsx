@@ -28,6 +28,7 @@ export function ReportStoryScreen({ route }: StaticScreenProps<{ storyId: string
       message="A moderator will read it. The author won’t know who reported it."
       choices={API_ENUMS.ReportReason}
       labels={REPORT_REASON_LABELS}
+      layout="rows"
       submitLabel="Send report"
       onSubmit={reportStory}
     />

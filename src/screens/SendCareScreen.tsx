@@ -27,6 +27,7 @@ export function SendCareScreen({ route }: StaticScreenProps<{ storyId: string }>
       message="They will see the words, but not your name."
       choices={API_ENUMS.CarePhraseId}
       labels={CARE_PHRASES}
+      layout="tiles"
       submitLabel="Send note"
       onSubmit={sendCare}
     />

@@ -3,12 +3,14 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { Row } from '@/components/Flex';
 import { ListGroup } from '@/components/ListGroup';
 import { RadioRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { ThemedText } from '@/components/ThemedText';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
+import { ChoiceTile } from './ChoiceTile';
 import { STORY_ERROR_MESSAGES } from './storyErrors';
 
 interface ChoiceSheetProps<Choice extends string | number> {
@@ -16,6 +18,7 @@ interface ChoiceSheetProps<Choice extends string | number> {
   message: string;
   choices: readonly Choice[];
   labels: Record<Choice, string>;
+  layout: 'rows' | 'tiles';
   submitLabel: string;
   /** The sheet closes when this resolves, and shows the error when it rejects. */
   onSubmit: (choice: Choice) => Promise<void>;
@@ -26,6 +29,7 @@ export function ChoiceSheet<Choice extends string | number>({
   message,
   choices,
   labels,
+  layout,
   submitLabel,
   onSubmit,
 }: ChoiceSheetProps<Choice>): ReactNode {
@@ -36,6 +40,11 @@ export function ChoiceSheet<Choice extends string | number>({
     await onSubmit(selectedChoice);
     if (navigation.isFocused()) navigation.goBack();
   });
+  const options = choices.map((choice) => ({
+    label: labels[choice],
+    isSelected: choice === selectedChoice,
+    onPress: () => setSelectedChoice(choice),
+  }));
 
   return (
     <Sheet
@@ -55,16 +64,19 @@ export function ChoiceSheet<Choice extends string | number>({
       <ThemedText color="textSecondary" align="center">
         {message}
       </ThemedText>
-      <ListGroup>
-        {choices.map((choice) => (
-          <RadioRow
-            key={choice}
-            label={labels[choice]}
-            isSelected={choice === selectedChoice}
-            onPress={() => setSelectedChoice(choice)}
-          />
-        ))}
-      </ListGroup>
+      {layout === 'rows' ? (
+        <ListGroup>
+          {options.map((option) => (
+            <RadioRow key={option.label} {...option} />
+          ))}
+        </ListGroup>
+      ) : (
+        <Row wrap gap="xs" align="stretch">
+          {options.map((option) => (
+            <ChoiceTile key={option.label} {...option} />
+          ))}
+        </Row>
+      )}
     </Sheet>
   );
 }

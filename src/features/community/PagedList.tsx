@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { MessageState } from '@/components/MessageState';
@@ -12,6 +12,8 @@ import { spacing, useTheme } from '@/theme';
 
 import type { PagedQuery } from './pagedQuery';
 import { useErrorToast } from './storyErrors';
+
+const MESSAGE_HEIGHT_RATIO = 0.62;
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -66,6 +68,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactNode {
   const { colors } = useTheme();
   const padding = useListPadding();
+  const messageHeight = useWindowDimensions().height * MESSAGE_HEIGHT_RATIO;
   const isOnline = useIsOnline();
   const showErrorToast = useErrorToast();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -80,8 +83,11 @@ export function PagedList<Item extends { id: string }>({
     else onRefreshed?.();
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage) return;
+    // A query runs one fetch at a time, so wait for a refetch that is in flight.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
@@ -93,12 +99,12 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.item}
       ListEmptyComponent={
-        <View style={!query.isLoading && styles.message}>
+        <View style={!query.isLoading && { minHeight: messageHeight }}>
           {query.data ? emptyState : <UnloadedState query={query} />}
         </View>
       }
       ListFooterComponent={<NextPageState query={query} />}
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1}
       refreshControl={
         <RefreshControl
@@ -119,5 +125,4 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   item: { paddingBottom: spacing.sm },
-  message: { paddingTop: '12%' },
 });

@@ -9,7 +9,7 @@ import { MessageState } from '@/components/MessageState';
 import { ThemedText } from '@/components/ThemedText';
 import { useHasStoryDraft } from './useStoryDraft';
 import type { FeedStory } from '@/services/api';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import { formatCount } from '@/utils/text';
 
 import { PagedList } from './PagedList';
@@ -72,6 +72,7 @@ export function StoryFeed(): ReactNode {
           <Button
             label={formatCount(newStoryCount, 'new story', 'new stories')}
             icon="arrow-up"
+            variant="secondary"
             isCompact
             onPress={showNewStories}
           />
@@ -92,7 +93,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pill: {
     position: 'absolute',
-    top: 46,
+    top: sizes.touchTarget + spacing.xxs,
+    backgroundColor: colors.tabBar,
     alignSelf: 'center',
     borderRadius: radii.pill,
     boxShadow: `0 6px 18px ${colors.shadow}`,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -20,10 +21,11 @@ import { STORY_ERROR_MESSAGES } from './storyErrors';
 import { useStoryDraft } from './useStoryDraft';
 import { useStorySubmission } from './useStorySubmission';
 
-const BODY_HEIGHT_PT = 200;
+const BODY_HEIGHT_RATIO = 0.24;
 
 export function StoryForm(): ReactNode {
   const navigation = useNavigation();
+  const bodyHeight = useWindowDimensions().height * BODY_HEIGHT_RATIO;
   const { displayName } = useProfile();
   const { form, storageError } = useStoryDraft();
   const submission = useStorySubmission(form);
@@ -69,7 +71,7 @@ export function StoryForm(): ReactNode {
         readOnly={submission.isRunning}
         multiline
         // A fixed height makes the input scroll to its caret instead of growing under the keyboard.
-        style={{ height: BODY_HEIGHT_PT }}
+        style={{ height: bodyHeight }}
       />
       <ListGroup>
         {displayName !== null && (

@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, exists, func, select
+from sqlalchemy import Uuid, bindparam, exists, func, literal_column, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from mossrose.community.enums import StoryState
+from mossrose.community.enums import CarePhraseId, StoryState
 from mossrose.community.models import AuthorBlock, CareMessage, Report, Rose, Story
 from mossrose.community.pagination import (
     FETCH_LIMIT,
@@ -43,7 +43,8 @@ STORY_PAGE_QUERY = (
     )
     .where(build_page_filter(Story))
     .order_by(*build_page_order(Story))
-    .limit(FETCH_LIMIT)
+    # With a bound limit, PostgreSQL would plan the prepared statement again on each execution.
+    .limit(literal_column(str(FETCH_LIMIT)))
 )
 
 FEED_QUERY = STORY_PAGE_QUERY.add_columns(
@@ -69,7 +70,8 @@ OWN_STORIES_QUERY = STORY_PAGE_QUERY.add_columns(col(Story.state)).where(
 async def get_feed_page(session: AsyncSession, *, user_id: UUID, cursor: str | None) -> FeedPage:
     connection = await session.connection()
     rows = await connection.execute(FEED_QUERY, {"user_id": user_id, **parse_cursor(cursor)})
-    stories = [FeedStory.model_validate(dict(row)) for row in rows.mappings()]
+    field_names = list(rows.keys())
+    stories = [FeedStory(**dict(zip(field_names, row, strict=True))) for row in rows.all()]
     return FeedPage(items=stories[:PAGE_SIZE], next_cursor=build_next_cursor(stories))
 
 

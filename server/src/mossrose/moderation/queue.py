@@ -7,7 +7,7 @@ from pydantic import BaseModel
 from sqlmodel import col, exists, func, or_, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from mossrose.community.enums import StoryState
+from mossrose.community.enums import ReportReason, StoryState
 from mossrose.community.models import Report, Story
 from mossrose.community.pagination import (
     FETCH_LIMIT,

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import { playSelectionHaptic } from '@/animations/haptics';
+import { PressableScale } from '@/components/PressableScale';
+import { ThemedText } from '@/components/ThemedText';
+import { applyOpacity, createThemedStyles, radii, spacing, TINT_OPACITY } from '@/theme';
+
+interface ChoiceTileProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** A radio button for a phrase. A wrapping row fits two side by side. */
+export function ChoiceTile({ label, isSelected, onPress }: ChoiceTileProps): ReactNode {
+  const styles = useStyles();
+
+  function selectTile(): void {
+    playSelectionHaptic();
+    onPress();
+  }
+
+  return (
+    <PressableScale
+      role="radio"
+      aria-checked={isSelected}
+      onPress={selectTile}
+      style={[styles.tile, isSelected && styles.selected]}
+    >
+      <ThemedText variant="quote" align="center" color={isSelected ? 'primary' : 'textPrimary'}>
+        {label}
+      </ThemedText>
+    </PressableScale>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    minHeight: 68,
+    justifyContent: 'center',
+    padding: spacing.xs,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radii.field,
+    borderWidth: 1,
+  },
+  selected: {
+    backgroundColor: applyOpacity(colors.primary, TINT_OPACITY),
+    borderColor: colors.primary,
+  },
+}));
