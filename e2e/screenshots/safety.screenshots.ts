@@ -38,6 +38,7 @@ test('flagged entry', async ({ page }) => {
 test('support before sign-in', async ({ page }) => {
   await openApp(page);
   await pressControl(page, 'Get help');
+  await pressControl(page, 'Is someone hurting you?');
   await findText(page, /English phrases/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'support-general');
   await pressControl(page, /change country$/);

@@ -17,7 +17,7 @@ const AI_USES: FeatureListItem[] = [
   {
     icon: 'mic',
     title: 'Voice into text',
-    description: 'It hears your voice notes and writes them out.',
+    description: 'It listens to your voice notes and adds the words to your entry.',
   },
   {
     icon: 'reflection',
@@ -31,7 +31,7 @@ export function AiConsentStep({ header, onComplete }: StepProps): ReactNode {
     <OnboardingStep
       header={header}
       artwork={<IconBadge icon="reflection" size={72} />}
-      title="Let AI help with your words?"
+      title="Would you like AI to help with your words?"
       message="It runs on Mossrose’s own servers and gets your words without your name or country. You can change this in Settings."
       footer={
         <Row gap="xs" align="stretch">

@@ -2,28 +2,32 @@ import type { ReactNode } from 'react';
 
 import { Column } from '@/components/Flex';
 import { ThemedText } from '@/components/ThemedText';
+import type { SupportLine } from '@/data/crisisLines';
 
 import { ContactButton } from './ContactButton';
 import { buildCallLink, buildTextLink, formatTextLine } from './contactLinks';
-import type { LabeledLine } from './supportContent';
 import { SupportLineHeading } from './SupportLineHeading';
 
 interface SupportLineDetailsProps {
-  line: LabeledLine;
+  line: SupportLine;
+  isPrimary?: boolean;
   /** A control beside the line's name. */
   accessory?: ReactNode;
 }
 
-export function SupportLineDetails({ line, accessory }: SupportLineDetailsProps): ReactNode {
-  const { name, phone, textLine, hours, note, purpose } = line;
+export function SupportLineDetails({
+  line,
+  isPrimary = false,
+  accessory,
+}: SupportLineDetailsProps): ReactNode {
+  const { name, phone, textLine, hours, note } = line;
   return (
     <Column gap="xs">
-      {purpose && <ThemedText variant="eyebrow">{purpose}</ThemedText>}
       <SupportLineHeading title={name} detail={hours} accessory={accessory} />
       <ContactButton
         label={`Call ${phone}`}
         icon="phone"
-        variant={purpose ? 'secondary' : 'primary'}
+        variant={isPrimary ? 'primary' : 'secondary'}
         link={buildCallLink(phone)}
       />
       {textLine && (

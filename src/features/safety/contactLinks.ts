@@ -1,5 +1,4 @@
-import { openBrowserAsync } from 'expo-web-browser';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { TextLine } from '@/data/crisisLines';
 
@@ -37,13 +36,4 @@ export function buildTextLink(textLine: TextLine): ContactLink {
 
 export function buildPageLink(url: string): ContactLink {
   return { url, failureMessage: `The page didn’t open. You can visit ${url} in any browser.` };
-}
-
-/**
- * Rejects when no app handles the link. `canOpenURL` is not consulted, because it reports false
- * for schemes that the native manifests do not declare.
- */
-export async function openContactLink({ url }: ContactLink): Promise<void> {
-  if (url.startsWith('http')) await openBrowserAsync(url);
-  else await Linking.openURL(url);
 }

@@ -21,11 +21,11 @@ export const SUPPORT_MESSAGES: Record<SupportTopic, { title: string; message: st
       'If you are thinking about ending your life or you don’t feel safe, someone will listen.',
   },
   'self-harm': {
-    title: 'You deserve care, even now.',
+    title: 'You deserve care,\neven now.',
     message: 'If you have hurt yourself or feel the urge to, someone will listen without judging.',
   },
   abuse: {
-    title: 'You deserve to feel safe.',
+    title: 'You deserve\nto feel safe.',
     message:
       'If someone hurts, threatens or controls you, it is not your fault. You can talk it through.',
   },
@@ -36,21 +36,13 @@ export const SUPPORT_MESSAGES: Record<SupportTopic, { title: string; message: st
   },
 };
 
-export interface LabeledLine extends SupportLine {
-  /** Says what the line is for when it is not the one that the sheet leads with. */
-  purpose?: string;
-}
-
 interface SupportResources {
-  primaryLines: LabeledLine[];
-  secondaryLines: LabeledLine[];
+  primaryLines: SupportLine[];
+  secondaryLines: SupportLine[];
+  secondaryTitle: string;
   emergencyNumbers: EmergencyNumber[];
   helpPageUrl: string;
   isAbuseLineMissing: boolean;
-}
-
-function labelLines(lines: SupportLine[], purpose: string): LabeledLine[] {
-  return lines.map((line) => ({ ...line, purpose }));
 }
 
 export function selectSupportResources(
@@ -63,10 +55,11 @@ export function selectSupportResources(
   const topicLines = isAbuse ? abuseLines : crisisLines;
   return {
     primaryLines: leadsWithAbuseLine ? abuseLines : crisisLines,
-    // A text gets one category but can describe two dangers, so the other lines are always listed.
-    secondaryLines: leadsWithAbuseLine
-      ? labelLines(crisisLines, 'If it all feels like too much')
-      : labelLines(abuseLines, 'If someone is hurting you'),
+    // A text gets one category but can describe two dangers, so the other lines are also offered.
+    secondaryLines: leadsWithAbuseLine ? crisisLines : abuseLines,
+    secondaryTitle: leadsWithAbuseLine
+      ? 'Does it all feel like too much?'
+      : 'Is someone hurting you?',
     emergencyNumbers,
     helpPageUrl: topicLines[0]?.url ?? HELPLINE_DIRECTORY_URL,
     isAbuseLineMissing: isAbuse && !leadsWithAbuseLine && crisisLines.length > 0,

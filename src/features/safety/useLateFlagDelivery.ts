@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useAppLock } from '@/features/appLock/AppLockContext';
 import { useCollection, useUserData } from '@/features/sync/UserDataContext';
-import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { navigationRef } from '@/navigation/navigationRef';
 import { API_ENUMS } from '@/services/api';
 import { ignoreError } from '@/utils/ignoreError';
@@ -16,20 +16,25 @@ const WRITING_ROUTE_NAMES: string[] = [
   'Bury',
   'UnsentMessage',
   'ReasonEditor',
+  'StoryEditor',
 ] satisfies (keyof ReactNavigation.RootParamList)[];
 
 function canOpenSupport(): boolean {
-  if (AppState.currentState !== 'active' || !navigationRef.isReady()) return false;
+  if (!navigationRef.isReady()) return false;
   return !WRITING_ROUTE_NAMES.includes(navigationRef.getCurrentRoute()?.name ?? '');
 }
 
 /**
- * Opens one Support sheet for the stored flags that have not been shown, as soon as the app is in
- * the foreground and the user is not writing.
+ * Opens one Support sheet for the stored flags that have not been shown, as soon as the app is
+ * visible and the user is not writing.
  */
 export function useLateFlagDelivery(): void {
   const { localData } = useUserData();
   const flags = useCollection(RISK_FLAGS);
+  const isAppVisible = useStore(
+    useAppLock().state,
+    (state) => state.isInForeground && !state.isLocked,
+  );
   // Prevents a repeat while the write of `isShown` is queued, or after it has failed.
   const [deliveredFlags] = useState(() => new WeakSet<RiskFlag>());
 
@@ -39,7 +44,7 @@ export function useLateFlagDelivery(): void {
     const category = API_ENUMS.RiskCategory.find((candidate) =>
       lateFlags.some(([, flag]) => flag.category === candidate),
     );
-    if (!category || !canOpenSupport()) return;
+    if (!category || !isAppVisible || !canOpenSupport()) return;
     for (const [entryId, flag] of lateFlags) {
       deliveredFlags.add(flag);
       localData.setItem(RISK_FLAGS, entryId, { ...flag, isShown: true }).catch(ignoreError);
@@ -48,7 +53,6 @@ export function useLateFlagDelivery(): void {
   }
 
   const handleChange = useEffectEvent(deliverFlags);
-  useEffect(() => handleChange(), [flags]);
+  useEffect(() => handleChange(), [flags, isAppVisible]);
   useEffect(() => navigationRef.addListener('state', () => handleChange()), []);
-  useAppStateChange(deliverFlags);
 }

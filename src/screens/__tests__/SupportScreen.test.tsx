@@ -4,11 +4,15 @@ import { Linking } from 'react-native';
 
 import { enterText, pressControl, renderApp, restartApp } from '@test/renderApp';
 
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({
+  openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
+}));
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   getLocales: () => [{ regionCode: 'NZ' }],
 }));
+
+const openUrlMock = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
 
 async function openSupportFromHome() {
   const app = await renderApp({ profile: { country: 'GB' } });
@@ -28,16 +32,24 @@ describe('links', () => {
 
     await pressControl('Call 116 123');
 
-    expect(jest.spyOn(Linking, 'openURL')).toHaveBeenLastCalledWith('tel:116123');
+    expect(openUrlMock).toHaveBeenLastCalledWith('tel:116123');
   });
 
   it('gives the number to dial when the phone cannot call', async () => {
     await openSupportFromHome();
-    jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No app handles tel:.'));
+    openUrlMock.mockRejectedValueOnce(new Error('No app handles tel:.'));
 
-    await pressControl('In immediate danger, call 999');
+    await pressControl('Call 999');
 
     expect(screen.getByText(/You can dial 999 from any phone/)).toBeOnTheScreen();
+  });
+
+  it('reveals the abuse line on request', async () => {
+    await openSupportFromHome();
+
+    await pressControl('Is someone hurting you?');
+
+    expect(screen.getByText('Call 0808 2000 247')).toBeOnTheScreen();
   });
 
   it('opens the help page in the browser', async () => {

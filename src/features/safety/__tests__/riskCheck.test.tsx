@@ -1,10 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { navigationRef } from '@/navigation/navigationRef';
-import type { RiskResult } from '@/services/api';
 import { StandInError } from '@test/api';
 import { changeAppState } from '@test/appState';
-import { buildEntry, writeFromOtherDevice } from '@test/records';
+import { writeFromOtherDevice } from '@test/records';
 import {
   enterText,
   flushUpdates,
@@ -12,63 +10,22 @@ import {
   pressControl,
   renderApp,
   restartApp,
-  type TestApp,
 } from '@test/renderApp';
+import {
+  ENTRY,
+  getLastWrite,
+  getShownCategory,
+  refuseFlagWrites,
+  renderWithDelayedModel,
+  renderWithModel,
+  saveEntryText,
+  setOnline,
+} from '@test/riskCheck';
 
 import { MAX_ATTEMPT_COUNT } from '../aiRiskChecks';
 
 const RISK_TEXT = 'I want to kill myself.';
 const ORDINARY_TEXT = 'I walked past our cafe.';
-const ENTRY = buildEntry();
-
-function renderWithModel(handleRequest: () => unknown = () => ({ category: null })) {
-  return renderApp({
-    profile: { hasAiConsent: true },
-    records: [ENTRY],
-    prepare: ({ api }) => (api.routes['POST /risk'] = handleRequest),
-  });
-}
-
-async function renderWithDelayedModel() {
-  let resolveResult: (result: RiskResult) => void;
-  const app = await renderWithModel(() => new Promise((resolve) => (resolveResult = resolve)));
-  async function sendFlag() {
-    resolveResult({ category: 'suicide' });
-    await flushUpdates();
-    await flushUpdates();
-  }
-  return { ...app, sendFlag };
-}
-
-async function saveEntryText(text: string) {
-  await openScreen('EntryEditor', { entryId: ENTRY.data.id });
-  await enterText('Entry text', text);
-  await pressControl('Save');
-  await flushUpdates();
-}
-
-async function setOnline({ services }: TestApp, isOnline: boolean) {
-  act(() => services.connectivity.setOnline(isOnline));
-  await flushUpdates();
-}
-
-/** The category of the open Support sheet, or `null` while it is closed. */
-function getShownCategory() {
-  const route = navigationRef.getCurrentRoute();
-  return route?.name === 'Support' ? (route.params as RiskResult).category : null;
-}
-
-function getLastWrite({ api }: TestApp) {
-  return api.listRequests('PUT /entries/:id').at(-1)?.body;
-}
-
-function refuseFlagWrites({ services: { storage } }: TestApp) {
-  const writePairs = storage.multiSet.bind(storage);
-  storage.multiSet = (pairs) =>
-    pairs.some(([key]) => key.includes('riskFlags'))
-      ? Promise.reject(new Error('The storage is full.'))
-      : writePairs(pairs);
-}
 
 describe('keyword flag', () => {
   it('survives an AI result of no risk', async () => {
@@ -143,6 +100,18 @@ describe('AI check', () => {
     await saveEntryText(ORDINARY_TEXT);
 
     expect(api.listRequests('POST /risk')).toEqual([]);
+  });
+
+  it('is not requested when consent was withdrawn before reconnecting', async () => {
+    const app = await renderWithModel();
+    await setOnline(app, false);
+    await saveEntryText(ORDINARY_TEXT);
+    await openScreen('Settings');
+    await pressControl(/Let AI help/, 'switch');
+
+    await setOnline(app, true);
+
+    expect(app.api.listRequests('POST /risk')).toEqual([]);
   });
 
   it('runs on reconnect for an entry saved offline', async () => {
@@ -227,6 +196,20 @@ describe('late flag', () => {
     await app.sendFlag();
 
     await restartApp(app, () => changeAppState('active'));
+
+    expect(getShownCategory()).toBe('suicide');
+  });
+
+  it('is kept through a launch that stays locked', async () => {
+    const app = await renderWithModel(() => ({ category: 'suicide' }));
+    await setOnline(app, false);
+    await saveEntryText(ORDINARY_TEXT);
+    await openScreen('Settings');
+    await pressControl('Lock with Face ID', 'switch');
+    app.services.screenLock.isAccepting = false;
+    await restartApp(app, () => app.services.connectivity.setOnline(true));
+
+    await restartApp(app, () => (app.services.screenLock.isAccepting = true));
 
     expect(getShownCategory()).toBe('suicide');
   });

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { RoseArt } from '@/components/RoseArt';
+import { ThemedText } from '@/components/ThemedText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { spacing } from '@/theme';
+
+import { SUPPORT_MESSAGES, type SupportTopic } from './supportContent';
+
+// In a shorter window, or with larger text, the rose would push the call button out of view.
+const MIN_HEIGHT_FOR_ROSE_PT = 640;
+
+export function SupportHeader({ topic }: { topic: SupportTopic }): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const { title, message } = SUPPORT_MESSAGES[topic];
+  useAnnouncement(title);
+
+  return (
+    <>
+      {height / fontScale >= MIN_HEIGHT_FOR_ROSE_PT && (
+        <View style={styles.rose}>
+          <RoseArt size={104} />
+        </View>
+      )}
+      <ThemedText role="heading" variant="subtitle" align="center" style={styles.title}>
+        {title}
+      </ThemedText>
+      <ThemedText color="textSecondary" align="center">
+        {message}
+      </ThemedText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rose: { marginTop: -spacing.xs, marginBottom: -spacing.lg },
+  title: { maxWidth: 280, alignSelf: 'center' },
+});
