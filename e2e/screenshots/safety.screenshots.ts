@@ -39,7 +39,7 @@ test('support before sign-in', async ({ page }) => {
   await openApp(page);
   await pressControl(page, 'Get help');
   await pressControl(page, 'Is someone hurting you?');
-  await findText(page, /English phrases/).scrollIntoViewIfNeeded();
+  await findText(page, /English only/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'support-general');
   await pressControl(page, /change country$/);
   await page.getByLabel('Search countries').fill('Mo');
