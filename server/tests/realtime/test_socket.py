@@ -125,6 +125,16 @@ async def test_open_socket_holds_no_database_connection(port, user):
         assert (await user.client.get("/stories")).status_code == 200
 
 
+async def test_lost_redis_connection_makes_clients_reconnect(port, resources, user):
+    async with open_authenticated_socket(port, user.token) as websocket:
+        await resources.redis.connection_pool.disconnect()
+        assert await wait_for_close_code(websocket) == CloseCode.SERVICE_UNAVAILABLE
+
+    async with open_authenticated_socket(port, user.token) as websocket:
+        await publish_event(resources, MapCountEvent(country="GB", count=1, total=1))
+        assert (await receive_event(websocket))["type"] == "mapCount"
+
+
 class TestRedisOutage:
     @pytest.fixture
     def settings_overrides(self):

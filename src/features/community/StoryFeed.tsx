@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/Flex';
 import { MessageState } from '@/components/MessageState';
 import { ThemedText } from '@/components/ThemedText';
-import { useHasStoryDraft } from './useStoryDraft';
 import type { FeedStory } from '@/services/api';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import { formatCount } from '@/utils/text';
@@ -15,6 +14,7 @@ import { formatCount } from '@/utils/text';
 import { PagedList } from './PagedList';
 import { StoryCard } from './StoryCard';
 import { useFeed } from './useFeed';
+import { useHasStoryDraft } from './useStoryDraft';
 
 function SharePrompt({ onPress }: { onPress: () => void }): ReactNode {
   const styles = useStyles();
