@@ -1,8 +1,11 @@
+import sharp from 'sharp';
+
 import { STAGE_THRESHOLD_DAYS, TOMBSTONE_STAGES } from '@/features/strength/computeStrength';
 
 import { captureFrames } from '../support/captureFrames';
 import { captureScreen } from '../support/captureScreen';
 import { expect, findText, pressControl, test } from '../support/fixtures';
+import { choosePhotos, waitForServerMedia } from '../support/media';
 import { addActiveDay, openTombstone, startBurial } from '../support/tombstone';
 
 const LABELS = ['our Sunday table', '“maybe one day”', 'the trip to Lisbon we never took'];
@@ -30,7 +33,7 @@ for (const [name, media] of [
   ['reduced-motion', { reducedMotion: 'reduce' }],
 ] as const) {
   test(`burial frames, ${name}`, async ({ page }) => {
-    await page.emulateMedia({ reducedMotion: 'no-preference', ...media });
+    await page.emulateMedia(media);
     await page.clock.install();
     await openTombstone(page, { activeDayCount: 30, labels: LABELS.slice(0, 2) });
     await startBurial(page, 'the last voicemail');
@@ -39,7 +42,6 @@ for (const [name, media] of [
 }
 
 test('new stage', async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await page.clock.install();
   await openTombstone(page, { activeDayCount: 29, labels: LABELS });
   await addActiveDay(page);
@@ -74,4 +76,19 @@ test('buried entry', async ({ page }) => {
   await pressControl(page, 'Bury it');
   await page.getByTestId('buried-item').click();
   await captureScreen(page, 'buried-item-entry');
+});
+
+test('buried photo', async ({ page }) => {
+  await page.clock.install();
+  const account = await openTombstone(page, { activeDayCount: 3 });
+  await startBurial(page, 'the rose they gave me');
+  await choosePhotos(page, [await sharp('assets/images/icon.png').jpeg().toBuffer()]);
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+  await captureScreen(page, 'bury-photo');
+  await captureFrames(page, 'tombstone-burial-photo', () => pressControl(page, 'Bury it'));
+  await waitForServerMedia(account);
+  await page.getByTestId('buried-item').click();
+  await captureScreen(page, 'buried-item-photo-covered');
+  await pressControl(page, /This photo is covered/);
+  await captureScreen(page, 'buried-item-photo');
 });

@@ -7,7 +7,9 @@ import { RoseArt } from '@/components/RoseArt';
 import { Sheet } from '@/components/Sheet';
 import { ThemedText } from '@/components/ThemedText';
 import { SyncMarker } from '@/features/journal/SyncMarker';
+import { UploadStatus } from '@/features/media/UploadStatus';
 import { BuriedItemActions } from '@/features/tombstone/BuriedItemActions';
+import { CoveredPhoto } from '@/features/tombstone/CoveredPhoto';
 import { getRose } from '@/features/tombstone/scene/roses';
 import { useBuriedItems } from '@/features/tombstone/useBuriedItems';
 import { fontFamilies, spacing } from '@/theme';
@@ -33,7 +35,7 @@ export function BuriedItemScreen({ route }: StaticScreenProps<{ itemId: string }
     );
   }
 
-  const { label, localDate } = item.data;
+  const { id, label, localDate, photoMediaId } = item.data;
   return (
     <Sheet footer={<BuriedItemActions item={item} />}>
       <Column gap="sm" align="center" style={{ paddingBottom: spacing.xs }}>
@@ -51,6 +53,8 @@ export function BuriedItemScreen({ route }: StaticScreenProps<{ itemId: string }
         </ThemedText>
         <SyncMarker syncState={item.syncState} />
       </Column>
+      {photoMediaId && <CoveredPhoto photoId={photoMediaId} />}
+      <UploadStatus parentId={id} />
     </Sheet>
   );
 }

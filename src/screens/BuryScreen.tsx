@@ -1,23 +1,27 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { FormTextField } from '@/components/FormTextField';
-import { Hero } from '@/components/Hero';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { ThemedText } from '@/components/ThemedText';
 import { useServices } from '@/contexts/ServicesContext';
+import type { Attachment } from '@/features/media/attachments';
 import { detectRisk } from '@/features/safety/detectRisk';
 import { useRiskCheck } from '@/features/safety/useRiskCheck';
 import { useRecords, useUserData } from '@/features/sync/UserDataContext';
+import { BurialPhotoField } from '@/features/tombstone/BurialPhotoField';
+import { BurialPreview } from '@/features/tombstone/BurialPreview';
 import { buryItem } from '@/features/tombstone/buriedItems';
 import { suggestLabel } from '@/features/tombstone/labels';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { API_LIMITS } from '@/services/api';
+import { spacing } from '@/theme';
 import { cleanText } from '@/utils/text';
 
 type BuryScreenProps = StaticScreenProps<{ label?: string; entryId?: string }>;
@@ -29,19 +33,22 @@ export function BuryScreen({ route }: BuryScreenProps): ReactNode {
   const { clock } = useServices();
   const checkRisk = useRiskCheck();
   const [itemId] = useState(() => randomUUID());
+  const [photo, setPhoto] = useState<Attachment | null>(null);
   const suggestedLabel = suggestLabel(useRecords('entry').get(entryId ?? '')?.data.text ?? '');
-  const { control, handleSubmit, getValues } = useForm({
+  const { control, handleSubmit } = useForm({
     defaultValues: { label: initialLabel ?? suggestedLabel },
   });
+  const typedLabel = useWatch({ control, name: 'label' });
+
   useDiscardConfirmation(() => {
     const isStored = records.getRecord('buriedItem', itemId) !== undefined;
-    return !isStored && !['', suggestedLabel].includes(cleanText(getValues('label')));
+    const hasOwnWords = !['', suggestedLabel].includes(cleanText(typedLabel));
+    return !isStored && (hasOwnWords || photo !== null);
   });
 
   const burial = useAsyncAction(
     handleSubmit(async ({ label }) => {
-      const content = { id: itemId, label, entryId, photoMediaId: null };
-      await buryItem(records, content, clock.getNow());
+      await buryItem(records, { id: itemId, label, entryId, photo }, clock.getNow());
       // The Support sheet replaces the animation, and it must open after this navigation.
       const params = { burialItemId: detectRisk(label) ? undefined : itemId };
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Tombstone', params }));
@@ -52,6 +59,7 @@ export function BuryScreen({ route }: BuryScreenProps): ReactNode {
   return (
     <Screen
       header={<ScreenHeader title="Bury something" leading="close" />}
+      contentStyle={{ gap: spacing.md, paddingTop: spacing.xs }}
       footer={
         <>
           <ErrorBanner error={burial.error} />
@@ -59,14 +67,9 @@ export function BuryScreen({ route }: BuryScreenProps): ReactNode {
         </>
       }
     >
-      <Hero
-        title={entryId ? 'Let this entry rest.' : 'What are you ready to put down?'}
-        message={
-          entryId
-            ? 'It will leave your journal. You can read it or bring it back from your stone.'
-            : 'A memory, a feeling, something left unsaid.'
-        }
-      />
+      <ThemedText role="heading" variant="title">
+        {entryId ? 'Let this entry rest.' : 'What are you ready to put down?'}
+      </ThemedText>
       <FormTextField
         control={control}
         name="label"
@@ -75,6 +78,16 @@ export function BuryScreen({ route }: BuryScreenProps): ReactNode {
         placeholder="the last voicemail"
         multiline
         characterLimit={API_LIMITS.BuriedItemWrite.label.maxLength}
+      />
+      {entryId === null && <BurialPhotoField photo={photo} onChange={setPhoto} />}
+      <BurialPreview
+        label={typedLabel}
+        photoMediaId={photo?.id ?? null}
+        note={
+          entryId
+            ? 'It will leave your journal. You can read it or bring it back from your stone.'
+            : 'Only you can see what rests here.'
+        }
       />
     </Screen>
   );

@@ -60,6 +60,8 @@ export function BuriedItemRow({ item, index, itemCount, today }: BuriedItemRowPr
 
 const useStyles = createThemedStyles((colors) => ({
   slice: {
+    // Equals the first slice's top border, so a row keeps its height when its index changes.
+    paddingTop: 1,
     paddingHorizontal: spacing.md,
     borderLeftWidth: 1,
     borderRightWidth: 1,
@@ -67,6 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   firstSlice: {
+    paddingTop: 0,
     borderTopWidth: 1,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -9,13 +10,16 @@ import { useActiveDates, useStrength } from '@/features/strength/useStrength';
 import { sizes, spacing, useTheme } from '@/theme';
 
 import { BurialCaption } from './BurialCaption';
-import { BurialCardContent } from './BurialCardContent';
 import type { BuriedItemRecord } from './buriedItems';
 import { NewStageMessage } from './NewStageMessage';
+import { PaperCard } from './PaperCard';
 import { StoneScene } from './scene/StoneScene';
 import { StageProgress } from './StageProgress';
 import { STAGE_NAMES } from './stages';
 import { useStageGrowth } from './useStageGrowth';
+
+/** Below this width the stage chip does not fit beside the full-size title. */
+const NARROW_WINDOW_WIDTH_PT = 340;
 
 interface StoneOverviewProps {
   items: BuriedItemRecord[];
@@ -28,6 +32,7 @@ interface StoneOverviewProps {
 export function StoneOverview({ items, burialItem, onBurialEnd }: StoneOverviewProps): ReactNode {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH_PT;
   const isFocused = useIsFocused();
   const { tombstoneStage: stage } = useStrength();
   const activeDayCount = useActiveDates().length;
@@ -51,7 +56,7 @@ export function StoneOverview({ items, burialItem, onBurialEnd }: StoneOverviewP
         wrap
         style={{ minHeight: sizes.touchTarget, alignContent: 'center' }}
       >
-        <ThemedText role="heading" variant="title">
+        <ThemedText role="heading" variant={isNarrow ? 'subtitle' : 'title'}>
           Your stone
         </ThemedText>
         <Chip label={`Stage ${stage} · ${STAGE_NAMES[stage]}`} tint={colors.success} />
@@ -59,7 +64,7 @@ export function StoneOverview({ items, burialItem, onBurialEnd }: StoneOverviewP
       <StoneScene
         stage={stage}
         labels={items.map(({ data }) => data.label)}
-        burialContent={burialItem && <BurialCardContent item={burialItem} />}
+        burialContent={burialItem && <PaperCard {...burialItem.data} />}
         onBurialEnd={onBurialEnd}
         previousStage={previousStage}
         onGrowthEnd={markStageSeen}

@@ -29,5 +29,12 @@ export function StonePreviewImage({ stage }: { stage: TombstoneStage }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  image: { position: 'absolute', right: 0, bottom: 0, width: 195, height: 156 },
+  image: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: '56%',
+    maxWidth: 195,
+    aspectRatio: 5 / 4,
+  },
 });

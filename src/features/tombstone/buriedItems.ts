@@ -1,23 +1,37 @@
+import { type Attachment, buildMediaRecord } from '@/features/media/attachments';
 import type { RecordStore } from '@/features/sync/RecordStore';
-import type { LocalRecord, RecordData } from '@/features/sync/records';
+import { type LocalRecord, toPendingRecord } from '@/features/sync/records';
 import { toLocalDate } from '@/utils/dates';
 import { cleanText } from '@/utils/text';
 
 export type BuriedItemRecord = LocalRecord<'buriedItem'>;
 
-type BurialContent = Omit<RecordData<'buriedItem'>, 'localDate' | 'buriedAt'>;
+interface Burial {
+  id: string;
+  label: string;
+  entryId: string | null;
+  photo?: Attachment | null;
+}
 
-/** Stores a buried item. It never waits for the network. */
-export function buryItem(records: RecordStore, content: BurialContent, now: Date): Promise<void> {
-  return records.saveRecord({
-    type: 'buriedItem',
-    data: {
-      ...content,
-      label: cleanText(content.label),
-      localDate: toLocalDate(now),
-      buriedAt: now.toISOString(),
-    },
-  });
+/** Stores a buried item and its photo's record in one write. It never waits for the network. */
+export function buryItem(
+  records: RecordStore,
+  { id, label, entryId, photo }: Burial,
+  now: Date,
+): Promise<void> {
+  const localDate = toLocalDate(now);
+  const data = {
+    id,
+    label: cleanText(label),
+    entryId,
+    photoMediaId: photo?.id ?? null,
+    localDate,
+    buriedAt: now.toISOString(),
+  };
+  return records.editRecords(() => [
+    toPendingRecord({ type: 'buriedItem', data }, undefined),
+    ...(photo ? [buildMediaRecord(photo, { buriedItemId: id, localDate })] : []),
+  ]);
 }
 
 /** Whether the entry of `item` was deleted. An entry that has not synced yet is not deleted. */

@@ -170,6 +170,54 @@ describe('a buried item', () => {
   });
 });
 
+describe('a photo', () => {
+  async function choosePhoto() {
+    const app = await openTombstone();
+    await pressControl('Bury something');
+    await pressControl('Choose a photo');
+    await screen.findByRole('button', { name: 'Remove photo' });
+    return app;
+  }
+
+  async function buryPhoto() {
+    const app = await choosePhoto();
+    await enterText('Words for the stone', 'the pier');
+    await pressControl('Bury it');
+    return app;
+  }
+
+  it('stays covered until it is tapped', async () => {
+    await buryPhoto();
+    await pressControl(/the pier/);
+    expect(screen.queryByRole('button', { name: 'Open photo' })).toBeNull();
+
+    await pressControl(/This photo is covered/);
+
+    expect(screen.getByRole('button', { name: 'Open photo' })).toBeOnTheScreen();
+  });
+
+  it('keeps its file until its item is removed', async () => {
+    const { services } = await buryPhoto();
+    await waitFor(() =>
+      expect(screen.queryByText('Bury it', { includeHiddenElements: true })).toBeNull(),
+    );
+    expect(services.files.contents.size).toBe(1);
+
+    await removeItem(/the pier/);
+
+    await waitFor(() => expect(services.files.contents.size).toBe(0));
+  });
+
+  it('leaves no file when the form is discarded', async () => {
+    const { services } = await choosePhoto();
+
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    await waitFor(() => expect(services.files.contents.size).toBe(0));
+  });
+});
+
 describe('the stage', () => {
   it('does not drop when an entry is buried', async () => {
     await renderApp({ records: [...TWO_ACTIVE_DAYS, ENTRY] });

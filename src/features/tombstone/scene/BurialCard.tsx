@@ -9,15 +9,19 @@ import Animated, {
 import { RoseArt } from '@/components/RoseArt';
 import { createThemedStyles } from '@/theme';
 
-import { buildCenteredStyle, type Point, STONE_CENTER_X } from './geometry';
+import {
+  buildCenteredStyle,
+  CARD_HEIGHT,
+  CARD_RADIUS,
+  CARD_WIDTH,
+  type Point,
+  STONE_CENTER_X,
+} from './geometry';
 import { Soil } from './Soil';
 import { BURIAL_PHASES, getEasedProgress, getPulseProgress } from './timeline';
 
 const CARD_CENTER = { x: STONE_CENTER_X, y: 222 };
-const CARD_WIDTH = 204;
-const CARD_HEIGHT = 140;
 const HALF_HEIGHT = CARD_HEIGHT / 2;
-const CORNER_RADIUS = 10;
 const PERSPECTIVE = 600;
 const FINAL_SCALE = 0.2;
 const SINK_DISTANCE = 24;
@@ -36,7 +40,7 @@ function FadingCard({ elapsedMs, children }: BurialCardProps): ReactNode {
       getEasedProgress(elapsedMs.get(), BURIAL_PHASES.appear) -
       getEasedProgress(elapsedMs.get(), BURIAL_PHASES.settle),
   }));
-  return <Animated.View style={[styles.card, styles.front, fadeStyle]}>{children}</Animated.View>;
+  return <Animated.View style={[styles.card, fadeStyle]}>{children}</Animated.View>;
 }
 
 /** Each half clips its own copy of `children`. Past 90 degrees the back replaces the top half. */
@@ -79,12 +83,8 @@ function FoldingCard({ target, elapsedMs, children }: BurialCardProps): ReactNod
     <Soil position={target} elapsedMs={elapsedMs}>
       <Animated.View style={[styles.card, cardStyle]}>
         <View style={[styles.bottomHalf, styles.shadow]} />
-        <View style={[styles.bottomHalf, styles.bottomClip]}>
-          <View style={styles.front}>{children}</View>
-        </View>
-        <Animated.View style={[styles.topHalf, topHalfStyle]}>
-          <View style={styles.front}>{children}</View>
-        </Animated.View>
+        <View style={[styles.bottomHalf, styles.bottomClip]}>{children}</View>
+        <Animated.View style={[styles.topHalf, topHalfStyle]}>{children}</Animated.View>
         <Animated.View style={[styles.bottomHalf, styles.back, backStyle]}>
           <RoseArt size={30} variant="red" />
         </Animated.View>
@@ -99,23 +99,15 @@ export function BurialCard(props: BurialCardProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   card: buildCenteredStyle(CARD_CENTER, CARD_WIDTH, CARD_HEIGHT),
-  front: {
-    height: CARD_HEIGHT,
-    padding: 7,
-    borderRadius: CORNER_RADIUS,
-    borderWidth: 1,
-    borderColor: colors.paperBack,
-    backgroundColor: colors.paper,
-  },
   topHalf: { height: HALF_HEIGHT, overflow: 'hidden', transformOrigin: 'bottom' },
   // The halves overlap by one unit, or antialiasing would show the scene between them.
   bottomHalf: { position: 'absolute', top: HALF_HEIGHT - 1, bottom: 0, width: CARD_WIDTH },
   bottomClip: { justifyContent: 'flex-end', overflow: 'hidden' },
-  shadow: { borderRadius: CORNER_RADIUS, boxShadow: `0 10px 24px ${colors.shadow}` },
+  shadow: { borderRadius: CARD_RADIUS, boxShadow: `0 10px 24px ${colors.shadow}` },
   back: {
     justifyContent: 'center',
-    borderBottomLeftRadius: CORNER_RADIUS,
-    borderBottomRightRadius: CORNER_RADIUS,
+    borderBottomLeftRadius: CARD_RADIUS,
+    borderBottomRightRadius: CARD_RADIUS,
     backgroundColor: colors.paperBack,
     transformOrigin: 'top',
   },

@@ -8,15 +8,18 @@ import { Candle } from './Candle';
 import { EngravingTransition } from './EngravingTransition';
 import { Fireflies } from './Fireflies';
 import { Garden } from './Garden';
-import { GrowthEffects } from './GrowthEffects';
+import { STONE_CENTER_X } from './geometry';
+import { GrowthGlow } from './GrowthGlow';
 import { Inscriptions, type InscriptionsProps } from './Inscriptions';
 import { Petals } from './Petals';
 import { RoseBed } from './RoseBed';
 import { getRose } from './roses';
 import { StageLayer } from './StageLayer';
 import { StoneArtwork } from './StoneArtwork';
-import { BURIAL_PHASES, BURIAL_TIMELINE, GROWTH_TIMELINE } from './timeline';
+import { BURIAL_PHASES, BURIAL_TIMELINE, GROWTH_PHASES, GROWTH_TIMELINE } from './timeline';
 import { useTimeline } from './useTimeline';
+
+const STONE_BASE = { x: STONE_CENTER_X, y: 350 };
 
 interface StoneSceneProps extends InscriptionsProps {
   /** Plays the burial of the first label, with this content on the card. */
@@ -57,6 +60,7 @@ export function StoneScene({
 
   return (
     <Garden>
+      {isGrowing && <GrowthGlow elapsedMs={growthMs} />}
       {previousStage !== null && (
         <StageLayer key={previousStage} fade="out" elapsedMs={growthMs}>
           {renderStone(previousStage)}
@@ -81,7 +85,14 @@ export function StoneScene({
           spreadWidth={150}
         />
       )}
-      {isGrowing && <GrowthEffects elapsedMs={growthMs} />}
+      {isGrowing && (
+        <Petals
+          elapsedMs={growthMs}
+          phase={GROWTH_PHASES.petals}
+          target={STONE_BASE}
+          spreadWidth={320}
+        />
+      )}
     </Garden>
   );
 }

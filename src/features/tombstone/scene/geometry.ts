@@ -18,6 +18,10 @@ export const SCENE_HEIGHT = 342;
 
 export const CANDLE_BASE: Point = { x: 158, y: 372 };
 
+export const CARD_WIDTH = 204;
+export const CARD_HEIGHT = 140;
+export const CARD_RADIUS = 10;
+
 export interface InscriptionArea {
   top: number;
   width: number;
@@ -29,7 +33,7 @@ export const INSCRIPTION_AREAS: Record<TombstoneStage, InscriptionArea> = {
   1: { top: 258, width: 100, height: 76 },
   2: { top: 258, width: 102, height: 76 },
   3: { top: 229, width: 112, height: 96 },
-  4: { top: 211, width: 118, height: 102 },
+  4: { top: 211, width: 114, height: 102 },
   5: { top: 189, width: 128, height: 120 },
 };
 
