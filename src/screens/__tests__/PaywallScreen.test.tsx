@@ -1,9 +1,9 @@
-import { changeAppState } from '@test/appState';
-import { openScreen, pressControl, renderApp, restartApp, type TestApp } from '@test/renderApp';
-import { addSubscriptionRoute, SUBSCRIPTION_ROUTE } from '@test/subscription';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { BillingError } from '@/services/billing';
+import { changeAppState } from '@test/appState';
+import { openScreen, pressControl, renderApp, restartApp, type TestApp } from '@test/renderApp';
+import { addSubscriptionRoute, SUBSCRIPTION_ROUTE } from '@test/subscription';
 
 const SUBSCRIBED_TITLE = 'Plus is yours.';
 const PURCHASE = { proof: 'active', willRenew: true };

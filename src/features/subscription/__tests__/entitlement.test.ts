@@ -1,3 +1,6 @@
+import { SessionManager } from '@/features/account/SessionManager';
+import { openUserData } from '@/features/sync/openUserData';
+import { BillingError } from '@/services/billing';
 import { ApiStandIn, StandInError } from '@test/api';
 import { createTestServices } from '@test/createTestServices';
 import {
@@ -6,10 +9,6 @@ import {
   LAPSED_PROFILE,
   SUBSCRIPTION_ROUTE,
 } from '@test/subscription';
-
-import { SessionManager } from '@/features/account/SessionManager';
-import { openUserData } from '@/features/sync/openUserData';
-import { BillingError } from '@/services/billing';
 
 import { refreshEntitlement, sendWithProofRetry } from '../entitlement';
 import { runCheckout } from '../runCheckout';
