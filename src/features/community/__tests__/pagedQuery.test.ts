@@ -4,7 +4,7 @@ import { removeCachedItem } from '../pagedQuery';
 
 test('a response that was in flight does not restore a removed item', async () => {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-  const response = queryClient.fetchInfiniteQuery({
+  const response = queryClient.infiniteQuery({
     queryKey: ['/stories'],
     queryFn: async () => ({ items: [{ id: 'removed' }, { id: 'kept' }], nextCursor: null }),
     initialPageParam: '',
