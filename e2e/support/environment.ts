@@ -26,10 +26,27 @@ function findChromium() {
   return executablePath;
 }
 
+const DISABLED_FEATURES = [
+  // Chromium's own toolbar pages cost a second of CPU for each new context.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // The flag replaces Playwright's own list, which has these.
+  'DialMediaRouteProvider',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+];
+
 export const CHROMIUM_OPTIONS = {
   executablePath: findChromium(),
   args: [
     '--disable-gpu',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-audio-capture=${path.resolve('server/tests/fixtures/speech.wav')}`,
   ],
