@@ -17,7 +17,7 @@ export function RenewalTerms(): ReactNode {
   return (
     <Column>
       <ThemedText variant="caption" color="textSecondary" align="center">
-        Renews monthly. Cancel any time in your store account.
+        Renews monthly. Cancel any time in the store.
       </ThemedText>
       <Row gap="xs" justify="center" style={styles.links}>
         {LEGAL_LINKS.map(({ label, page }) => (

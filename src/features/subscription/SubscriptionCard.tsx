@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -11,7 +11,11 @@ import { ThemedText } from '@/components/ThemedText';
 import { describeSubscription } from './describeSubscription';
 import { useSubscription } from './useSubscription';
 
+// On a narrower screen the text needs the rose's width.
+const MIN_ROSE_SCREEN_WIDTH_PT = 350;
+
 export function SubscriptionCard(): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const subscription = useSubscription();
   const { status, openManagePage } = subscription;
@@ -28,7 +32,9 @@ export function SubscriptionCard(): ReactNode {
   return (
     <Card isTinted={status !== 'active'}>
       <Row gap="sm" wrap>
-        <RoseArt size={44} variant={status === 'lapsed' ? 'cream' : 'pink'} />
+        {width / fontScale >= MIN_ROSE_SCREEN_WIDTH_PT && (
+          <RoseArt size={44} variant={status === 'lapsed' ? 'cream' : 'pink'} />
+        )}
         <Column style={styles.summary}>
           <ThemedText variant="bodyStrong">Mossrose Plus</ThemedText>
           <ThemedText variant="small" color="textSecondary">
