@@ -44,11 +44,14 @@ test('voice note', async ({ page }) => {
   await page.getByRole('slider').click();
   await captureScreen(page, 'editor-voice-note');
   await chooseSamplePhotos(page, 4);
+  await expect(page.getByText(/up to 4 photos/)).toBeVisible();
   await captureScreen(page, 'editor-media-limit');
   await pressControl(page, 'Save');
   await captureScreen(page, 'entry-media');
   await pressControl(page, 'Open photo 2');
   await captureScreen(page, 'photo-viewer');
+  await page.getByRole('img', { name: 'Photo 2 of 4' }).dblclick({ force: true });
+  await captureScreen(page, 'photo-viewer-zoomed');
 });
 
 test('transcript overflow', async ({ page }) => {

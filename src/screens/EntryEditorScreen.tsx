@@ -27,7 +27,7 @@ import { RecordingPanel } from '@/features/voice/RecordingPanel';
 import { useVoiceRecording } from '@/features/voice/useVoiceRecording';
 import { spacing } from '@/theme';
 
-// A shorter window has room only for the text above the keyboard.
+// A shorter window has room only for the text above the keyboard or the recording panel.
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
 export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: string }>): ReactNode {
@@ -61,7 +61,7 @@ export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: strin
       <ScrollView
         keyboardShouldPersistTaps="always"
         alwaysBounceVertical={false}
-        style={[styles.notices, isTyping && !isWindowTall && styles.hidden]}
+        style={[styles.notices, !isIdle && !isWindowTall && styles.hidden]}
         contentContainerStyle={styles.noticeList}
       >
         {/* With the negative margin, this keeps an empty list from adding a gap. */}
@@ -70,7 +70,7 @@ export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: strin
         {isIdle && <PhotoPickerNotice picker={picker} />}
         {!isTyping && <ConnectionBanner />}
         {isRestored && isIdle && <RestoredDraftBanner editor={editor} />}
-        {isNewEntry && !hasMedia && (isWindowTall || !isRecording) && <WritingPrompt />}
+        {isNewEntry && !hasMedia && !recording.isMicrophoneDenied && <WritingPrompt />}
       </ScrollView>
       <Card style={styles.page}>
         <EntryTextInput

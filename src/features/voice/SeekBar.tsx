@@ -5,13 +5,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { sizes } from '@/theme';
 
 import { LevelBars } from './LevelBars';
-import { formatDuration, MAX_LEVEL } from './waveform';
+import { formatDuration } from './waveform';
 
 const ACCESSIBILITY_STEP_SEC = 5;
 // A drag seeks only after this horizontal distance, so that the screen can still scroll.
 const MIN_DRAG_DISTANCE = 6;
-// A quieter note is not scaled up, so that silence looks flat.
-const MIN_PEAK_LEVEL = 40;
 
 interface SeekBarProps {
   accessibilityLabel: string;
@@ -30,7 +28,6 @@ export function SeekBar({
   onSeek,
 }: SeekBarProps): ReactNode {
   const [width, setWidth] = useState(1);
-  const peakLevel = Math.max(MIN_PEAK_LEVEL, ...waveform);
 
   function seekWithinNote(targetSec: number): void {
     onSeek(Math.min(Math.max(targetSec, 0), durationSec));
@@ -66,11 +63,7 @@ export function SeekBar({
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.track}
       >
-        <LevelBars
-          levels={waveform.map((level) => (level / peakLevel) * MAX_LEVEL)}
-          progress={positionSec / durationSec}
-          height={28}
-        />
+        <LevelBars levels={waveform} progress={positionSec / durationSec} height={28} />
       </View>
     </GestureDetector>
   );

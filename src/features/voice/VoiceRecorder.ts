@@ -12,7 +12,7 @@ import { API_LIMITS } from '@/services/api';
 import { createSerialQueue } from '@/utils/createSerialQueue';
 import { ignoreError } from '@/utils/ignoreError';
 
-import { resampleLevels, toLevel } from './waveform';
+import { buildWaveform, toLevel } from './waveform';
 
 export const MAX_DURATION_SEC = API_LIMITS.Media.durationSec.maximum;
 
@@ -102,7 +102,7 @@ export class VoiceRecorder {
     await this.onRecorded({
       ...(await this.mediaFiles.importCapture('voice', uri)),
       durationSec: Math.min(Math.round(durationSec), MAX_DURATION_SEC),
-      waveform: resampleLevels(levels, API_LIMITS.Media.waveform.maxItems),
+      waveform: buildWaveform(levels),
     });
   }
 

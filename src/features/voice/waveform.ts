@@ -3,6 +3,10 @@ import { API_LIMITS } from '@/services/api';
 export const MAX_LEVEL = API_LIMITS.Media.waveform.items.maximum;
 
 const SILENCE_DBFS = -50;
+// Scaling to a percentile keeps one loud sound from flattening the rest of a note.
+const PEAK_PERCENTILE = 0.8;
+// A quieter note is scaled as if it reached this level, so that silence stays flat.
+const MIN_PEAK_LEVEL = 40;
 
 /** Maps a microphone reading in dBFS to a level from 0 to `MAX_LEVEL`. */
 export function toLevel(dbfs = SILENCE_DBFS): number {
@@ -17,6 +21,15 @@ export function resampleLevels(levels: readonly number[], count: number): number
     const sum = levels.slice(start, end).reduce((total, level) => total + level, 0);
     return Math.round(sum / (end - start));
   });
+}
+
+/** Reduces the `levels` of a whole recording to its stored waveform. */
+export function buildWaveform(levels: readonly number[]): number[] {
+  const waveform = resampleLevels(levels, API_LIMITS.Media.waveform.maxItems);
+  const ascending = [...waveform].sort((left, right) => left - right);
+  const peakLevel = ascending[Math.floor(waveform.length * PEAK_PERCENTILE)] ?? 0;
+  const gain = MAX_LEVEL / Math.max(peakLevel, MIN_PEAK_LEVEL);
+  return waveform.map((level) => Math.min(Math.round(level * gain), MAX_LEVEL));
 }
 
 /** "0:42". */

@@ -1,3 +1,4 @@
+import asyncio
 import re
 import wave
 from io import BytesIO
@@ -14,6 +15,11 @@ MAX_SILENCE_AMPLITUDE = 100
 SILENCE_CHECK_STRIDE = SAMPLE_RATE_HZ // 1000
 # Whisper writes sounds other than speech in brackets, such as [BLANK_AUDIO].
 SOUND_ANNOTATION_PATTERN = re.compile(r"\[[^\[\]]*\]")
+
+# Per process. Each one holds up to 10 MB of decoded audio while it waits for the speech server.
+MAX_CONCURRENT_TRANSCRIPTION_COUNT = 8
+
+transcription_semaphore = asyncio.Semaphore(MAX_CONCURRENT_TRANSCRIPTION_COUNT)
 
 
 def is_silent(samples: bytes) -> bool:
@@ -36,8 +42,9 @@ def convert_to_wav(content: bytes) -> bytes | None:
 
 
 async def transcribe_upload(recognizer: SpeechRecognizer, *, upload: UploadFile) -> str:
-    wav_content = await decode_upload(upload, convert_to_wav)
-    if wav_content is None:
-        return ""
-    text = await recognizer.recognize_speech(wav_content)
+    async with transcription_semaphore:
+        wav_content = await decode_upload(upload, convert_to_wav)
+        if wav_content is None:
+            return ""
+        text = await recognizer.recognize_speech(wav_content)
     return " ".join(SOUND_ANNOTATION_PATTERN.sub(" ", text).split())
