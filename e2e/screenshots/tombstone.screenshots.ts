@@ -74,6 +74,7 @@ test('buried entry', async ({ page }) => {
   await pressControl(page, 'Bury at the tombstone');
   await captureScreen(page, 'bury-entry');
   await pressControl(page, 'Bury it');
+  await pressControl(page, 'Skip');
   await page.getByTestId('buried-item').click();
   await captureScreen(page, 'buried-item-entry');
 });

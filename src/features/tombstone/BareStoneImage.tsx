@@ -1,10 +1,10 @@
-import bareStoneDark from '@assets/images/bare-stone-dark.webp';
-import bareStoneLight from '@assets/images/bare-stone-light.webp';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { spacing, useTheme } from '@/theme';
+import bareStoneDark from '@assets/images/bare-stone-dark.webp';
+import bareStoneLight from '@assets/images/bare-stone-light.webp';
 
 const SOURCES = { dark: bareStoneDark, light: bareStoneLight };
 const WINDOW_HEIGHT_RATIO = 0.3;

@@ -44,7 +44,7 @@ export function BuriedItemRow({ item, index, itemCount, today }: BuriedItemRowPr
       >
         <RoseArt size={28} variant={getRose(itemCount - 1 - index).variant} />
         <Column fill>
-          <ThemedText variant="quote" numberOfLines={2}>
+          <ThemedText variant="quote" numberOfLines={2} style={styles.label}>
             {collapseWhitespace(item.data.label)}
           </ThemedText>
           <SyncMarker syncState={item.syncState} />
@@ -80,5 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomRightRadius: radii.card,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 14 },
+  // Italic glyphs overhang their line box, which `numberOfLines` clips.
+  label: { marginHorizontal: -spacing.xxs, paddingHorizontal: spacing.xxs },
   details: { maxWidth: '34%' },
 }));

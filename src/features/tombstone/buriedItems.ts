@@ -1,6 +1,6 @@
 import { type Attachment, buildMediaRecord } from '@/features/media/attachments';
-import type { RecordStore } from '@/features/sync/RecordStore';
 import { type LocalRecord, toPendingRecord } from '@/features/sync/records';
+import type { RecordStore } from '@/features/sync/RecordStore';
 import { toLocalDate } from '@/utils/dates';
 import { cleanText } from '@/utils/text';
 

@@ -1,10 +1,10 @@
-import CandleBody from '@assets/art/candle.svg';
-import Flame from '@assets/art/flame.svg';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useLoopProgress } from '@/animations/useLoopProgress';
+import CandleBody from '@assets/art/candle.svg';
+import Flame from '@assets/art/flame.svg';
 
 import { buildCenteredStyle, CANDLE_BASE } from './geometry';
 import { Glow } from './Glow';

@@ -1,11 +1,12 @@
-import LandscapeDark from '@assets/art/landscape-dark.svg';
-import LandscapeLight from '@assets/art/landscape-light.svg';
-import Moon from '@assets/art/moon.svg';
-import Sun from '@assets/art/sun.svg';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@/theme';
+import LandscapeDark from '@assets/art/landscape-dark.svg';
+import LandscapeLight from '@assets/art/landscape-light.svg';
+import Moon from '@assets/art/moon.svg';
+import Sun from '@assets/art/sun.svg';
+
 
 import {
   buildCenteredStyle,

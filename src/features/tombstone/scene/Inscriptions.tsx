@@ -22,10 +22,12 @@ export interface InscriptionsProps {
 export function Inscriptions({ stage, labels }: InscriptionsProps): ReactNode {
   const styles = useStyles();
   const area = INSCRIPTION_AREAS[stage];
+  // The first stone has no heart for the text to start under.
+  const justifyContent = stage === 1 ? 'center' : 'flex-start';
   return (
     <View
       testID="inscriptions"
-      style={[styles.area, area, { left: STONE_CENTER_X - area.width / 2 }]}
+      style={[styles.area, area, { left: STONE_CENTER_X - area.width / 2, justifyContent }]}
     >
       {layOutInscriptions(labels, area).map(({ text, lineCount }, index) => (
         <Text key={index} numberOfLines={lineCount} allowFontScaling={false} style={styles.text}>

@@ -1,10 +1,11 @@
-import PetalArtwork from '@assets/art/petal.svg';
 import type { ReactNode } from 'react';
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
   useReducedMotion,
 } from 'react-native-reanimated';
+
+import PetalArtwork from '@assets/art/petal.svg';
 
 import { buildCenteredStyle, type Point } from './geometry';
 import { getLinearProgress, getPulseProgress, type Phase } from './timeline';

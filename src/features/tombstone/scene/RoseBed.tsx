@@ -1,4 +1,3 @@
-import RoseLeaves from '@assets/art/rose-leaves.svg';
 import type { ReactNode } from 'react';
 import Animated, {
   type SharedValue,
@@ -8,6 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { RoseArt } from '@/components/RoseArt';
+import RoseLeaves from '@assets/art/rose-leaves.svg';
 
 import { buildCenteredStyle } from './geometry';
 import { getRose, MAX_ROSE_COUNT, type Rose } from './roses';

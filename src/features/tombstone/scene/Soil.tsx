@@ -1,8 +1,9 @@
-import SoilMound from '@assets/art/soil-mound.svg';
-import SoilOpening from '@assets/art/soil-opening.svg';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+import SoilMound from '@assets/art/soil-mound.svg';
+import SoilOpening from '@assets/art/soil-opening.svg';
 
 import { buildCenteredStyle, CANVAS_WIDTH, type Point } from './geometry';
 import { Glow } from './Glow';

@@ -1,3 +1,8 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TombstoneStage } from '@/features/strength/computeStrength';
+import { useTheme } from '@/theme';
 import Stone1Dark from '@assets/art/tombstone-1-dark.svg';
 import Stone1Light from '@assets/art/tombstone-1-light.svg';
 import Stone2Dark from '@assets/art/tombstone-2-dark.svg';
@@ -8,11 +13,7 @@ import Stone4Dark from '@assets/art/tombstone-4-dark.svg';
 import Stone4Light from '@assets/art/tombstone-4-light.svg';
 import Stone5Dark from '@assets/art/tombstone-5-dark.svg';
 import Stone5Light from '@assets/art/tombstone-5-light.svg';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import type { TombstoneStage } from '@/features/strength/computeStrength';
-import { useTheme } from '@/theme';
 
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from './geometry';
 

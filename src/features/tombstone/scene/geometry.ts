@@ -30,7 +30,7 @@ export interface InscriptionArea {
 
 /** The part of each stone's face that the heart, the vines and the candle leave clear. */
 export const INSCRIPTION_AREAS: Record<TombstoneStage, InscriptionArea> = {
-  1: { top: 258, width: 100, height: 76 },
+  1: { top: 254, width: 100, height: 76 },
   2: { top: 258, width: 102, height: 76 },
   3: { top: 229, width: 112, height: 96 },
   4: { top: 211, width: 114, height: 102 },
