@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
+import { Column } from '@/components/Flex';
 import { MessageState } from '@/components/MessageState';
 import { Screen, useListPadding } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -13,7 +14,6 @@ import { usePeriodData } from '@/features/insights/usePeriodData';
 import { FINDING_EXPLANATIONS } from '@/features/reflections/findings';
 import { useToday } from '@/hooks/useClock';
 import type { Defense } from '@/services/api';
-import { Column } from '@/components/Flex';
 import { capitalizeText, formatCount } from '@/utils/text';
 
 type DefenseEntriesScreenProps = StaticScreenProps<{ defense: Defense; dayCount: number }>;
