@@ -62,16 +62,14 @@ it.each(['keep', 'bury'] as const)('keeps the message when "%s" fails', async (o
   expect(getUnsentMessage(localData)).toBe('I miss you.');
 });
 
-it('creates one entry when a half-finished burial is retried', async () => {
-  const { records, applyOutcome } = await writeMessage(LONG_TEXT);
-  const saveRecord = records.saveRecord.bind(records);
-  jest
-    .spyOn(records, 'saveRecord')
-    .mockImplementationOnce(saveRecord)
-    .mockRejectedValueOnce(new Error('The storage is full.'));
+it('creates no second entry or item when a half-finished burial is retried', async () => {
+  const { records, localData, applyOutcome } = await writeMessage(LONG_TEXT);
+  const removeItem = jest.spyOn(localData, 'removeItem').mockRejectedValue(new Error('I/O error.'));
   await expect(applyOutcome('bury')).rejects.toThrow();
+  removeItem.mockRestore();
 
   await applyOutcome('bury');
 
   expect(records.listRecords('entry')).toHaveLength(1);
+  expect(records.listRecords('buriedItem')).toHaveLength(1);
 });
