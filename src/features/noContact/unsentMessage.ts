@@ -52,7 +52,7 @@ export async function applyMessageOutcome(
 
   if (outcome === 'bury') {
     const label = fitsLabel ? text : suggestLabel(text);
-    const item = { id: message.buriedItemId, label, entryId: entryId ?? null, photoMediaId: null };
+    const item = { id: message.buriedItemId, label, entryId: entryId ?? null };
     await buryItem(userData.records, item, now);
   }
   await userData.localData.removeItem(UNSENT_MESSAGES, MESSAGE_KEY);
