@@ -46,7 +46,7 @@ test('a reflection on text with accents and emoji is current', async ({ page }) 
 
   await pressControl(page, /Numbing/);
 
-  await expect(page.getByTestId('highlight')).toHaveText('I’m so numb');
+  await expect(page.getByTestId('highlight').first()).toHaveText('I’m so numb');
   await expect(findText(page, 'Out of date')).toBeHidden();
 });
 

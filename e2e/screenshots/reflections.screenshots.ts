@@ -21,6 +21,12 @@ test('locked reflection', async ({ page }) => {
   await captureScreen(page, 'reflection-locked');
 });
 
+test('locked reflection on a flagged entry', async ({ page }) => {
+  const text = 'I can’t see a way through this. Some nights I want to die.';
+  await openSeededEntry(page, await createAccount(), { text, riskFlag: true });
+  await captureScreen(page, 'reflection-locked-flagged');
+});
+
 test('reflection card', async ({ page }) => {
   await openSeededEntry(page, await createSubscriber(), { text: TEXT, tags: ['longing'] });
   await captureScreen(page, 'reflection-ready');
@@ -92,6 +98,7 @@ test('insights with too little data', async ({ page }) => {
   await captureScreen(page, 'insights-empty');
   await pressControl(page, 'Back');
   await writeEntry(page, TEXT, ['Heartbreak']);
+  await requestReflection(page);
   await pressControl(page, 'Back');
   await pressControl(page, /Your patterns/);
   await captureScreen(page, 'insights-too-little-data');

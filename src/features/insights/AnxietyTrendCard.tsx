@@ -32,7 +32,7 @@ export function AnxietyTrendCard({ data }: { data: JournalData }): ReactNode {
       title={TITLE}
       samples={samples}
       headlines={HEADLINES}
-      sampleName="an entry with a reflection"
+      sampleName="a reflection"
       unit="per reflection"
       valueRange={[0, 2]}
       tint={colors.anxietySignal}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AreaChart } from '@/components/AreaChart';
+import { StepProgress } from '@/components/StepProgress';
 import { useToday } from '@/hooks/useClock';
 import { formatDate, formatRelativeDate, shiftDate, toDayNumber } from '@/utils/dates';
 
@@ -35,12 +36,19 @@ export function TrendCard({
   const today = useToday();
   const trend = computeTrend(samples);
   if (!trend) {
+    const dateCount = new Set(samples.map(({ date }) => date)).size;
     return (
       <InsightCard
         title={title}
         headline="Too early to see a trend."
-        description={`It shows once ${MIN_TREND_DAY_COUNT} of these days have ${sampleName}.`}
-      />
+        description={`It takes ${MIN_TREND_DAY_COUNT} days with ${sampleName}. This period has ${dateCount || 'none'} so far.`}
+      >
+        <StepProgress
+          completedCount={dateCount}
+          stepCount={MIN_TREND_DAY_COUNT}
+          accessibilityLabel={`Days with ${sampleName}`}
+        />
+      </InsightCard>
     );
   }
 

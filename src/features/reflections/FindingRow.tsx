@@ -17,9 +17,6 @@ import { capitalizeText } from '@/utils/text';
 import { FINDING_EXPLANATIONS } from './findings';
 import { QuoteText } from './QuoteText';
 
-// In a longer entry the highlight is usually scrolled out of view, so the row repeats the passage.
-const MAX_VISIBLE_TEXT_LENGTH = 280;
-
 interface FindingRowProps {
   quote: ReflectionQuote;
   sourceText: string;
@@ -35,7 +32,8 @@ export function FindingRow({
   isExpanded,
   onPress,
 }: FindingRowProps): ReactNode {
-  const hasPassage = sourceText.length > MAX_VISIBLE_TEXT_LENGTH && sourceText.includes(quote.text);
+  // The entry's text is often scrolled out of view, so an expanded row repeats the passage.
+  const isPassageShown = isExpanded && sourceText.includes(quote.text);
   return (
     <PressableScale
       aria-expanded={isExpanded}
@@ -50,7 +48,7 @@ export function FindingRow({
         <Chip label={capitalizeText(quote.label)} tint={tint} />
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textTertiary" />
       </Row>
-      {isExpanded && hasPassage ? (
+      {isPassageShown ? (
         <HighlightedText
           {...buildExcerpt(sourceText, quote.text)}
           variant="quote"

@@ -4,18 +4,29 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Flex';
+import { ListGroup } from '@/components/ListGroup';
+import { LinkRow } from '@/components/ListRow';
 import { PressableScale } from '@/components/PressableScale';
 import { useTheme } from '@/theme';
 
 import { FINDING_GROUPS } from './findings';
 import { ReflectionMessageCard } from './ReflectionMessageCard';
 
-export function LockedReflectionCard(): ReactNode {
+export function LockedReflectionCard({ isFlagged }: { isFlagged: boolean }): ReactNode {
   const navigation = useNavigation();
   const { colors } = useTheme();
 
   function openPaywall(): void {
     navigation.navigate('Paywall');
+  }
+
+  // A flagged entry shows no promotional text, so that its support notice stays the main action.
+  if (isFlagged) {
+    return (
+      <ListGroup>
+        <LinkRow icon="lock" label="Reflection" value="Locked" onPress={openPaywall} />
+      </ListGroup>
+    );
   }
 
   return (

@@ -31,7 +31,7 @@ const CONTENT_BY_STATE: Record<RequestStatus | 'outOfDate', CardContent> = {
   reflecting: {
     icon: 'reflection',
     title: 'Reading your words.',
-    message: 'This can take a few breaths. If you leave, it will be here when you come back.',
+    message: 'This can take a few breaths. You don’t have to wait here.',
   },
   unavailable: {
     icon: 'cloud',

@@ -14,7 +14,7 @@ interface ReflectionSectionProps extends QuoteSelection {
   entry: RecordData<'entry'>;
 }
 
-/** The entry's reflection, and the way to a new one when the entry has words that it lacks. */
+/** The entry's reflection, and the request or locked card when it is missing or out of date. */
 export function ReflectionSection({ entry, ...selection }: ReflectionSectionProps): ReactNode {
   const isSubscriber = useSubscription().status === 'active';
   const reflection = useReflectionsByEntryId().get(entry.id);
@@ -39,7 +39,7 @@ export function ReflectionSection({ entry, ...selection }: ReflectionSectionProp
           />
         </Entrance>
       )}
-      {canRequest && !isSubscriber && <LockedReflectionCard />}
+      {canRequest && !isSubscriber && <LockedReflectionCard isFlagged={entry.riskFlag} />}
     </>
   );
 }

@@ -72,6 +72,13 @@ describe('requesting a reflection', () => {
     expect(await screen.findByRole('button', { name: 'Unlock reflections' })).toBeOnTheScreen();
   });
 
+  it('shows a locked row without promotional text on a flagged entry', async () => {
+    await openEntry({ profile: LAPSED, changes: { riskFlag: true } });
+
+    expect(screen.getByRole('button', { name: /Locked/ })).toBeOnTheScreen();
+    expect(screen.queryByText('There is more in these words.')).not.toBeOnTheScreen();
+  });
+
   it('sends nothing when AI consent is declined', async () => {
     const { route } = await openEntry({ profile: { hasAiConsent: false } });
     await pressControl('Reflect on this entry');
@@ -103,7 +110,9 @@ describe('a stored reflection', () => {
     await pressControl(/Overthinking/);
 
     expect(screen.getByText(FINDING_EXPLANATIONS.overthinking)).toBeOnTheScreen();
-    expect(screen.getByTestId('highlight')).toHaveTextContent('Replayed our messages');
+    const [entryHighlight, passageHighlight] = screen.getAllByTestId('highlight');
+    expect(entryHighlight).toHaveTextContent('Replayed our messages');
+    expect(passageHighlight).toHaveTextContent('Replayed our messages');
   });
 
   it('is out of date after a text edit', async () => {
