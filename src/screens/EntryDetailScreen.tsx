@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { EmotionChips } from '@/components/EmotionChips';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { Column } from '@/components/Flex';
 import { HighlightedText } from '@/components/HighlightedText';
 import { IconButton } from '@/components/IconButton';
 import { MessageState } from '@/components/MessageState';
@@ -69,7 +70,6 @@ export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string
           <IconButton icon="trash-2" accessibilityLabel="Delete entry" onPress={deletion.run} />
         </ScreenHeader>
       }
-      footer={<EntryBurialButton entryId={entryId} />}
     >
       <ErrorBanner error={deletion.error} />
       <EntrySyncNotice entry={entry} />
@@ -90,6 +90,9 @@ export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string
         selectedQuote={selectedQuote}
         onSelectQuote={setSelectedQuote}
       />
+      <Column justify="flex-end" style={{ flexGrow: 1 }}>
+        <EntryBurialButton entryId={entryId} />
+      </Column>
     </Screen>
   );
 }
