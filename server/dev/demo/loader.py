@@ -2,6 +2,7 @@ from sqlmodel import select
 
 from dev.demo.accounts import create_demo_accounts
 from dev.demo.community import load_community
+from dev.demo.heart_map import load_heart_map
 from dev.demo.journal import load_journal
 from dev.demo.reflections import load_reflections
 from mossrose.accounts.models import User
@@ -17,3 +18,4 @@ async def load_demo_data(resources: Resources) -> None:
         await load_journal(session, accounts)
         await load_reflections(session, accounts)
         await load_community(session, accounts)
+        await load_heart_map(session, accounts)
