@@ -19,6 +19,12 @@ class UnknownCredentialError(ApiError):
     message = "No account has this credential."
 
 
+class CredentialInUseError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "credential_in_use"
+    message = "Another account has this credential."
+
+
 class UnderageError(ApiError):
     status = HTTPStatus.FORBIDDEN
     code = "underage"

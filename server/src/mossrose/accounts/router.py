@@ -1,12 +1,19 @@
 from fastapi import APIRouter, Request
 
 from mossrose.accounts import service
-from mossrose.accounts.dependencies import CurrentUser
-from mossrose.accounts.schemas import Profile, ProfileUpdate, Session, SessionRequest
+from mossrose.accounts.dependencies import CurrentUser, limit_user_rate
+from mossrose.accounts.schemas import (
+    CredentialReplacement,
+    Profile,
+    ProfileUpdate,
+    Session,
+    SessionRequest,
+)
 from mossrose.accounts.tokens import create_token
 from mossrose.community.content_check import check_content
 from mossrose.core.dependencies import ResourcesDep, SessionDep
 from mossrose.core.rate_limits import RateLimit, enforce_rate_limit, get_client_address
+from mossrose.realtime.publishing import EventPublisherDep
 
 router = APIRouter(tags=["accounts"])
 
@@ -29,6 +36,19 @@ async def create_session(
         )
     user = await service.authenticate_credential(session, credential=body.credential)
     user.time_zone = body.time_zone
+    return Session(token=create_token(resources.settings, user), user=Profile.model_validate(user))
+
+
+@router.put("/me/credential", dependencies=[limit_user_rate(RateLimit.RECOVERY_ATTEMPTS)])
+async def replace_credential(
+    body: CredentialReplacement,
+    user: CurrentUser,
+    resources: ResourcesDep,
+    session: SessionDep,
+    publisher: EventPublisherDep,
+) -> Session:
+    """Replace the recovery key. Only the returned token is valid afterwards."""
+    await service.replace_credential(session, user=user, credential=body.credential)
     return Session(token=create_token(resources.settings, user), user=Profile.model_validate(user))
 
 

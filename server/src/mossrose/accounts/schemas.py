@@ -64,6 +64,10 @@ class SessionRequest(ApiModel):
     time_zone: TimeZone
 
 
+class CredentialReplacement(ApiModel):
+    credential: Credential
+
+
 class Session(ApiModel):
     token: str = Field(repr=False)
     user: Profile

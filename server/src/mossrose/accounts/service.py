@@ -1,9 +1,15 @@
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import select
+from sqlalchemy.exc import IntegrityError
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mossrose.accounts.credentials import compute_auth_id
-from mossrose.accounts.errors import InvalidTokenError, UnderageError, UnknownCredentialError
+from mossrose.accounts.errors import (
+    CredentialInUseError,
+    InvalidTokenError,
+    UnderageError,
+    UnknownCredentialError,
+)
 from mossrose.accounts.models import User
 from mossrose.accounts.tokens import decode_token
 from mossrose.core.clock import get_local_date
@@ -29,6 +35,20 @@ async def authenticate_credential(session: AsyncSession, *, credential: str) -> 
     if user is None:
         raise UnknownCredentialError
     return user
+
+
+async def replace_credential(session: AsyncSession, *, user: User, credential: str) -> None:
+    """Revoke the old credential and every token. Of concurrent replacements, one succeeds."""
+    try:
+        result = await session.exec(
+            update(User)
+            .where(col(User.id) == user.id, col(User.token_version) == user.token_version)
+            .values(auth_id=compute_auth_id(credential), token_version=user.token_version + 1)
+        )
+    except IntegrityError as error:
+        raise CredentialInUseError from error
+    if result.rowcount == 0:
+        raise InvalidTokenError
 
 
 async def authenticate_token(session: AsyncSession, *, settings: Settings, token: str) -> User:

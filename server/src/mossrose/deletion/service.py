@@ -1,0 +1,34 @@
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends
+
+from mossrose.accounts.models import User
+from mossrose.community.stories import hide_user_stories
+from mossrose.core.clock import get_current_time
+from mossrose.core.dependencies import SessionDep
+from mossrose.deletion.tasks import purge_deleted_accounts
+from mossrose.jobs.dependencies import TaskDispatcherDep
+from mossrose.realtime.publishing import EventPublisherDep
+
+
+@dataclass(frozen=True)
+class AccountDeleter:
+    session: SessionDep
+    dispatcher: TaskDispatcherDep
+    publisher: EventPublisherDep
+
+    async def delete_account(self, user: User) -> None:
+        """Revoke all access and remove public content in the request's transaction.
+
+        The rows and files are purged after the commit.
+        """
+        await self.session.refresh(user, with_for_update=True)
+        user.auth_id = None
+        user.token_version += 1
+        user.deleted_at = get_current_time()
+        await hide_user_stories(self.session, user_id=user.id)
+        self.dispatcher.enqueue_task(purge_deleted_accounts)
+
+
+AccountDeleterDep = Annotated[AccountDeleter, Depends()]
