@@ -11,6 +11,7 @@ import { browserNotifications } from './browser/notifications';
 import { browserPhotos } from './browser/photos';
 import { browserScreenLock } from './browser/screenLock';
 import { browserSecureStorage } from './browser/secureStorage';
+import { browserSharing } from './browser/sharing';
 import { openBrowserSettings } from './browser/systemSettings';
 import { devSettings } from './devSettings';
 import { createFakeBilling } from './standIns/billing';
@@ -38,6 +39,7 @@ const browserServices: Partial<Services> = {
   photos: browserPhotos,
   screenLock: browserScreenLock,
   secureStorage: browserSecureStorage,
+  sharing: browserSharing,
 };
 
 const isBrowser = Platform.OS === 'web';

@@ -26,6 +26,10 @@ async function openSession(services: Services): Promise<SessionManager> {
     SessionManager.open(services),
     // The journal is still usable in the system font.
     loadFonts(fontAssets).catch(ignoreError),
+    // An export is kept until now, because its receiver can read it after the share sheet closes.
+    Promise.resolve()
+      .then(() => services.sharing.deleteArchives())
+      .catch(ignoreError),
   ]);
   return session;
 }

@@ -2,6 +2,7 @@ import { type AxiosAdapter, AxiosError } from 'axios';
 
 import type { Services } from '@/services/Services';
 
+import { MemorySharing } from '../dev/standIns/MemorySharing';
 import { SocketStandIn } from '../dev/standIns/SocketStandIn';
 import type { ApiStandIn } from './api';
 import { FakeBilling } from './fakes/FakeBilling';
@@ -37,6 +38,7 @@ export function createTestServices(api: ApiStandIn) {
     screenLock: new FakeScreenLock(),
     connectivity,
     secureStorage: new MemoryStorage(),
+    sharing: new MemorySharing(jest.fn()),
     sockets: new SocketStandIn(),
     storage: new MemoryStorage(),
   } satisfies Services;

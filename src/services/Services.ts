@@ -12,6 +12,7 @@ import type { Notifications } from './notifications';
 import type { Photos } from './photos';
 import type { ScreenLock } from './screenLock';
 import type { SecureStorage } from './secureStorage';
+import type { Sharing } from './sharing';
 import type { Sockets } from './sockets';
 
 /** Everything that the app needs from outside itself. The entry point chooses the implementations. */
@@ -30,6 +31,7 @@ export interface Services {
   photos: Photos;
   screenLock: ScreenLock;
   secureStorage: SecureStorage;
+  sharing: Sharing;
   sockets: Sockets;
   storage: KeyValueStorage;
 }

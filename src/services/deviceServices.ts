@@ -14,6 +14,7 @@ import { devicePhotos } from './photos';
 import { deviceScreenLock } from './screenLock';
 import { deviceSecureStorage } from './secureStorage';
 import type { Services } from './Services';
+import { deviceSharing } from './sharing';
 import { deviceSockets } from './sockets';
 
 export const deviceServices: Services = {
@@ -31,6 +32,7 @@ export const deviceServices: Services = {
   photos: devicePhotos,
   screenLock: deviceScreenLock,
   secureStorage: deviceSecureStorage,
+  sharing: deviceSharing,
   sockets: deviceSockets,
   storage: AsyncStorage,
 };
