@@ -61,6 +61,13 @@ for (const [name, row] of Object.entries(ROWS_BY_SCREENSHOT)) {
   });
 }
 
+test('country', async ({ page }) => {
+  await openSettings(page);
+  await pressControl(page, /^Name and country/);
+  await pressControl(page, 'United Kingdom');
+  await captureScreen(page, 'settings-country');
+});
+
 test('feedback', async ({ page }) => {
   await openSettings(page);
   await pressControl(page, 'Send feedback');

@@ -24,7 +24,7 @@ export function ContactScreen(): ReactNode {
   return (
     <Sheet title="Contact us">
       <ThemedText color="textSecondary" align="center">
-        For questions about Mossrose or your data. We will never ask for your recovery key.
+        For questions about Mossrose or your data. Please keep your recovery key out of any email.
       </ThemedText>
       {email !== null && <ContactActions email={email} />}
       {email === null && error === null && (

@@ -1,43 +1,39 @@
-import { useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
-import { CountrySearch } from '@/components/CountrySearch';
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { Column, Row } from '@/components/Flex';
-import { FormTextField } from '@/components/FormTextField';
+import { ListGroup } from '@/components/ListGroup';
+import { LinkRow } from '@/components/ListRow';
+import { RoseArt } from '@/components/RoseArt';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ThemedText } from '@/components/ThemedText';
 import { getCountryName } from '@/data/countries';
 import { useProfile, useSession } from '@/features/account/SessionContext';
 import type { ProfileChanges } from '@/features/account/sessionStorage';
+import { DisplayNameField, useDisplayNameForm } from '@/features/settings/DisplayNameField';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { API_LIMITS } from '@/services/api';
-import { spacing } from '@/theme';
 import { cleanText } from '@/utils/text';
 
-export function ProfileScreen(): ReactNode {
+/** The Country screen returns its unsaved selection in the params. */
+type ProfileScreenProps = StaticScreenProps<{ country: string | null } | undefined>;
+
+export function ProfileScreen({ route }: ProfileScreenProps): ReactNode {
   const navigation = useNavigation();
   const session = useSession();
   const profile = useProfile();
-  const { control, handleSubmit, getValues } = useForm({
-    defaultValues: { displayName: profile.displayName ?? '', country: profile.country },
-  });
-  const { value: country, onChange: setCountry } = useController({
-    control,
-    name: 'country',
-  }).field;
+  const { control, handleSubmit, getValues } = useDisplayNameForm();
+  const { country } = route.params ?? profile;
 
   function getUnsavedChanges(): ProfileChanges {
     // Read from the store, because the screen closes before it renders the saved profile.
-    const saved = session.state.getState().profile;
+    const savedProfile = session.state.getState().profile;
     const displayName = cleanText(getValues('displayName')) || null;
     return {
-      ...(displayName !== saved?.displayName && { displayName }),
-      ...(country !== saved?.country && { country }),
+      ...(displayName !== savedProfile?.displayName && { displayName }),
+      ...(country !== savedProfile?.country && { country }),
     };
   }
 
@@ -60,37 +56,22 @@ export function ProfileScreen(): ReactNode {
         </>
       }
     >
-      <FormTextField
-        control={control}
-        name="displayName"
-        label="Your name"
-        placeholder="A name or nickname"
-        autoCapitalize="words"
-        autoCorrect={false}
-        characterLimit={API_LIMITS.ProfileUpdate.displayName.maxLength}
-      />
+      <RoseArt size={88} variant="pink" />
+      <DisplayNameField control={control} />
       <ThemedText variant="small" color="textSecondary">
         Others see it only if you choose to put it on a story.
       </ThemedText>
-      <Row gap="sm" style={{ marginTop: spacing.sm }}>
-        <Column fill gap="xxs">
-          <ThemedText variant="eyebrow">Your country</ThemedText>
-          <ThemedText variant="heading">{country ? getCountryName(country) : 'Not set'}</ThemedText>
-        </Column>
-        {country && (
-          <Button
-            label="Remove"
-            accessibilityLabel="Remove country"
-            variant="text"
-            onPress={() => setCountry(null)}
-          />
-        )}
-      </Row>
+      <ListGroup title="Your country">
+        <LinkRow
+          icon="globe"
+          label={country ? getCountryName(country) : 'Choose a country'}
+          onPress={() => navigation.navigate('Country', { selectedCode: country })}
+        />
+      </ListGroup>
       <ThemedText variant="small" color="textSecondary">
-        It chooses your support lines. If your heart is on the map, it moves or leaves with your
-        country.
+        It decides which support lines you see. If your heart is on the map, it moves or leaves with
+        your country.
       </ThemedText>
-      <CountrySearch selectedCode={country} onSelect={setCountry} />
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ import { usePreference } from '@/features/sync/preferences';
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
-  const { displayName } = useProfile();
+  const { displayName, role } = useProfile();
   const [appearance] = usePreference(APPEARANCE);
 
   return (
@@ -42,6 +42,20 @@ export function SettingsScreen(): ReactNode {
           value={APPEARANCE_LABELS[appearance]}
           onPress={() => navigation.navigate('Appearance')}
         />
+      </ListGroup>
+      <ListGroup title="Community">
+        <LinkRow
+          icon="slash"
+          label="Blocked authors"
+          onPress={() => navigation.navigate('BlockedAuthors')}
+        />
+        {role === 'moderator' && (
+          <LinkRow
+            icon="flag"
+            label="Moderation"
+            onPress={() => navigation.navigate('Moderation')}
+          />
+        )}
       </ListGroup>
       <ListGroup title="Help">
         <LinkRow

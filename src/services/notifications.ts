@@ -51,7 +51,7 @@ export const deviceNotifications: Notifications = {
     await cancelAllScheduledNotificationsAsync();
     for (const { body, deliveryTimeMs: date } of notifications) {
       await scheduleNotificationAsync({
-        content: { body },
+        content: { body, sound: true },
         trigger: { type: SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
       });
     }

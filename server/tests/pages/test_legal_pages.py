@@ -7,7 +7,7 @@ async def test_privacy_page_states_what_happens_to_data(client, statement):
 
 
 @pytest.mark.settings(contact_email="care@mossrose.test")
-@pytest.mark.parametrize("path", ["/privacy", "/terms"])
+@pytest.mark.parametrize("path", ["/privacy", "/terms", "/delete-account"])
 async def test_page_links_to_the_configured_address(client, path):
     response = await client.get(path)
 

@@ -7,7 +7,7 @@ import { API_ENUMS, type FeedbackTopic } from '@/services/api';
 const TOPIC_LABELS: Record<FeedbackTopic, string> = {
   idea: 'An idea',
   problem: 'A problem',
-  other: 'Something else',
+  other: 'Other',
 };
 
 interface TopicChoicesProps {

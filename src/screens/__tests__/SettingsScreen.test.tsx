@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { CONTENT_ERROR_MESSAGES } from '@/features/community/storyErrors';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { Profile } from '@/services/api';
 import { colorsByScheme } from '@/theme/colors';
+import { StandInError } from '@test/api';
 import { enterText, openScreen, pressControl, renderApp, restartApp } from '@test/renderApp';
 
 async function openSettingsRow(name: string | RegExp, profile: Partial<Profile> = {}) {
@@ -36,6 +38,17 @@ it('withdraws AI consent while the server is unreachable', async () => {
   expect(screen.getByRole('switch', { name: /Let AI help/ })).not.toBeChecked();
 });
 
+it.each([
+  ['user', 0],
+  ['moderator', 1],
+] as const)('offers Moderation by role (%s)', async (role, expectedCount) => {
+  await renderApp({ profile: { role } });
+
+  await openScreen('Settings');
+
+  expect(screen.queryAllByRole('button', { name: 'Moderation' })).toHaveLength(expectedCount);
+});
+
 it('shows the privacy policy while signed out', async () => {
   await renderApp({ isSignedIn: false });
 
@@ -64,9 +77,36 @@ describe('name and country', () => {
     expect(navigationRef.getCurrentRoute()?.name).toBe('Settings');
   });
 
+  it.each([
+    ['Canada', 'radio', 'CA'],
+    ['Remove my country', 'button', null],
+  ])('saves the country after "%s"', async (name, role, expected) => {
+    const { api } = await openSettingsRow(/Name and country/, { country: 'GB' });
+    await pressControl('United Kingdom');
+    await pressControl(name, role);
+
+    await pressControl('Save');
+
+    expect(api.profile.country).toBe(expected);
+  });
+
+  it('does not save a name that the content check refuses', async () => {
+    const { api } = await openSettingsRow(/Name and country/);
+    const [code, message] = Object.entries(CONTENT_ERROR_MESSAGES)[0]!;
+    api.routes['POST /me/display-name-checks'] = () => {
+      throw new StandInError(422, code);
+    };
+    await enterText('Your name', 'A refused name');
+
+    await pressControl('Save');
+
+    expect(screen.getByText(message!)).toBeOnTheScreen();
+    expect(api.profile.displayName).toBeNull();
+  });
+
   it('asks before discarding a change', async () => {
-    await openSettingsRow(/Name and country/, { country: 'GB' });
-    await pressControl('Remove country');
+    await openSettingsRow(/Name and country/);
+    await enterText('Your name', 'Maya');
 
     await pressControl('Back');
 

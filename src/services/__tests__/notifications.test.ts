@@ -35,7 +35,7 @@ it('replaces the pending notifications with dated ones', async () => {
 
   expect(mockCalls).toEqual(['cancel', 'schedule']);
   expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
-    content: { body: 'A note.' },
+    content: { body: 'A note.', sound: true },
     trigger: { type: 'date', date: 1000, channelId: 'reminders' },
   });
 });

@@ -23,3 +23,8 @@ async def get_privacy_page(settings: SettingsDep) -> HTMLResponse:
 @router.get("/terms", include_in_schema=False)
 async def get_terms_page(settings: SettingsDep) -> HTMLResponse:
     return render_page(settings, "document.html", document=LEGAL_DOCUMENTS["terms"])
+
+
+@router.get("/delete-account", include_in_schema=False)
+async def get_deletion_page(settings: SettingsDep) -> HTMLResponse:
+    return render_page(settings, "deletion.html")
