@@ -87,6 +87,7 @@ export function ZoomableImage({ uri, accessibilityLabel, onSwipe }: ZoomableImag
             accessibilityLabel={accessibilityLabel}
             source={{ uri }}
             contentFit="contain"
+            allowDownscaling={false}
             cachePolicy="memory"
             style={styles.fill}
           />

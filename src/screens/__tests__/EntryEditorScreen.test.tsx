@@ -33,7 +33,7 @@ it('does not render the screen again on a keystroke', async () => {
 it('replaces the media buttons with Done while the keyboard is open', async () => {
   await jest.mocked(useKeyboardState).withImplementation(
     () => true,
-    async () => void (await startEntry('Half a thought')),
+    () => startEntry('Half a thought'),
   );
 
   expect(screen.queryByRole('button', { name: 'Say it instead' })).toBeNull();
