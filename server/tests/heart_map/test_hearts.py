@@ -67,6 +67,24 @@ async def test_profile_keeps_the_country_of_a_removed_heart(user):
     assert (await user.client.get("/me")).json()["country"] == "GB"
 
 
+@pytest.mark.parametrize(
+    ("changes", "expected_counts"),
+    [({"country": "FR"}, {"FR": 1}), ({"country": None}, {}), ({"remindersOn": True}, {"GB": 1})],
+)
+async def test_heart_follows_the_profile_country(user, changes, expected_counts):
+    await put_heart(user, "GB")
+
+    await user.client.patch("/me", json=changes)
+
+    assert await get_counts(user) == expected_counts
+
+
+async def test_profile_country_adds_no_heart(user):
+    await user.client.patch("/me", json={"country": "FR"})
+
+    assert await get_counts(user) == {}
+
+
 async def test_concurrent_requests_from_one_user_count_once(user):
     responses = await asyncio.gather(*(put_heart(user, "GB") for _ in range(20)))
 

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { Column, Row } from '@/components/Flex';
+import { ThemedText } from '@/components/ThemedText';
+import type { HeartMap } from '@/services/api';
+import { formatNumber } from '@/utils/text';
+
+function getWording({ total, ownCountry }: HeartMap): { prefix: string; suffix: string } {
+  if (ownCountry) return { prefix: 'You are one of', suffix: 'today.' };
+  return { prefix: 'The map holds', suffix: total === 1 ? 'heart today.' : 'hearts today.' };
+}
+
+export function MapHeadline({ heartMap }: { heartMap: HeartMap }): ReactNode {
+  const otherHeartCount = heartMap.total - (heartMap.ownCountry ? 1 : 0);
+  if (otherHeartCount <= 0) {
+    return (
+      <ThemedText role="heading" variant="title" align="center">
+        {heartMap.ownCountry
+          ? 'Yours is the first\nheart here.'
+          : 'Yours can be the\nfirst heart here.'}
+      </ThemedText>
+    );
+  }
+
+  const { prefix, suffix } = getWording(heartMap);
+  const total = formatNumber(heartMap.total);
+  return (
+    <Column accessible role="heading" aria-label={`${prefix} ${total} ${suffix}`}>
+      <ThemedText variant="title" align="center">
+        {prefix}
+      </ThemedText>
+      <Row gap="xs" align="baseline" justify="center" wrap>
+        <ThemedText variant="display" color="primary">
+          {total}
+        </ThemedText>
+        <ThemedText variant="title">{suffix}</ThemedText>
+      </Row>
+    </Column>
+  );
+}

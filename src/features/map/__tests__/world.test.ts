@@ -1,0 +1,46 @@
+import countryNames from '@/data/countryNames.json';
+
+import { containsPoint, getCountryPosition, listLandDots, WORLD_REGION } from '../world';
+
+const COUNTRY_CODES = Object.keys(countryNames);
+
+test('every country has a position inside the map', () => {
+  const missingCodes = COUNTRY_CODES.filter((code) => {
+    const position = getCountryPosition(code);
+    return !position || !containsPoint(WORLD_REGION, position);
+  });
+
+  expect(missingCodes).toEqual([]);
+});
+
+test.each([
+  { country: 'FR', west: 'ES', east: 'CH', north: 'BE', south: 'AD' },
+  { country: 'US', west: 'MX', east: 'BM', north: 'CA', south: 'MX' },
+  { country: 'NL', west: 'GB', east: 'DE', north: 'DK', south: 'BE' },
+  { country: 'NO', west: 'GB', east: 'SE', north: 'SJ', south: 'DK' },
+  { country: 'ES', west: 'PT', east: 'AD', north: 'FR', south: 'MA' },
+  { country: 'RU', west: 'FI', east: 'JP', north: 'SJ', south: 'MN' },
+  { country: 'AU', west: 'CX', east: 'NC', north: 'PG', south: 'NZ' },
+  { country: 'MV', west: 'SC', east: 'LK', north: 'IN', south: 'IO' },
+])('$country is on its mainland, among its neighbors', ({ country, west, east, north, south }) => {
+  const { x, y } = getCountryPosition(country)!;
+
+  expect(x).toBeGreaterThan(getCountryPosition(west)!.x);
+  expect(x).toBeLessThan(getCountryPosition(east)!.x);
+  expect(y).toBeGreaterThan(getCountryPosition(north)!.y);
+  expect(y).toBeLessThan(getCountryPosition(south)!.y);
+});
+
+function countDotsAround(country: string, scale: number) {
+  const { x, y } = getCountryPosition(country)!;
+  return listLandDots({ x: x - 10, y: y - 10, width: 20, height: 20 }, scale).centers.length;
+}
+
+test('land has dots and the ocean has none', () => {
+  expect(countDotsAround('TD', 1)).toBeGreaterThan(4);
+  expect(countDotsAround('BV', 1)).toBe(0);
+});
+
+test('a zoomed map has denser dots', () => {
+  expect(countDotsAround('TD', 4)).toBeGreaterThan(2 * countDotsAround('TD', 1));
+});
