@@ -5,6 +5,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useApi } from '@/features/account/SessionContext';
 import { useSessionRefresh } from '@/features/account/useSessionRefresh';
 import { AppLockProvider } from '@/features/appLock/AppLockProvider';
+import { usePendingHeartSync } from '@/features/map/usePendingHeartSync';
 import { useBackgroundUploads } from '@/features/media/useBackgroundUploads';
 import { OnlineDataProvider } from '@/features/realtime/OnlineDataProvider';
 import { useReminderSchedule } from '@/features/reminders/useReminderSchedule';
@@ -30,6 +31,7 @@ function BackgroundTasks(): null {
   useBackgroundRiskChecks();
   useOrphanItemCleanup();
   useStageBaseline();
+  usePendingHeartSync();
   useReminderSchedule();
   useReminderTaps();
   return null;

@@ -10,6 +10,7 @@ import { accountRoutes, signedOutRoutes } from './routes/accountRoutes';
 import { calendarRoutes } from './routes/calendarRoutes';
 import { communityRoutes } from './routes/communityRoutes';
 import { journalRoutes } from './routes/journalRoutes';
+import { mapRoutes } from './routes/mapRoutes';
 import { mediaRoutes } from './routes/mediaRoutes';
 import { legalRoutes } from './routes/legalRoutes';
 import { noContactRoutes } from './routes/noContactRoutes';
@@ -43,6 +44,7 @@ export const RootStack = createStackNavigator({
         ...accountRoutes,
         ...journalRoutes,
         ...communityRoutes,
+        ...mapRoutes,
         ...mediaRoutes,
         ...calendarRoutes,
         ...noContactRoutes,
