@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Flex';
+import { ThemedText } from '@/components/ThemedText';
+import { useProfile } from '@/features/account/SessionContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
+
+import { useHeartMutation } from './useHeartMutation';
+
+export function OwnHeartCard({ hasHeart }: { hasHeart: boolean }): ReactNode {
+  const navigation = useNavigation();
+  const { country } = useProfile();
+  const mutation = useHeartMutation();
+  const showErrorToast = useErrorToast();
+
+  function toggleHeart(): void {
+    if (!hasHeart && country === null) navigation.navigate('AddHeart');
+    else mutation.mutate(hasHeart ? null : country, { onError: (error) => showErrorToast(error) });
+  }
+
+  return (
+    <Card isTinted={!hasHeart}>
+      <Row gap="sm">
+        <Column fill>
+          <ThemedText variant="bodyStrong">
+            {hasHeart ? 'Your heart is on the map' : 'Add your heart to the map'}
+          </ThemedText>
+          <ThemedText variant="small" color="textSecondary">
+            Only your country is shown.
+          </ThemedText>
+        </Column>
+        <Button
+          label={hasHeart ? 'Remove' : 'Add'}
+          accessibilityLabel={hasHeart ? 'Remove your heart' : 'Add your heart'}
+          variant={hasHeart ? 'secondary' : 'primary'}
+          isCompact
+          isLoading={mutation.isPending}
+          onPress={toggleHeart}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Entrance } from '@/animations/Entrance';
+import { playSelectionHaptic } from '@/animations/haptics';
+import { ListGroup } from '@/components/ListGroup';
+import { Screen } from '@/components/Screen';
+import { ThemedText } from '@/components/ThemedText';
+import { UnloadedQueryState } from '@/components/UnloadedQueryState';
+import { CountryRow } from '@/features/map/CountryRow';
+import { sortCountries } from '@/features/map/heartCounts';
+import { InteractiveMap } from '@/features/map/InteractiveMap';
+import { MapHeadline } from '@/features/map/MapHeadline';
+import { OwnHeartCard } from '@/features/map/OwnHeartCard';
+import { useHeartMap, useHeartMapEvents } from '@/features/map/useHeartMap';
+import { WorldPreview } from '@/features/map/WorldImage';
+import { OfflineBanner } from '@/features/realtime/OfflineBanner';
+import { spacing } from '@/theme';
+
+const TOP_COUNTRY_COUNT = 3;
+
+type MapScreenProps = StaticScreenProps<{ selectedCountry?: string } | undefined>;
+
+export function MapScreen({ route }: MapScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const query = useHeartMap();
+  const heartMap = query.data;
+  useHeartMapEvents();
+
+  function selectCountry(selectedCountry: string | undefined): void {
+    if (selectedCountry) playSelectionHaptic();
+    navigation.dispatch(CommonActions.setParams({ selectedCountry }));
+  }
+
+  return (
+    <Screen>
+      <OfflineBanner />
+      <ThemedText variant="eyebrow" align="center" style={{ marginTop: spacing.sm }}>
+        You are not alone
+      </ThemedText>
+      {heartMap ? (
+        <>
+          <Entrance style={{ gap: spacing.sm, marginTop: -spacing.xs }}>
+            <MapHeadline heartMap={heartMap} />
+            <InteractiveMap
+              heartMap={heartMap}
+              selectedCountry={route.params?.selectedCountry}
+              onSelect={selectCountry}
+            />
+          </Entrance>
+          <Entrance groupIndex={1} style={{ gap: spacing.sm }}>
+            {heartMap.countries.length > 0 && (
+              <ListGroup>
+                {sortCountries(heartMap.countries)
+                  .slice(0, TOP_COUNTRY_COUNT)
+                  .map((item) => (
+                    <CountryRow key={item.country} {...item} onSelect={selectCountry} />
+                  ))}
+              </ListGroup>
+            )}
+            <OwnHeartCard hasHeart={heartMap.ownCountry !== null} />
+            <ThemedText variant="caption" color="textTertiary" align="center">
+              Map made with Natural Earth
+            </ThemedText>
+          </Entrance>
+        </>
+      ) : (
+        <>
+          <WorldPreview country={null} />
+          <UnloadedQueryState query={query} />
+        </>
+      )}
+    </Screen>
+  );
+}

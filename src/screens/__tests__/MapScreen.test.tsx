@@ -1,0 +1,146 @@
+import { act, screen } from '@testing-library/react-native';
+
+import type { HeartMap, HeartRequest, Profile } from '@/services/api';
+import { StandInError } from '@test/api';
+import { emitEvent, flushQueries } from '@test/community';
+import { enterText, pressControl, renderApp, restartApp, type TestApp } from '@test/renderApp';
+
+const PUT_ROUTE = 'PUT /map/heart';
+
+function buildHeartMap(ownCountry: string | null): HeartMap {
+  const countries = Object.entries({ GB: 20, IN: 30, MT: 1, US: 49 }).map(([country, count]) => ({
+    country,
+    count: country === ownCountry ? count + 1 : count,
+  }));
+  return { countries, total: ownCountry ? 101 : 100, ownCountry };
+}
+
+function renderWithMap(profile: Partial<Profile>, ownCountry: string | null = null) {
+  return renderApp({
+    profile,
+    prepare: ({ api }) => {
+      api.routes['GET /map'] = () => buildHeartMap(ownCountry);
+      api.routes[PUT_ROUTE] = ({ body }) => {
+        ownCountry = (body as HeartRequest).country;
+        return buildHeartMap(ownCountry);
+      };
+      api.routes['DELETE /map/heart'] = () => buildHeartMap(null);
+    },
+  });
+}
+
+async function openMap(country: string | null, ownCountry: string | null = null) {
+  const app = await renderWithMap({ country }, ownCountry);
+  await pressControl('Map', 'tab');
+  await screen.findByText('All countries');
+  await flushQueries();
+  return app;
+}
+
+async function setOnline({ services }: TestApp, isOnline: boolean) {
+  act(() => services.connectivity.setOnline(isOnline));
+  await flushQueries();
+}
+
+test('adding a heart uses the country of the profile', async () => {
+  await openMap('GB');
+
+  await pressControl('Add your heart');
+
+  expect(await screen.findByLabelText('You are one of 101 today.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('United Kingdom, 21 hearts')).toBeOnTheScreen();
+});
+
+test('removing the heart shows the count without it', async () => {
+  await openMap('GB', 'GB');
+
+  await pressControl('Remove your heart');
+
+  expect(await screen.findByLabelText('The map holds 100 hearts today.')).toBeOnTheScreen();
+});
+
+test('a failed removal is reported and keeps the heart', async () => {
+  const { api } = await openMap('GB', 'GB');
+  api.routes['DELETE /map/heart'] = () => Promise.reject(new StandInError(500, 'internal_error'));
+
+  await pressControl('Remove your heart');
+
+  expect(await screen.findByText(/try again/i)).toBeOnTheScreen();
+  expect(screen.getByText('Your heart is on the map')).toBeOnTheScreen();
+});
+
+test('a count event updates the total and the list', async () => {
+  const app = await openMap('GB', 'GB');
+
+  await emitEvent(app, { type: 'mapCount', country: 'IS', count: 60, total: 161 });
+
+  expect(screen.getByLabelText('You are one of 161 today.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Iceland, 60 hearts')).toBeOnTheScreen();
+});
+
+test('a country leaves the map with its last heart', async () => {
+  const app = await openMap(null);
+
+  await emitEvent(app, { type: 'mapCount', country: 'MT', count: 0, total: 99 });
+
+  expect(screen.getByLabelText('World map with hearts in 3 countries')).toBeOnTheScreen();
+});
+
+test('the heart disappears when a removed profile country reaches the server', async () => {
+  const app = await openMap(null, 'GB');
+  app.api.routes['GET /map'] = () => buildHeartMap(null);
+
+  await emitEvent(app, { type: 'mapCount', country: 'GB', count: 20, total: 100 });
+
+  expect(await screen.findByText('Add your heart to the map')).toBeOnTheScreen();
+});
+
+test('a country found in the list is labelled on the map', async () => {
+  await openMap(null);
+  await pressControl('All countries');
+  await enterText('Find a country', ' MALT');
+
+  await pressControl('Malta, 1 heart');
+
+  expect(await screen.findByText('Malta · 1 heart')).toBeOnTheScreen();
+});
+
+describe('Onboarding', () => {
+  async function chooseCountry() {
+    const app = await renderWithMap({ hasCompletedOnboarding: false });
+    await pressControl('Skip');
+    await pressControl('India', 'radio');
+    return app;
+  }
+
+  async function skipRemainingSteps() {
+    while (screen.queryByRole('button', { name: 'Skip' })) await pressControl('Skip');
+    await flushQueries();
+  }
+
+  test('a heart chosen offline is sent once, across restarts', async () => {
+    const app = await chooseCountry();
+    await setOnline(app, false);
+    await pressControl('Continue');
+    await skipRemainingSteps();
+    await restartApp(app);
+
+    await setOnline(app, true);
+    await restartApp(app);
+
+    expect(app.api.listRequests(PUT_ROUTE).map(({ body }) => body)).toEqual([{ country: 'IN' }]);
+  });
+
+  test.each([[['Undo your choice', 'Continue']], [['Continue', 'Back', 'Skip']]])(
+    'pressing %j adds no heart',
+    async (buttonNames) => {
+      const { api } = await chooseCountry();
+
+      for (const name of buttonNames) await pressControl(name);
+      await skipRemainingSteps();
+
+      expect(api.profile.hasCompletedOnboarding).toBe(true);
+      expect(api.listRequests(PUT_ROUTE)).toEqual([]);
+    },
+  );
+});
