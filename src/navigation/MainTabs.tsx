@@ -4,6 +4,7 @@ import type { IconName } from '@/components/Icon';
 import { CommunityScreen } from '@/screens/CommunityScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { JournalScreen } from '@/screens/JournalScreen';
+import { MapScreen } from '@/screens/MapScreen';
 import { TombstoneScreen } from '@/screens/TombstoneScreen';
 
 import { TabBar } from './TabBar';
@@ -12,6 +13,7 @@ const TAB_ICONS: Record<string, IconName> = {
   Home: 'home',
   Journal: 'book-open',
   Tombstone: 'tombstone',
+  Map: 'globe',
   Community: 'rose',
 };
 
@@ -22,6 +24,7 @@ export const MainTabs = createBottomTabNavigator({
     Home: HomeScreen,
     Journal: JournalScreen,
     Tombstone: TombstoneScreen,
+    Map: MapScreen,
     Community: CommunityScreen,
   },
 });
