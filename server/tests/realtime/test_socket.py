@@ -13,7 +13,13 @@ from mossrose.accounts.tokens import create_token
 from mossrose.core.clock import get_current_time
 from mossrose.realtime import connection
 from mossrose.realtime.broadcaster import MAX_QUEUED_EVENT_COUNT, CloseCode
-from mossrose.realtime.publishing import CHANNEL_NAME, EventEnvelope, publish_event
+from mossrose.realtime.publishing import (
+    CHANNEL_NAME,
+    EventEnvelope,
+    TokenRevocation,
+    publish_event,
+    publish_message,
+)
 from mossrose.realtime.schemas import MapCountEvent
 from tests.support.clients import update_user
 from tests.support.realtime import (
@@ -87,6 +93,18 @@ async def test_token_revocation_closes_the_socket(port, resources, user, monkeyp
         await update_user(resources, user, token_version=1)
 
         assert await wait_for_close_code(websocket) == CloseCode.UNAUTHENTICATED
+
+
+async def test_revocation_message_closes_only_that_users_socket(port, resources, user, other_user):
+    async with (
+        open_authenticated_socket(port, user.token) as revoked_socket,
+        open_authenticated_socket(port, other_user.token) as other_socket,
+    ):
+        await publish_message(resources, TokenRevocation(revoked_user_id=user.id))
+        assert await wait_for_close_code(revoked_socket) == CloseCode.UNAUTHENTICATED
+
+        await publish_event(resources, MapCountEvent(country="GB", count=1, total=1))
+        assert (await receive_event(other_socket))["type"] == "mapCount"
 
 
 async def test_slow_consumer_is_closed_while_another_socket_receives_every_event(

@@ -3,11 +3,10 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { MessageState } from '@/components/MessageState';
 import { useListPadding } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { UnloadedQueryState } from '@/components/UnloadedQueryState';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { describeError } from '@/services/api';
 import { spacing, useTheme } from '@/theme';
 
 import type { PagedQuery } from './pagedQuery';
@@ -24,29 +23,6 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   onRefreshed?: () => void;
   listRef?: Ref<FlashListRef<Item>>;
-}
-
-function UnloadedState({ query }: { query: PagedQuery<unknown> }): ReactNode {
-  if (query.isPaused) {
-    return (
-      <MessageState
-        icon="cloud-off"
-        title="This needs a connection."
-        message="It will load by itself when you’re back online."
-      />
-    );
-  }
-  if (query.isError) {
-    return (
-      <MessageState
-        icon="alert-circle"
-        title="This didn’t load."
-        message={describeError(query.error)}
-        action={{ label: 'Try again', onPress: () => void query.refetch() }}
-      />
-    );
-  }
-  return <Skeleton accessibilityLabel="Loading" />;
 }
 
 function NextPageState({ query }: { query: PagedQuery<unknown> }): ReactNode {
@@ -100,7 +76,7 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponentStyle={styles.item}
       ListEmptyComponent={
         <View style={!query.isLoading && { minHeight: messageHeight }}>
-          {query.data ? emptyState : <UnloadedState query={query} />}
+          {query.data ? emptyState : <UnloadedQueryState query={query} />}
         </View>
       }
       ListFooterComponent={<NextPageState query={query} />}

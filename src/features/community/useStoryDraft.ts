@@ -12,7 +12,7 @@ import { cleanText } from '@/utils/text';
 /** `id` is stored with the text, so that a retry posts once, also after a restart. */
 export type StoryDraft = Required<StoryRequest>;
 
-const STORY_DRAFTS = defineCollection<StoryDraft>('storyDrafts');
+export const STORY_DRAFTS = defineCollection<StoryDraft>('storyDrafts');
 const DRAFT_KEY = 'current';
 
 interface StoryDraftForm {

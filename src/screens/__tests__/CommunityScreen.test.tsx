@@ -85,6 +85,17 @@ test('sent care shows on the card', async () => {
   expect(screen.getByText('“That took courage”')).toBeOnTheScreen();
 });
 
+test('an author deletes their own story from the feed', async () => {
+  const { api } = await openCommunity([buildStory({ isOwn: true })]);
+  api.routes['DELETE /stories/:id'] = () => null;
+
+  await pressControl('Options for Day one');
+  await pressControl('Delete story');
+  await pressControl('Delete');
+
+  expect(await screen.findByText('It’s quiet here.')).toBeOnTheScreen();
+});
+
 test('a reconnect refetches, and missed stories wait behind the pill', async () => {
   const stories = [STORY];
   const app = await openCommunity(stories);

@@ -7,16 +7,17 @@ from enum import IntEnum
 from uuid import UUID
 
 import structlog
-from pydantic import ValidationError
+from pydantic import TypeAdapter, ValidationError
 from redis import RedisError
 
 from mossrose.core.resources import Resources
-from mossrose.realtime.publishing import CHANNEL_NAME, EventEnvelope
+from mossrose.realtime.publishing import CHANNEL_NAME, ChannelMessage, EventEnvelope
 from mossrose.realtime.schemas import HeartbeatEvent
 
 MAX_QUEUED_EVENT_COUNT = 256
 HEARTBEAT_INTERVAL_SEC = 25
 RESUBSCRIBE_DELAY_SEC = 1
+MESSAGE_ADAPTER = TypeAdapter[ChannelMessage](ChannelMessage)
 
 logger = structlog.get_logger()
 
@@ -68,6 +69,14 @@ class Broadcaster:
             if subscriber.user_id not in envelope.excluded_user_ids:
                 subscriber.enqueue_message(message)
 
+    def handle_message(self, message: ChannelMessage) -> None:
+        if isinstance(message, EventEnvelope):
+            self.broadcast_event(message)
+            return
+        for subscriber in self.subscribers:
+            if subscriber.user_id == message.revoked_user_id:
+                subscriber.request_close(CloseCode.UNAUTHENTICATED)
+
     def close_subscribers(self) -> None:
         """Make clients that may have missed an event reconnect, and therefore refetch."""
         for subscriber in self.subscribers:
@@ -97,7 +106,7 @@ class Broadcaster:
                     self.close_subscribers()
                     self.is_listening.set()
                 elif message["type"] == "message":
-                    self.broadcast_event(EventEnvelope.model_validate_json(message["data"]))
+                    self.handle_message(MESSAGE_ADAPTER.validate_json(message["data"]))
                     # Buffered messages arrive without suspending. Yield, so that a burst does not
                     # fill the queues of sockets that can keep up.
                     await asyncio.sleep(0)

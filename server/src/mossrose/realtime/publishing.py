@@ -27,23 +27,40 @@ class EventEnvelope(BaseModel):
     excluded_user_ids: frozenset[UUID] = frozenset()
 
 
-async def publish_event(
-    resources: Resources, event: RealtimeEvent, *, excluded_user_ids: Iterable[UUID] = ()
-) -> None:
-    """Publish `event` now. It is dropped while Redis is unavailable."""
-    envelope = EventEnvelope(event=event, excluded_user_ids=frozenset(excluded_user_ids))
+class TokenRevocation(BaseModel):
+    """Tells every API process to close the sockets of `revoked_user_id`."""
+
+    revoked_user_id: UUID
+
+
+ChannelMessage = EventEnvelope | TokenRevocation
+
+
+async def publish_message(resources: Resources, message: ChannelMessage) -> None:
+    """Publish `message` now. It is dropped while Redis is unavailable."""
     channel = resources.settings.build_redis_key(CHANNEL_NAME)
     try:
         async with asyncio.timeout(REDIS_TIMEOUT_SEC):
-            await resources.redis.publish(channel, envelope.model_dump_json())
+            await resources.redis.publish(channel, message.model_dump_json())
     except (RedisError, TimeoutError):
-        logger.warning("realtime_event_dropped", event_type=event.type)
+        logger.warning("realtime_event_dropped", message_type=type(message).__name__)
+
+
+async def publish_event(
+    resources: Resources, event: RealtimeEvent, *, excluded_user_ids: Iterable[UUID] = ()
+) -> None:
+    envelope = EventEnvelope(event=event, excluded_user_ids=frozenset(excluded_user_ids))
+    await publish_message(resources, envelope)
 
 
 @dataclass(frozen=True)
 class EventPublisher:
     resources: Resources
     background_tasks: BackgroundTasks
+
+    def close_sockets_after_commit(self, user_id: UUID) -> None:
+        revocation = TokenRevocation(revoked_user_id=user_id)
+        self.background_tasks.add_task(publish_message, self.resources, revocation)
 
     def publish_after_commit(
         self, event: RealtimeEvent, *, excluded_user_ids: Iterable[UUID] = ()
