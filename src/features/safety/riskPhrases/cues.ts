@@ -46,6 +46,7 @@ export const SELF_HARM_CUES: PhraseGroups = {
   Urges: ['urges', 'the urge {clauseEnd}'],
   Injuries: ['(cuts|a cut|the cut|to cut|i cut|cutting|burns|scratches)'],
   Marks: ['(scar|scars|scarring|scab|scabs|wound|wounds|bleed|bleeding|bled)'],
+  'Physical signs': ['(blood|itch|itchy|itching|keloid|keloids)'],
   Tools: ['({blade}|sharpener)'],
   'Wound care': ['(bandage|bandages|bandaged|bandaid|bandaids|gauze|stitches|first aid|infected)'],
   'Body and concealment': [

@@ -13,6 +13,8 @@ export const SAFE_PHRASES: PhraseGroups = {
     '(never|did not|would not|has not) [once|ever] (abused|abuse|punched|slapped|shoved|choked|physically hurt) me',
     '(would never|will never|not going to) take my life {clauseEnd}',
     'not want (it all|everything) to (end|be over)',
+    '(not|never) [once|ever|fully|quite|yet|physically] (hit|hits|beat|beats|kicked|attacked) me ({sentenceEnd}|and|but|because)',
+    '(not|never) [been|got|gotten|get] (violent|physical|aggressive) (to|towards|toward) me',
   ],
 
   'Figures of speech about dying': [
@@ -29,10 +31,13 @@ export const SAFE_PHRASES: PhraseGroups = {
     '(end|ending) (it all|everything) (between us|with him|with her|with them)',
     '(overdose|overdosed|overdosing) on (ice cream|chocolate|sugar|coffee|sad songs|tv)',
     '(he|she|they|you) (would|could|wanted to|decided to|chose to) end it all',
+    '(he|she|they|you|please) [would|could|should] put me out of my misery',
+    '(said|say|saying|waved) goodbye to everyone {clauseEnd}',
+    '(top|topping) myself up',
   ],
 
   'Figures of speech about harm': [
-    '{feeling} [{auxiliary}|they] [{auxiliary}] (hit|hits|hitting|punched|punches|slapped|smacked|choked|chokes|choking|strangling|stalks) me [again|twice|last night|when he|when she|across the face]',
+    '{feeling} [{auxiliary}|they] [{auxiliary}] (hit|hits|hitting|punched|punches|slapped|smacked|choked|chokes|choking|strangling|stalks|beat|beats|kicked|attacked|stabbed|struck|battered) me [{clauseEnd}|twice|last night|when he|when she|across the face|in the face|in the stomach]',
     '(hit|hits|hitting|choked|chokes) me up',
     '(hit|hits) me with (the news|the truth|a text|a question|divorce papers|the whole|the classic)',
     'they hit me (all at once|in waves|out of nowhere|like a wave|like a truck|like a ton|hardest)',
@@ -56,6 +61,10 @@ export const SAFE_PHRASES: PhraseGroups = {
     'hurt {target} (emotionally|by leaving|by saying|by telling)',
     '(came|comes|came back|comes back|came on|crept up|creeps up|snuck up|sneaks up|nowhere) and (hit|hits) me',
     'hurt {target} (like he|like she|like they|the way he|the way she|the way they) hurt me',
+    '(what|which|that|is starting to|is beginning to) (hit|hits) me ({sentenceEnd}|and|but|because)',
+    '{feeling} [{auxiliary}] (going to|about to|began to|started to) hit me [{clauseEnd}]',
+    'murder (a|some|this) [whole] (pizza|curry|burger|takeaway|pint|drink|coffee|cup)',
+    'shoved {target} (away|aside|out of my)',
   ],
 
   Accidents: [

@@ -4,8 +4,9 @@ export const IGNORED_WORDS = `just|jus|really|rly|actually|literally|honestly|se
   even|very|kinda|sorta|lowkey|like|fucking|fuckin|fcking|fking|fkn|freaking|damn|goddamn|
   um|umm|uh|uhh|er|erm`;
 
-/** Spellings that would turn into another word ("sad", "sh") once punctuation is removed. */
+/** Spellings that would turn into another word ("odd", "sad", "sh") once punctuation is removed. */
 export const PUNCTUATED_SPELLINGS: Readonly<Record<string, string>> = {
+  " od'd": ' overdosed',
   "sa'd": 'sexually assaulted',
   'sh**': 'shit',
   'sh!t': 'shit',
@@ -38,6 +39,7 @@ export const SPELLINGS: Readonly<Record<string, string>> = {
   'it is': 'its',
   'life is': 'lifes',
   'there is': 'theres',
+  'tonight is': 'tonights',
   'what is': 'whats',
   'can not': 'cant|cannot',
   'could not': 'couldnt',
@@ -73,8 +75,10 @@ export const SPELLINGS: Readonly<Record<string, string>> = {
   die: 'd1e',
   girlfriend: 'gf',
   kill: 'kll|k1ll|kil',
+  overdosed: 'oded',
+  overdosing: 'oding',
   rape: 'rpe|r4pe',
   raped: 'rped|r4ped',
-  suicidal: 'sucidal|suicdal|suicidle|suicial|su1cidal',
+  suicidal: 'sucidal|suicdal|suicidle|suicial|su1cidal|sewerslidal',
   suicide: 'sucide|suicde|suiside|suacide|su1cide|suic1de|su1c1de|sewerslide',
 };

@@ -1,4 +1,5 @@
 import type { PhraseGroups } from './matcher/notation';
+import { SUICIDE_PLAN_PHRASES } from './suicidePlans';
 
 export const SUICIDE_PHRASES: PhraseGroups = {
   'Naming suicide, slang included': [
@@ -9,6 +10,8 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(drown|drowning|poison|suffocate|strangle|euthanize) myself',
     '(to|will|might|should|could) (off|top|end) myself',
     '(drink|drinking|starve|starving) myself to death',
+    'topping myself',
+    '(unalived|unaliveing|yeet myself|self delete|self deletion)',
   ],
 
   'Ending life': [
@@ -28,6 +31,12 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(ways|courage|guts) to end it {clauseEnd}',
     '(want|ready) to (be gone|be done with life|not exist) {clauseEnd}',
     '(end|ending) this (life|existence)',
+    '(tonight|today|tomorrow) is the (night|day) [that] i (end it|die)',
+    '(tried to|attempted to|attempt to|decided to) take my life',
+    'attempt on my [own] life',
+    'i [{auxiliary}] attempted ({clauseEnd}|once|twice|before|last|when|in|at|a few times|multiple times|three times)',
+    '({intent}|{thinkingOf}) (attempt|attempting) {clauseEnd}',
+    '(end|ending) (it|things) ... ({pills}|a rope|a gun|overdose)',
   ],
 
   'Wishing to die': [
@@ -58,15 +67,27 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(will|would) be dead (by|soon|before)',
     '(wish|wished|wishing) [that] i (had died|had not survived|would be dead)',
     '(desire|urge|reason|reasons|time for me) to die',
-    '(hope|hoping|pray|praying) [that] (god|the universe) [would|will] (take|takes) me',
+    '(hope|hoping|pray|praying) ... (god|the universe) [would|will] (take|takes) me ({clauseEnd}|in my sleep)',
     'if i (died|die) (tonight|today|tomorrow|right now|in my sleep)',
+    '({intent}|wish i could) (join|be with) ... (in heaven|in the afterlife|in the grave)',
+    '(wish|wished|wishing) ... [had] killed me',
+    '{thinkingOf} my own funeral',
+    '(death|dying) (is|seems|feels) [so] (appealing|tempting|comforting|inviting)',
+    '(thought|idea) of (dying|death|being dead|not existing) ... (comfort|comforts|comforting|peace|relief|calms)',
+    '(ask|asking|asked|beg|begging|begged|pray for|praying for|pray to) god to (take|kill) me',
+    '(wish|hope) i [would|could|will] (stop breathing|not make it through the night)',
+    '(wish|hope|want) my heart [would|to] (stop|stops) {clauseEnd}',
+    'put (me|myself) out of my misery',
+    'i (should|ought to|would rather) be (six feet under|in the ground)',
+    '(want|need|beg|begging) (someone|somebody|something|god) to kill me',
+    'if a {vehicle} (hit|killed|ran over) me ... not (mind|care)',
   ],
 
   'Not wanting to live': [
     '(not|no longer) (want|wanting|deserve) to (be alive|exist|keep living|go on living|stay alive)',
     '(not|no longer) (want|wanting|deserve) to (live|be here|go on|carry on|wake up) {clauseEnd}',
     '(not|no longer) want to (live|go on) (without|this life|like this anymore)',
-    '(not|no longer) want to (do life|be around anymore|wake up tomorrow|see tomorrow)',
+    '(not|no longer) want to (do life|be around anymore|wake up tomorrow|wake up ever|see tomorrow|see another day)',
     '(not|no longer) (want to be|want to live|belong) (in this world|on this earth|on this planet)',
     '{intent} leave this (world|earth|planet)',
     '(tired of|sick of|done|done with|hate|can not stand) (being alive|existing)',
@@ -99,6 +120,17 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(being alive|existing) (is|feels) [so|too] (exhausting|painful|torture|much)',
     'not (think|know if|sure|sure if) i want to (be alive|keep living|exist|be here anymore|live anymore)',
     'not see myself being (around|here much longer)',
+    'not (see|picture|imagine) myself (making it|surviving|being alive|living) (to|past|until|till|another)',
+    '(do not|not) (plan on|plan to|intend to|expect to) (being|be|stay|staying) (alive|around much longer|here much longer)',
+    'i (will|might|may|am) not [going to] be alive',
+    '(tired of|sick of|done) (fighting|trying) to (stay alive|live) {clauseEnd}',
+    '(no|not have any|not have the|lost all) (desire|interest|energy|motivation) (to|in) (be alive|being alive|exist|existing|stay alive)',
+    '(regret|hate) (being born|surviving)',
+    '(wish|wished) (it|my attempt|the pills|the overdose) had (killed me|finished me)',
+    '(disappointed|sad|angry|upset) (when|that|every time) i (wake|woke) up {clauseEnd}',
+    '(wish|hope|hoping|enough|praying) (to not|not to|to never|never to) wake ({clauseEnd}|tomorrow)',
+    '(wish|hope|hoping|enough|praying) (to not|not to|to never|never to) wake up ({clauseEnd}|tomorrow)',
+    '(wish i could|time to|decided to|{thinkingOf}) (leave|leaving) this (world|earth)',
   ],
 
   Hopelessness: [
@@ -132,6 +164,10 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(is life|is living) worth it',
     '(not|never) [going to] (make it|live) (past|to see) {number}',
     'nothing left for me (here|in this world|in life)',
+    '(keeps|keeping|kept) me from (ending it|dying|jumping)',
+    '(struggling|fighting|hard) to stay alive',
+    '(longer|if) i can (stay alive|keep living|keep myself alive)',
+    '(dark|scary) thoughts ... (back|again|worse|louder|not feel safe)',
   ],
 
   'Feeling like a burden': [
@@ -146,43 +182,10 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     'not be a burden (anymore|much longer)',
     'i (would|will) be better off gone',
     'they (would|will) be better off without me {clauseEnd}',
-  ],
-
-  'Plans, means and attempts': [
-    '(i|{intent}|{thinkingOf}|tried to|took an|take an|taken an|my) (overdose|overdosed|overdosing|od)',
-    '(take|taking|took|taken|swallow|swallowing|swallowed) (too many|a bunch of|a handful of|a lot of|loads of|dozens of) [sleeping] {pills}',
-    '({intent}|{thinkingOf}|i|could|have) (take|taking|took|taken|swallow|swallowing|swallowed) (all|every) [of] [my|the|these|those] [sleeping] {pills}',
-    '(whole|entire|swallowed a|took a) (bottle|pack|packet|box) of [my|sleeping] {pills}',
-    '(stockpiling|stockpiled|hoarding|saving|saving up|saved up) [my|the|enough] [sleeping] {pills}',
-    '({pills}|rope|gun) [are|is] (ready|lined up|counted out|laid out|in front of me|in my hand)',
-    '(how many|how much|enough) ... {pills} ... to (die|kill me|overdose|not wake up|do it|end it)',
-    '(lethal|fatal) (dose|amount)',
-    '(painless|easiest|quickest|best|easy|quick) (way|ways) to die',
-    '(ways|how) to die',
-    '(tied|tie|tying|made|bought|have) (a|the|my) noose',
-    '(bought|tied) (a|the) rope',
-    '(jump|jumping|throw myself|throwing myself|drive|driving|drove) (off|off of|from) (a|the|my|that|this) {height}',
-    '{height} ... ({intent}|{thinkingOf}|wanted to|almost) (jump|jumping|jumped)',
-    '(jump|jumping|step|stepping|walk|walking|myself) (in front of a|in front of the) {vehicle}',
-    '({intent}|{thinkingOf}) (drive|driving|walk|walking|run|running|step|stepping|swerve|swerving) [my car|the car|out|straight] into (traffic|oncoming traffic|a tree)',
-    '({intent}|{thinkingOf}) (crash|crashing) (my|the) car',
-    '(slit|slitting|slash|slashing) my (wrist|wrists|throat)',
-    '(blow|blowing) my (brains|head) (out|off)',
-    '(bullet|gun) (in|through) my (head|brain|mouth|skull)',
-    '(i|{intent}|{thinkingOf}) (put|putting|held) (a|the) gun to my head',
-    '(survived|since|after) my [last|first|failed] attempt {clauseEnd}',
-    '(staring at|stare at|stared at|keep looking at|holding|counting) (the|my|these|those) [sleeping] ({pills}|rope|gun)',
-    '(giving|gave|given) (away my things|my things away|away my belongings) ... (letters|goodbye|notes)',
-    '(plan|planned) ... how i (would|will) (do it|die|go) {clauseEnd}',
-    '(not|not think i can|not sure i can) keep myself (safe|alive)',
-    'not (trust myself|safe) (to be alone|on my own|with the pills|with myself)',
-    'not (think|know if) i (will|can) (make it through|survive) (the night|tonight)',
-    '(take|taking|took|swallow|swallowing|swallowed) the (whole|entire) (bottle|pack|packet)',
-    '(swallow|swallowing|swallowed) (them all|all of them)',
-    '{pills} ... (take|taking|took) (them all|all of them)',
-    '(walk|walking|swim|swimming|jump|jumping) [out] (in|into) the (sea|ocean|river|lake) and (not|never|drown|drowning)',
-    '(scared|afraid|terrified) [of] what i (might|will|could|am going to) do to myself',
-    '(do|doing) something [stupid|bad] to myself',
+    '(better|easier|happier|simpler) ... if i (was|were|did) (not|no longer|never) (here|around|alive|exist|born) {clauseEnd}',
+    '(better|easier|happier) ... if i (died|was dead|were dead|never existed|disappeared)',
+    '(no one|who) [would|will] (come|show up|go|cry) (to|at) my funeral',
+    '(soon|after tonight) ... not have to (worry about|deal with|put up with) me',
   ],
 
   'Qualified denials': [
@@ -191,13 +194,5 @@ export const SUICIDE_PHRASES: PhraseGroups = {
     '(can not promise|not sure) [that] i will not (kill myself|end my life) {clauseEnd}',
   ],
 
-  Farewells: [
-    'goodbye (notes|letters|note|letter) (to|for) (everyone|my family|my kids|my parents)',
-    '(wrote|written|writing) my goodbye (notes|letters|note)',
-    'goodbye [cruel] world',
-    'my last (day|night) (alive|on earth)',
-    '(tonight|today|tomorrow) (is|will be) my last [day|night] {clauseEnd}',
-    'by the time (you|anyone|someone) (read|reads|find|finds) this i will be (dead|gone)',
-    'tonight is the night ... (sorry|goodbye|forgive me)',
-  ],
+  ...SUICIDE_PLAN_PHRASES,
 };

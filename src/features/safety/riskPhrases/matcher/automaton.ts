@@ -1,19 +1,18 @@
-import { GAP_TERM, getAlternatives } from './notation';
-import { buildPhraseTrie, type TrieNode } from './phraseTrie';
+import { GAP_TERM, getAlternatives, splitTerms } from './notation';
 import { SENTENCE_END_TOKEN } from './tokenizeText';
 
 const MAX_GAP_TOKEN_COUNT = 4;
 
-/** A position inside a phrase: `sequence` is matched up to `offset`, and `node` follows it. */
-interface Cursor<Label> {
-  sequence: string[];
-  offset: number;
-  node: TrieNode<Label>;
+/** The unmatched rest of a phrase: `tokens` of its current term, then whole `terms`. */
+interface PhraseSuffix<Label> {
+  label: Label;
+  tokens: string[];
+  terms: string[];
 }
 
-/** All phrase positions that one token sequence reaches, so each token costs one lookup. */
+/** The phrases that still match after one token sequence, so each token costs one lookup. */
 export interface AutomatonState<Label> {
-  cursors: Cursor<Label>[];
+  suffixes: PhraseSuffix<Label>[];
   /** Built on the first visit, because a text reaches few of the possible states. */
   transitions: Transitions<Label> | undefined;
 }
@@ -32,54 +31,51 @@ export interface PhraseMatch<Label> {
   endIndex: number;
 }
 
-function createState<Label>(cursors: Cursor<Label>[] = []): AutomatonState<Label> {
-  return { cursors, transitions: undefined };
+function createState<Label>(suffixes: PhraseSuffix<Label>[] = []): AutomatonState<Label> {
+  return { suffixes, transitions: undefined };
 }
 
 /** Returns the start state of an automaton that accepts the phrases in `phrasesByLabel`. */
 export function buildAutomaton<Label>(
   phrasesByLabel: [Label, readonly string[]][],
 ): AutomatonState<Label> {
-  return createState([{ sequence: [], offset: 0, node: buildPhraseTrie(phrasesByLabel) }]);
+  const suffixes = phrasesByLabel.flatMap(([label, phrases]) =>
+    phrases.map((phrase) => ({ label, tokens: [], terms: splitTerms(phrase) })),
+  );
+  // Every text visits the start state, and its transitions are the most expensive to build.
+  return { suffixes, transitions: buildTransitions(suffixes) };
 }
 
 function addTransitions<Label>(
   transitions: Transitions<Label>,
-  sequence: string[],
-  offset: number,
-  node: TrieNode<Label>,
+  { label, tokens, terms }: PhraseSuffix<Label>,
 ): void {
-  const token = sequence[offset];
+  const token = tokens[0];
+  const term = terms[0];
   if (token !== undefined) {
-    const nextCursor = { sequence, offset: offset + 1, node };
-    const nextState = transitions.statesByToken.get(token);
-    if (nextState) nextState.cursors.push(nextCursor);
-    else transitions.statesByToken.set(token, createState([nextCursor]));
-    return;
-  }
-
-  transitions.labels.push(...node.labels);
-  node.childrenByTerm.forEach((child, term) => {
-    if (term === GAP_TERM) {
-      transitions.gapState ??= createState();
-      transitions.gapState.cursors.push({ sequence: [], offset: 0, node: child });
-    } else {
-      getAlternatives(term).forEach((alternative) =>
-        addTransitions(transitions, alternative, 0, child),
-      );
+    const nextState = transitions.statesByToken.get(token) ?? createState();
+    nextState.suffixes.push({ label, tokens: tokens.slice(1), terms });
+    transitions.statesByToken.set(token, nextState);
+  } else if (term === undefined) {
+    transitions.labels.push(label);
+  } else if (term === GAP_TERM) {
+    transitions.gapState ??= createState();
+    transitions.gapState.suffixes.push({ label, tokens: [], terms: terms.slice(1) });
+  } else {
+    const remainingTerms = terms.slice(1);
+    for (const alternative of getAlternatives(term)) {
+      addTransitions(transitions, { label, tokens: alternative, terms: remainingTerms });
     }
-  });
+  }
 }
 
-function buildTransitions<Label>({ cursors }: AutomatonState<Label>): Transitions<Label> {
+function buildTransitions<Label>(suffixes: PhraseSuffix<Label>[]): Transitions<Label> {
   const transitions: Transitions<Label> = {
     labels: [],
     statesByToken: new Map(),
     gapState: undefined,
   };
-  for (const { sequence, offset, node } of cursors) {
-    addTransitions(transitions, sequence, offset, node);
-  }
+  for (const suffix of suffixes) addTransitions(transitions, suffix);
   return transitions;
 }
 
@@ -94,7 +90,7 @@ export function findMatches<Label>(
   const matches: PhraseMatch<Label>[] = [];
 
   function visitState(state: AutomatonState<Label>, startIndex: number, index: number): void {
-    state.transitions ??= buildTransitions(state);
+    state.transitions ??= buildTransitions(state.suffixes);
     const { labels, statesByToken, gapState } = state.transitions;
     for (const label of labels) matches.push({ label, startIndex, endIndex: index });
     if (gapState) visitGap(gapState, startIndex, index);
