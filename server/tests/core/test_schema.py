@@ -23,7 +23,7 @@ def test_migrations_match_the_models(database_url):
     assert "No new upgrade operations detected" in config.stdout.getvalue()
 
 
-def test_every_foreign_key_to_users_cascades():
+def test_every_foreign_key_to_users_is_removed_with_the_user():
     delete_rules = {
         foreign_key.ondelete
         for table in load_metadata().sorted_tables
@@ -31,7 +31,7 @@ def test_every_foreign_key_to_users_cascades():
         if foreign_key.references(User.__table__)
     }
 
-    assert delete_rules == {"CASCADE"}
+    assert delete_rules == {"CASCADE", "SET NULL"}
 
 
 async def test_deleting_a_user_row_removes_only_that_users_records(resources, user, other_user):
