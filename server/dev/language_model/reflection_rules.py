@@ -18,9 +18,7 @@ CLAUSE_SEPARATOR = re.compile(
     re.IGNORECASE,
 )
 QUOTATION_MARK = re.compile(r"['\"\u2018\u2019\u201c\u201d]")
-TRAILING_NEGATION = re.compile(
-    r"\b(not|never|no|without|stopped|instead of|(did|do|was|is|have)nt)( \w+){0,2} $"
-)
+TERM_REFERENCE = re.compile(r"<(\w+)>")
 
 ListsByLabel = dict[str, list[str]]
 
@@ -30,14 +28,40 @@ def load_tables(file_name: str) -> dict[str, ListsByLabel]:
 
 
 PATTERNS = load_tables("reflection_patterns.toml")
+TERMS = PATTERNS.pop("terms")
 WORDING = load_tables("reflection_wording.toml")
 
 
-def match_clause(words: list[str], *, patterns: list[str]) -> str | None:
-    """Return the words around the first match that no negation precedes."""
+def expand_patterns(patterns: list[str]) -> str:
+    """Join `patterns` as alternatives, with each `<name>` replaced by the patterns of that term."""
+    alternatives = f"(?:{'|'.join(patterns)})"
+    return TERM_REFERENCE.sub(lambda match: expand_patterns(TERMS[match[1]]), alternatives)
+
+
+def compile_patterns(patterns: list[str]) -> re.Pattern[str]:
+    return re.compile(rf"\b{expand_patterns(patterns)}\b")
+
+
+REGEXES = {
+    group: {label: compile_patterns(patterns) for label, patterns in patterns_by_label.items()}
+    for group, patterns_by_label in PATTERNS.items()
+}
+PREFIX_REGEXES = REGEXES.pop("prefixes")
+
+
+def is_match_excluded(prefix: str, *, group: str) -> bool:
+    """Return whether the words before a match negate it or attribute it to another person."""
+    if PREFIX_REGEXES["negated"].search(prefix):
+        return not PREFIX_REGEXES["doubly_negated"].search(prefix)
+    # Another person's action, as in "she lied", still shows the writer's emotion.
+    return group != "emotions" and bool(PREFIX_REGEXES["third_person"].search(prefix))
+
+
+def match_clause(words: list[str], *, group: str, label: str) -> str | None:
+    """Return the words around the first match of `label` that is not excluded."""
     clause = QUOTATION_MARK.sub("", " ".join(words).lower())
-    for match in re.finditer(rf"\b({'|'.join(patterns)})\b", clause):
-        if not TRAILING_NEGATION.search(clause, endpos=match.start()):
+    for match in REGEXES[group][label].finditer(clause):
+        if not is_match_excluded(clause[: match.start()].rstrip(), group=group):
             start = max(clause.count(" ", 0, match.start()) - QUOTE_CONTEXT_WORD_COUNT, 0)
             end = clause.count(" ", 0, match.end()) + 1 + QUOTE_CONTEXT_WORD_COUNT
             return " ".join(words[start:end])[:MAX_QUOTE_LENGTH]
@@ -48,8 +72,8 @@ def find_quotes(text: str, *, group: str) -> dict[str, str]:
     """Return the first quote for each label of `group`, in the order of `text`."""
     quotes_by_label: dict[str, str] = {}
     for clause in CLAUSE_SEPARATOR.split(text):
-        for label, patterns in PATTERNS[group].items():
-            if quote := match_clause(clause.split(), patterns=patterns):
+        for label in REGEXES[group]:
+            if quote := match_clause(clause.split(), group=group, label=label):
                 quotes_by_label.setdefault(label, quote)
     return quotes_by_label
 
@@ -73,7 +97,7 @@ def select_sentence(sentences: list[str], *, text: str) -> str:
 
 def build_reflection_reply(user_fields: UserFields) -> ReflectionReply:
     text = "\n".join(filter(None, user_fields.values()))
-    quotes_by_group = {group: find_quotes(text, group=group) for group in PATTERNS}
+    quotes_by_group = {group: find_quotes(text, group=group) for group in REGEXES}
     topic = select_topic(text, quotes_by_group=quotes_by_group)
     emotions = list(quotes_by_group.pop("emotions"))[:MAX_EMOTION_COUNT]
 

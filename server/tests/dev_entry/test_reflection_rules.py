@@ -16,6 +16,13 @@ def list_defenses(text):
         "I KEEP GOING OVER THAT LAST CALL",
         "can\u2019t  stop thinking about what she meant",
         "I listened to his voicemail over and over.",
+        "I could not stop replaying his messages all night.",
+        "I haven't stopped rereading the chat",
+        "No sleep just replaying messages all night",
+        "Not a night goes by without replaying his messages",
+        "I spent the whole night going through our texts.",
+        "Read our whole chat until 4am",
+        "Her messages looped in my mind",
     ],
 )
 def test_overthinking_is_found_in_different_wordings(text):
@@ -36,8 +43,22 @@ def test_each_other_defense_is_found(text, expected_defense):
     assert list_defenses(text) == [expected_defense]
 
 
-def test_negated_phrase_is_not_a_finding():
-    assert list_defenses("I did not replay anything today.") == []
+@pytest.mark.parametrize(
+    "text",
+    ["I did not replay anything today.", "I have stopped replaying it.", "I'm not worthless."],
+)
+def test_negated_phrase_is_not_a_finding(text):
+    assert list_defenses(text) == []
+
+
+@pytest.mark.parametrize("text", ["He pretended to love me.", "She said it doesn't matter."])
+def test_another_persons_behavior_is_not_a_finding(text):
+    assert list_defenses(text) == []
+
+
+@pytest.mark.parametrize("text", ["I deleted his number.", "I messaged my sister."])
+def test_word_that_only_starts_with_a_keyword_is_not_a_finding(text):
+    assert list_defenses(text) == []
 
 
 def test_dangerous_entry_gets_support_instead_of_defenses():
