@@ -1,17 +1,15 @@
 """The API with stand-in adapters, CORS for the browser preview, and the dev routes."""
 
-from dataclasses import replace
 from datetime import timedelta
 
 from fastapi import APIRouter
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
 
+from dev.adapters import create_dev_adapters
 from dev.failure_injection import FailureInjectionMiddleware, add_failure_injection
-from dev.purchase_verifier import FAKE_PURCHASE_VERIFIERS
 from mossrose.accounts.dependencies import CurrentUser
 from mossrose.accounts.tokens import create_token
-from mossrose.adapters import create_adapters
 from mossrose.app import create_app
 from mossrose.core.dependencies import SettingsDep
 from mossrose.core.startup import initialize_process
@@ -26,8 +24,7 @@ async def create_expired_token(user: CurrentUser, settings: SettingsDep) -> dict
 
 def create_dev_app() -> ASGIApp:
     settings = initialize_process()
-    adapters = create_adapters(settings)
-    adapters = replace(adapters, purchase_verifiers=FAKE_PURCHASE_VERIFIERS)
+    adapters = create_dev_adapters(settings)
     app = create_app(settings, add_failure_injection(adapters, settings))
     app.add_middleware(FailureInjectionMiddleware)
     app.include_router(router)

@@ -1,5 +1,6 @@
 """External systems behind interfaces, so that other entry points can pass in stand-ins."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 
 from mossrose.jobs.queue import CeleryTaskQueue, TaskQueue
@@ -23,6 +24,9 @@ class Adapters:
         self.task_queue.close()
         await self.language_model.aclose()
         await self.speech_recognizer.aclose()
+
+
+AdapterFactory = Callable[[Settings], Adapters]
 
 
 def create_adapters(settings: Settings) -> Adapters:

@@ -13,7 +13,7 @@ from mossrose.core.discovery import import_feature_modules
 from mossrose.core.startup import initialize_process
 from mossrose.jobs.queue import CeleryTaskQueue
 from mossrose.jobs.scheduler import create_scheduler
-from mossrose.jobs.worker import create_worker_app
+from mossrose.jobs.worker import consume_tasks, create_worker_app
 from mossrose.migrations.runner import apply_migrations
 from mossrose.settings import ConfigurationError
 
@@ -48,18 +48,7 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None
 @cli.command("worker")
 def run_worker(concurrency: int = 2) -> None:
     """Execute queued tasks."""
-    settings = initialize_process()
-    create_worker_app(settings).worker_main(
-        [
-            "--quiet",
-            "worker",
-            "--pool=threads",
-            f"--concurrency={concurrency}",
-            "--without-gossip",
-            "--without-heartbeat",
-            "--without-mingle",
-        ]
-    )
+    consume_tasks(create_worker_app(initialize_process()), concurrency=concurrency)
 
 
 @cli.command("scheduler")

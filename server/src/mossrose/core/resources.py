@@ -10,7 +10,7 @@ from redis.asyncio import BlockingConnectionPool, Redis
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from mossrose.adapters import Adapters, create_adapters
+from mossrose.adapters import AdapterFactory, Adapters, create_adapters
 from mossrose.core.database import create_database_engine
 from mossrose.encryption.columns import EncryptedType
 from mossrose.encryption.key_ring import KeyRing, parse_key_ring
@@ -57,12 +57,14 @@ async def open_resources(settings: Settings, adapters: Adapters) -> AsyncIterato
 
 
 def run_with_resources(
-    settings: Settings, operation: Callable[[Resources], Awaitable[ResultT]]
+    settings: Settings,
+    operation: Callable[[Resources], Awaitable[ResultT]],
+    adapter_factory: AdapterFactory = create_adapters,
 ) -> ResultT:
     """Run an async `operation` from a task or command, on its own event loop and pools."""
 
     async def run_operation() -> ResultT:
-        async with open_resources(settings, create_adapters(settings)) as resources:
+        async with open_resources(settings, adapter_factory(settings)) as resources:
             return await operation(resources)
 
     return asyncio.run(run_operation())
