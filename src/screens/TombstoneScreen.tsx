@@ -15,6 +15,7 @@ import { ThemedText } from '@/components/ThemedText';
 import { useIsRestoring } from '@/features/sync/useIsRestoring';
 import { BuriedItemRow } from '@/features/tombstone/BuriedItemRow';
 import type { BuriedItemRecord } from '@/features/tombstone/buriedItems';
+import { StageGuide } from '@/features/tombstone/StageGuide';
 import { StoneOverview } from '@/features/tombstone/StoneOverview';
 import { useBuriedItems } from '@/features/tombstone/useBuriedItems';
 import { useToday } from '@/hooks/useClock';
@@ -79,6 +80,8 @@ export function TombstoneScreen({ route }: TombstoneScreenProps): ReactNode {
             When you’re ready to put down a memory, a photo or a few words, they can rest here.
           </ThemedText>
         }
+        ListFooterComponent={<StageGuide />}
+        ListFooterComponentStyle={styles.footer}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={listPadding}
@@ -89,4 +92,5 @@ export function TombstoneScreen({ route }: TombstoneScreenProps): ReactNode {
 
 const styles = StyleSheet.create({
   section: { paddingTop: spacing.gutter, paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.sm },
 });

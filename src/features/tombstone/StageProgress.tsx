@@ -22,7 +22,7 @@ export function StageProgress({ stage, activeDayCount }: StageProgressProps): Re
       <Row justify="space-between" wrap style={{ columnGap: spacing.sm }}>
         <ThemedText variant="caption" color="textSecondary">
           {activeDayCount === 0
-            ? 'Each day here counts'
+            ? 'It grows day by day'
             : `You came back on ${formatCount(activeDayCount, 'day')}`}
         </ThemedText>
         <ThemedText variant="caption" color="textSecondary">

@@ -33,7 +33,7 @@ export function StonePreviewCard(): ReactNode {
       accessibilityLabel={`${title}: ${STAGE_NAMES[stage]}. ${itemSummary}. ${growthSummary}.`}
       onPress={() => navigation.navigate('Tabs', { screen: 'Tombstone' })}
     >
-      <StonePreviewImage stage={stage} />
+      <StonePreviewImage stage={stage} style={styles.image} />
       <Column gap="md" justify="space-between" style={styles.summary}>
         <Column gap="xxs">
           <ThemedText variant="eyebrow" color={hasGrown ? 'success' : 'textTertiary'}>
@@ -55,4 +55,14 @@ export function StonePreviewCard(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ summary: { width: '50%', minHeight: 124 } });
+const styles = StyleSheet.create({
+  image: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: '56%',
+    maxWidth: 195,
+    aspectRatio: 5 / 4,
+  },
+  summary: { width: '50%', minHeight: 124 },
+});

@@ -1,6 +1,5 @@
-import { Image } from 'expo-image';
+import { Image, type ImageStyle } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { TombstoneStage } from '@/features/strength/computeStrength';
 import { type ColorScheme, useTheme } from '@/theme';
@@ -20,21 +19,24 @@ const SOURCES: Record<ColorScheme, Record<TombstoneStage, number>> = {
   light: { 1: stone1Light, 2: stone2Light, 3: stone3Light, 4: stone4Light, 5: stone5Light },
 };
 
-/** A prerendered stone for Home, where hundreds of vector nodes would slow the cold start. */
-export function StonePreviewImage({ stage }: { stage: TombstoneStage }): ReactNode {
-  const { scheme } = useTheme();
-  return (
-    <Image source={SOURCES[scheme][stage]} accessibilityLabel="" aria-hidden style={styles.image} />
-  );
+/** The stone is right of center in the 5:4 source. This position centers it in a portrait crop. */
+const CONTENT_POSITION = { left: '90%', top: '50%' };
+
+interface StonePreviewImageProps {
+  stage: TombstoneStage;
+  style: ImageStyle;
 }
 
-const styles = StyleSheet.create({
-  image: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    width: '56%',
-    maxWidth: 195,
-    aspectRatio: 5 / 4,
-  },
-});
+/** A prerendered stone, for previews that hundreds of vector nodes would slow down. */
+export function StonePreviewImage({ stage, style }: StonePreviewImageProps): ReactNode {
+  const { scheme } = useTheme();
+  return (
+    <Image
+      source={SOURCES[scheme][stage]}
+      contentPosition={CONTENT_POSITION}
+      accessibilityLabel=""
+      aria-hidden
+      style={style}
+    />
+  );
+}

@@ -14,7 +14,6 @@ import Stone4Light from '@assets/art/tombstone-4-light.svg';
 import Stone5Dark from '@assets/art/tombstone-5-dark.svg';
 import Stone5Light from '@assets/art/tombstone-5-light.svg';
 
-
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from './geometry';
 
 const ARTWORK = {
