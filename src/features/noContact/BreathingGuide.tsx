@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -20,6 +21,8 @@ export function BreathingGuide({ elapsedSec }: { elapsedSec: number }): ReactNod
   const isInhaling = elapsedSec % (INHALE_DURATION_SEC + EXHALE_DURATION_SEC) < INHALE_DURATION_SEC;
   const instruction = isInhaling ? 'Breathe in, gently.' : 'Breathe out, slowly.';
   useAnnouncement(instruction);
+  // The automatic screen lock can start after 30 seconds without a touch, before the pause ends.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   // The pulse marks each change of phase for someone whose eyes are closed.
   useEffect(() => {

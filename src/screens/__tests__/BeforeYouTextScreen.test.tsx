@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { DEFAULT_PLAN, type PlanChanges } from '@/features/noContact/plan';
 import { navigationRef } from '@/navigation/navigationRef';
 import { writeFromOtherDevice } from '@test/records';
 import { enterText, openScreen, pressControl, renderApp, restartApp } from '@test/renderApp';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 function renderWithPlan(plan: PlanChanges) {
   return renderApp({
@@ -28,6 +31,15 @@ describe('the pause', () => {
     await pressControl(/About to text them/);
 
     expect(screen.getByText(/An urge rises/)).toBeOnTheScreen();
+  });
+
+  it('prevents the automatic screen lock', async () => {
+    await renderApp();
+    jest.mocked(useKeepAwake).mockClear();
+
+    await openScreen('BeforeYouText');
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('can be skipped', async () => {
