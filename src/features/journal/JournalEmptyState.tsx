@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { MessageState } from '@/components/MessageState';
 import { Skeleton } from '@/components/Skeleton';
 import { useIsRestoring } from '@/features/sync/useIsRestoring';
+import { useBuriedEntryIds } from '@/features/tombstone/useBuriedItems';
 import type { Emotion } from '@/services/api';
 
 interface JournalEmptyStateProps {
@@ -21,6 +22,7 @@ export function JournalEmptyState({
 }: JournalEmptyStateProps): ReactNode {
   const navigation = useNavigation();
   const isRestoring = useIsRestoring();
+  const hasBuriedEntries = useBuriedEntryIds().size > 0;
 
   if (isRestoring) return <Skeleton accessibilityLabel="Opening your journal" />;
   if (hasQuery && tag) {
@@ -55,7 +57,7 @@ export function JournalEmptyState({
       title="What do you need to put down?"
       message="One sentence is enough, and only you will read it."
       action={{
-        label: 'Write your first entry',
+        label: hasBuriedEntries ? 'Write a new entry' : 'Write your first entry',
         icon: 'feather',
         onPress: () => navigation.navigate('EntryEditor', {}),
       }}

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { screen } from '@testing-library/react-native';
 
+import { buildBuriedItem } from '@test/buriedItems';
 import { buildCheckIn, buildEntry, type SeedRecord } from '@test/records';
 import { enterText, pressControl, renderApp } from '@test/renderApp';
 
@@ -36,20 +35,18 @@ it('shows only the entries with the selected tag', async () => {
 });
 
 it('leaves a buried entry out', async () => {
-  const { id: entryId, localDate, createdAt: buriedAt } = CAFE_ENTRY.data;
-  const data = {
-    id: randomUUID(),
-    label: 'That walk',
-    entryId,
-    photoMediaId: null,
-    localDate,
-    buriedAt,
-  };
-
-  await openJournal([{ type: 'buriedItem', data }]);
+  await openJournal([buildBuriedItem({ entryId: CAFE_ENTRY.data.id })]);
 
   expect(screen.getAllByTestId('entry-card')).toHaveLength(2);
   expect(screen.queryByText(/Past our Café/)).toBeNull();
+});
+
+it('does not ask for a first entry when every entry is buried', async () => {
+  await renderApp({ records: [CAFE_ENTRY, buildBuriedItem({ entryId: CAFE_ENTRY.data.id })] });
+
+  await pressControl('Journal', 'tab');
+
+  expect(screen.getByRole('button', { name: 'Write a new entry' })).toBeOnTheScreen();
 });
 
 it('highlights a match as the entry spells it', async () => {
