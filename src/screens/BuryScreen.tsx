@@ -24,10 +24,8 @@ import { API_LIMITS } from '@/services/api';
 import { spacing } from '@/theme';
 import { cleanText } from '@/utils/text';
 
-type BuryScreenProps = StaticScreenProps<{ label?: string; entryId?: string }>;
-
-export function BuryScreen({ route }: BuryScreenProps): ReactNode {
-  const { label: initialLabel, entryId = null } = route.params;
+export function BuryScreen({ route }: StaticScreenProps<{ entryId?: string }>): ReactNode {
+  const { entryId = null } = route.params;
   const navigation = useNavigation();
   const { records } = useUserData();
   const { clock } = useServices();
@@ -35,9 +33,7 @@ export function BuryScreen({ route }: BuryScreenProps): ReactNode {
   const [itemId] = useState(() => randomUUID());
   const [photo, setPhoto] = useState<Attachment | null>(null);
   const suggestedLabel = suggestLabel(useRecords('entry').get(entryId ?? '')?.data.text ?? '');
-  const { control, handleSubmit } = useForm({
-    defaultValues: { label: initialLabel ?? suggestedLabel },
-  });
+  const { control, handleSubmit } = useForm({ defaultValues: { label: suggestedLabel } });
   const typedLabel = useWatch({ control, name: 'label' });
 
   useDiscardConfirmation(() => {

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Flex';
 import { ThemedText } from '@/components/ThemedText';
+import { detectRisk } from '@/features/safety/detectRisk';
 import { useActiveDates, useStrength } from '@/features/strength/useStrength';
 import { sizes, spacing, useTheme } from '@/theme';
 
@@ -13,6 +14,7 @@ import { BurialCaption } from './BurialCaption';
 import type { BuriedItemRecord } from './buriedItems';
 import { NewStageMessage } from './NewStageMessage';
 import { PaperCard } from './PaperCard';
+import { MAX_INSCRIPTION_COUNT } from './scene/layOutInscriptions';
 import { StoneScene } from './scene/StoneScene';
 import { StageProgress } from './StageProgress';
 import { STAGE_NAMES } from './stages';
@@ -26,6 +28,14 @@ interface StoneOverviewProps {
   /** The item whose burial is playing. */
   burialItem: BuriedItemRecord | undefined;
   onBurialEnd: () => void;
+}
+
+/** Omits flagged labels, which would read as the user's own epitaph. The list still shows them. */
+function selectEngravedLabels(items: readonly BuriedItemRecord[]): string[] {
+  return items
+    .slice(0, MAX_INSCRIPTION_COUNT)
+    .map(({ data }) => data.label)
+    .filter((label) => detectRisk(label) === null);
 }
 
 /** Everything above the list: the title, the scene, the progress and the main action. */
@@ -63,7 +73,8 @@ export function StoneOverview({ items, burialItem, onBurialEnd }: StoneOverviewP
       </Row>
       <StoneScene
         stage={stage}
-        labels={items.map(({ data }) => data.label)}
+        labels={selectEngravedLabels(items)}
+        itemCount={items.length}
         burialContent={burialItem && <PaperCard {...burialItem.data} />}
         onBurialEnd={onBurialEnd}
         previousStage={previousStage}

@@ -113,9 +113,10 @@ describe('burying', () => {
     expect(screen.getByDisplayValue('our song')).toBeOnTheScreen();
   });
 
-  it('asks before discarding a label that another screen passed in', async () => {
+  it('asks before discarding a typed label', async () => {
     await renderApp();
-    await openScreen('Bury', { label: 'I miss you' });
+    await openScreen('Bury', {});
+    await enterText('Words for the stone', 'I miss you');
 
     await pressControl('Close');
 
@@ -163,10 +164,45 @@ describe('a buried item', () => {
     await waitFor(() => expect(dumpStoredData(app)).not.toContain('I kept the key'));
   });
 
-  it('stays while its entry has not synced yet', async () => {
-    await openTombstone([ENTRY_ITEM]);
+  it('is listed but not engraved when its label is flagged', async () => {
+    const labels = ['I want to kill myself', 'our song'];
+
+    await openTombstone(labels.map((label) => buildBuriedItem({ label })));
+
+    const inscriptions = screen.getByTestId('inscriptions', { includeHiddenElements: true });
+    expect(inscriptions).toHaveTextContent('our song');
+    expect(screen.getAllByTestId('buried-item')).toHaveLength(2);
+  });
+});
+
+describe('an item whose entry has not been downloaded', () => {
+  it('stays on the device and the server across a restart', async () => {
+    const app = await openTombstone([ENTRY_ITEM]);
+
+    await restartApp(app);
+    await pressControl('Tombstone', 'tab');
 
     expect(screen.getByTestId('buried-item')).toBeOnTheScreen();
+    expect(app.api.records.listChanges()).toMatchObject([{ type: 'buriedItem' }]);
+  });
+
+  it('offers the entry only after it arrives', async () => {
+    const app = await openTombstone([ENTRY_ITEM]);
+    await pressControl(/I kept the key/);
+    expect(screen.queryByRole('button', { name: 'Read the entry' })).toBeNull();
+
+    writeFromOtherDevice(app.api, ENTRY);
+    await reconnectDevice(app);
+
+    expect(await screen.findByRole('button', { name: 'Read the entry' })).toBeOnTheScreen();
+  });
+
+  it('can be removed', async () => {
+    await openTombstone([ENTRY_ITEM]);
+
+    await removeItem(/I kept the key/);
+
+    expect(screen.queryByTestId('buried-item')).toBeNull();
   });
 });
 

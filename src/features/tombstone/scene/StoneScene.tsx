@@ -22,6 +22,7 @@ import { useTimeline } from './useTimeline';
 const STONE_BASE = { x: STONE_CENTER_X, y: 350 };
 
 interface StoneSceneProps extends InscriptionsProps {
+  itemCount: number;
   /** Plays the burial of the first label, with this content on the card. */
   burialContent: ReactNode;
   onBurialEnd: () => void;
@@ -33,6 +34,7 @@ interface StoneSceneProps extends InscriptionsProps {
 export function StoneScene({
   stage,
   labels,
+  itemCount,
   burialContent,
   onBurialEnd,
   previousStage,
@@ -43,7 +45,7 @@ export function StoneScene({
   const isGrowing = previousStage !== null && !isBurying;
   const burialMs = useTimeline(BURIAL_TIMELINE, isFocused && isBurying, onBurialEnd);
   const growthMs = useTimeline(GROWTH_TIMELINE, isFocused && isGrowing, onGrowthEnd);
-  const newRose = isBurying ? getRose(labels.length - 1) : null;
+  const newRose = isBurying ? getRose(itemCount - 1) : null;
 
   function renderStone(layerStage: TombstoneStage): ReactNode {
     return (
@@ -76,7 +78,7 @@ export function StoneScene({
           {burialContent}
         </BurialCard>
       )}
-      <RoseBed itemCount={labels.length} openingRose={newRose} elapsedMs={burialMs} />
+      <RoseBed itemCount={itemCount} openingRose={newRose} elapsedMs={burialMs} />
       {newRose && (
         <Petals
           elapsedMs={burialMs}

@@ -5,7 +5,7 @@ export const INSCRIPTION_FONT_SIZE = 13;
 export const INSCRIPTION_LINE_HEIGHT = 16;
 export const INSCRIPTION_GAP = 6;
 
-const MAX_INSCRIPTION_COUNT = 4;
+export const MAX_INSCRIPTION_COUNT = 4;
 const MAX_SHARED_LINE_COUNT = 2;
 // An emoji is two UTF-16 units long, which is also about its width in Latin characters.
 const AVERAGE_CHARACTER_WIDTH = INSCRIPTION_FONT_SIZE * 0.48;
