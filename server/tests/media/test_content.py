@@ -13,6 +13,7 @@ from tests.support.media import (
     encode_image,
     list_stored_files,
     post_media,
+    post_streamed_file,
 )
 from tests.support.records import list_records
 
@@ -93,13 +94,11 @@ async def test_file_one_byte_over_the_size_limit_is_refused(user, entry):
 async def test_oversized_stream_is_refused_before_it_is_fully_read(user):
     remaining_chunks = [bytes(1024 * 1024)] * 30
 
-    async def stream_body():
-        yield b'--part\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n'
+    async def stream_chunks():
         while remaining_chunks:
             yield remaining_chunks.pop()
 
-    headers = {"Content-Type": "multipart/form-data; boundary=part"}
-    response = await user.client.post("/media", content=stream_body(), headers=headers)
+    response = await post_streamed_file(user.client, "/media", stream_chunks())
 
     assert get_error(response) == (413, "payload_too_large")
     assert len(remaining_chunks) == 19

@@ -58,6 +58,16 @@ async def post_media(user, parent, content=None, *, parent_field="entryId", **fi
     return await user.client.post("/media", data=data, files={"file": file})
 
 
+async def post_streamed_file(client, path, chunks):
+    async def stream_body():
+        yield b'--part\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n'
+        async for chunk in chunks:
+            yield chunk
+
+    headers = {"Content-Type": "multipart/form-data; boundary=part"}
+    return await client.post(path, content=stream_body(), headers=headers)
+
+
 async def create_media(user, parent, content=None, **fields):
     response = await post_media(user, parent, content, **fields)
     return response.raise_for_status().json()

@@ -11,9 +11,7 @@ from fastapi import UploadFile
 from mossrose.core.errors import PayloadTooLargeError
 from mossrose.media.schemas import MAX_FILE_SIZE_BYTES
 
-# The file, plus the other form fields and the multipart framing.
-MAX_UPLOAD_BODY_SIZE_BYTES = MAX_FILE_SIZE_BYTES + 16 * 1024
-# Per process. It bounds memory too, because a waiting upload stays in its temporary file.
+# Per process. It bounds the memory that decoded images hold.
 MAX_CONCURRENT_DECODE_COUNT = 2
 
 ResultT = TypeVar("ResultT")

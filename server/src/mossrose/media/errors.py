@@ -16,6 +16,12 @@ class VoiceNoteTooLongError(ApiError):
     message = f"file: the duration exceeds {MAX_VOICE_NOTE_DURATION_SEC} seconds"
 
 
+class UploadTimeoutError(ApiError):
+    status = HTTPStatus.REQUEST_TIMEOUT
+    code = "upload_timeout"
+    message = "The upload was not received and processed within the timeout."
+
+
 class MediaLimitExceededError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "media_limit_exceeded"

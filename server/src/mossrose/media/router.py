@@ -6,16 +6,16 @@ from fastapi import APIRouter, Form, Response
 from mossrose.accounts.dependencies import CurrentUser, DetachedUser, limit_user_rate
 from mossrose.core.dependencies import ResourcesDep, SessionDep
 from mossrose.core.rate_limits import RateLimit
-from mossrose.media.decoding import MAX_UPLOAD_BODY_SIZE_BYTES
 from mossrose.media.dependencies import FILE_CLEANUP
 from mossrose.media.schemas import Media, MediaUpload
 from mossrose.media.service import read_media, store_media
+from mossrose.media.upload_route import MAX_UPLOAD_BODY_SIZE_BYTES, UploadRoute
 from mossrose.sync.dependencies import MarkerDate, RecordId
 from mossrose.sync.service import delete_record
 
 PRIVATE_FILE_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
 
-router = APIRouter(prefix="/media", tags=["media"])
+router = APIRouter(prefix="/media", tags=["media"], route_class=UploadRoute)
 
 
 @router.post(

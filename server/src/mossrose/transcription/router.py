@@ -3,11 +3,11 @@ from fastapi import APIRouter, Depends, UploadFile
 from mossrose.accounts.dependencies import limit_user_rate, require_ai_consent
 from mossrose.core.dependencies import AdaptersDep
 from mossrose.core.rate_limits import RateLimit
-from mossrose.media.decoding import MAX_UPLOAD_BODY_SIZE_BYTES
+from mossrose.media.upload_route import MAX_UPLOAD_BODY_SIZE_BYTES, UploadRoute
 from mossrose.transcription.schemas import Transcription
 from mossrose.transcription.service import transcribe_upload
 
-router = APIRouter(tags=["transcription"])
+router = APIRouter(tags=["transcription"], route_class=UploadRoute)
 
 
 @router.post(
