@@ -31,7 +31,8 @@ import { spacing } from '@/theme';
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
 export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: string }>): ReactNode {
-  const editor = useDraftEditor(route.params.entryId);
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const editor = useDraftEditor(route.params.entryId, isTyping);
   const attachments = useAttachments(editor);
   const recording = useVoiceRecording((note) => editor.addAttachment(note));
   const picker = usePhotoPicker({
@@ -43,7 +44,6 @@ export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: strin
 
   const { isNewEntry, isRestored } = editor.draft;
   const { isRecording } = recording;
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const hasMedia = attachments.length > 0;
   const isIdle = !isTyping && !isRecording;

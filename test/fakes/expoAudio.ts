@@ -8,8 +8,11 @@ class FakeRecorder {
   uri: string | null = null;
   isRecording = false;
   durationMillis = 0;
+  private isPrepared = false;
 
   async prepareToRecordAsync() {
+    if (this.isPrepared) throw new Error('AudioRecorder has already been prepared.');
+    this.isPrepared = true;
     this.uri = `file:///cache/${randomUUID()}.m4a`;
   }
 
@@ -18,12 +21,14 @@ class FakeRecorder {
   }
 
   readonly stop = jest.fn(async () => {
+    this.isPrepared = false;
     this.isRecording = false;
     this.durationMillis = 0;
   });
 
+  /** As on iOS, its `isRecording` stays true when the system pauses the recorder. */
   getStatus() {
-    return { isRecording: this.isRecording, durationMillis: this.durationMillis, metering: -20 };
+    return { isRecording: this.isPrepared, durationMillis: this.durationMillis, metering: -20 };
   }
 }
 
@@ -31,12 +36,18 @@ class FakePlayer {
   readonly id = randomUUID();
   readonly status = createStore(() => ({ playing: false, currentTime: 0, didJustFinish: false }));
 
+  get playing() {
+    return this.status.getState().playing;
+  }
+
   play() {
     this.status.setState({ playing: true });
   }
 
   pause() {
     this.status.setState({ playing: false });
+    // iOS deactivates the audio session, which recorders share.
+    for (const recorder of recorders) recorder.isRecording = false;
   }
 
   async seekTo(currentTime: number) {

@@ -9,18 +9,22 @@ import { DraftEditor } from './DraftEditor';
 import { openDraft } from './openDraft';
 
 /** Opens the editor once, and passes it the transcripts that arrive while it is open. */
-export function useDraftEditor(entryId: string | undefined): DraftEditor {
+export function useDraftEditor(entryId: string | undefined, isTyping: boolean): DraftEditor {
   const userData = useUserData();
   const { clock } = useServices();
   const [editor] = useState(() => new DraftEditor(userData, clock, openDraft(userData, entryId)));
 
-  useEffect(
-    () =>
-      userData.transcriptions.subscribe(({ mediaId, speech }) =>
-        editor.receiveTranscript(mediaId, speech),
-      ),
-    [userData, editor],
-  );
+  useEffect(() => {
+    // A native text input drops a new value that races a keystroke, and otherwise moves the caret.
+    if (isTyping) return;
+    const { transcriptions } = userData;
+    for (const [mediaId, speech] of transcriptions.getRecognizedSpeech()) {
+      editor.receiveTranscript(mediaId, speech);
+    }
+    return transcriptions.subscribe(({ mediaId, speech }) =>
+      editor.receiveTranscript(mediaId, speech),
+    );
+  }, [userData, editor, isTyping]);
 
   return editor;
 }

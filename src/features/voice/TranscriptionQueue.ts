@@ -51,6 +51,11 @@ export class TranscriptionQueue extends RetryQueue<PendingNote> {
     return () => this.listeners.delete(listener);
   }
 
+  /** The speech recognized since launch, by media id. */
+  getRecognizedSpeech(): ReadonlyMap<string, string> {
+    return this.speechById;
+  }
+
   async retryNote(mediaId: string): Promise<void> {
     // A request that was sent before new consent reached the server is about to fail.
     await this.requestRun();

@@ -70,7 +70,13 @@ export class VoiceRecorder {
       await setAudioMode(true);
       // Without options, iOS would reuse the previous recording's file.
       await this.recorder.prepareToRecordAsync(RECORDING_OPTIONS);
-      this.recorder.record();
+      try {
+        this.recorder.record();
+      } catch (error) {
+        // Android refuses to prepare the recorder again until it is stopped.
+        await this.recorder.stop();
+        throw error;
+      }
       this.state.setState({ phase: 'recording', durationSec: 0, levels: [] });
       this.pollTimer = setInterval(() => this.pollRecorder(), POLL_INTERVAL_MS);
     });
@@ -107,7 +113,9 @@ export class VoiceRecorder {
   }
 
   private pollRecorder(): void {
-    const { isRecording, durationMillis, metering } = this.recorder.getStatus();
+    // On iOS only this property reads the system's recorder. The status has expo-audio's own flag.
+    const { isRecording } = this.recorder;
+    const { durationMillis, metering } = this.recorder.getStatus();
     this.state.setState(({ durationSec, levels }) => ({
       // The native duration returns to zero when the system ends the recording.
       durationSec: Math.max(durationSec, durationMillis / 1000),

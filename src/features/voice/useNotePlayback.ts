@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { type AudioPlayer, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useEffect } from 'react';
 import { createStore } from 'zustand';
 
@@ -20,6 +20,11 @@ interface NotePlayback {
   seekTo: (positionSec: number) => void;
 }
 
+/** On iOS `pause` deactivates the audio session, which would end a recording on another screen. */
+function pauseIfPlaying(player: AudioPlayer): void {
+  if (player.playing) player.pause();
+}
+
 export function useNotePlayback(uri: string | null): NotePlayback {
   const player = useAudioPlayer(uri, { updateInterval: STATUS_INTERVAL_MS });
   const { playing, currentTime, didJustFinish } = useAudioPlayerStatus(player);
@@ -34,12 +39,17 @@ export function useNotePlayback(uri: string | null): NotePlayback {
   );
 
   useEffect(() => {
-    if (!isFocused || didJustFinish) player.pause();
-    if (didJustFinish) void player.seekTo(0);
-  }, [player, isFocused, didJustFinish]);
+    if (!isFocused) pauseIfPlaying(player);
+  }, [player, isFocused]);
+
+  useEffect(() => {
+    if (!didJustFinish) return;
+    player.pause();
+    void player.seekTo(0);
+  }, [player, didJustFinish]);
 
   // expo-audio resumes by itself on return to the foreground, where others may now be listening.
-  useAppStateChange(() => player.pause());
+  useAppStateChange(() => pauseIfPlaying(player));
 
   async function startPlayback(): Promise<void> {
     await setAudioMode(false);

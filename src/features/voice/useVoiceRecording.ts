@@ -31,7 +31,7 @@ export function useVoiceRecording(onRecorded: (note: Attachment) => Promise<void
   const isRecording = useStore(recorder.state, (state) => state.phase === 'recording');
 
   const start = useAsyncAction(async () => {
-    if (!(await permission.requestPermission())) return;
+    if (!(await permission.requestPermission()) || !navigation.isFocused()) return;
     playLightHaptic();
     await recorder.startRecording();
   });

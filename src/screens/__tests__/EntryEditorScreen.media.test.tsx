@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { create } from 'zustand';
 
 import { StandInError } from '@test/api';
 import { changeAppState } from '@test/appState';
@@ -40,6 +42,64 @@ it('adds a transcript after the words that were typed while it was awaited', asy
   await act(async () => sendReply({ transcript: SPOKEN_WORDS }));
 
   expect(await screen.findByDisplayValue(`Typed meanwhile.\n\n${SPOKEN_WORDS}`)).toBeOnTheScreen();
+});
+
+it('holds a transcript until the keyboard closes', async () => {
+  const useIsKeyboardVisible = create(() => false);
+  await jest.mocked(useKeyboardState).withImplementation(
+    function useKeyboardVisibility() {
+      return useIsKeyboardVisible();
+    },
+    async () => {
+      await openEditor();
+      await startRecording();
+      act(() => useIsKeyboardVisible.setState(true));
+      await pressControl('Stop at 0:03');
+      await enterText('Entry text', 'Typed meanwhile.');
+
+      await act(async () => useIsKeyboardVisible.setState(false));
+
+      expect(screen.getByDisplayValue(`Typed meanwhile.\n\n${SPOKEN_WORDS}`)).toBeOnTheScreen();
+    },
+  );
+});
+
+it('keeps recording beside a saved note when the app becomes inactive', async () => {
+  await openEditor();
+  await recordNote();
+  await pressControl('Save');
+  await pressControl('Edit entry');
+  await pressControl('Say it instead');
+
+  await changeAppState('inactive');
+
+  expect(getLatestRecorder().isRecording).toBe(true);
+});
+
+it('records after a start that failed', async () => {
+  await openEditor();
+  jest.spyOn(getLatestRecorder(), 'record').mockImplementationOnce(() => {
+    throw new Error('start failed');
+  });
+  await pressControl('Say it instead');
+
+  await pressControl('Say it instead');
+
+  expect(getLatestRecorder().isRecording).toBe(true);
+});
+
+it('does not start recording behind a screen that opened during the permission request', async () => {
+  const { services } = await openEditor();
+  let resolveRequest: (isGranted: boolean) => void;
+  jest
+    .spyOn(services.mediaPermissions, 'requestPermission')
+    .mockReturnValueOnce(new Promise((resolve) => (resolveRequest = resolve)));
+  await pressControl('Say it instead');
+  await openScreen('PhotoViewer', { photoIds: [], initialIndex: 0 });
+
+  await act(async () => resolveRequest(true));
+
+  expect(getLatestRecorder().isRecording).toBe(false);
 });
 
 it.each([
