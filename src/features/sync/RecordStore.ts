@@ -92,14 +92,13 @@ export class RecordStore {
     return STORED_TYPES.map((type) => this.getRecord(type, id)).find(Boolean);
   }
 
-  /** Creates or replaces a record. `baseRevision` is the revision that its editor was opened on. */
-  saveRecord(content: RecordContent, baseRevision?: number | null): Promise<void> {
+  /** Creates or replaces a record. */
+  saveRecord(content: RecordContent): Promise<void> {
     return this.editRecord(content.data.id, (previous) => {
       if (previous?.type === 'deletion') {
         throw new Error(`Record ${content.data.id} is deleted; save its content under a new id.`);
       }
-      const record = toPendingRecord(content, previous);
-      return baseRevision === undefined ? record : { ...record, revision: baseRevision };
+      return toPendingRecord(content, previous);
     });
   }
 

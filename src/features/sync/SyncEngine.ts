@@ -57,8 +57,9 @@ export class SyncEngine {
     try {
       do {
         this.isRunRequested = false;
-        await pushRecords(this.dependencies);
+        const pushError = await pushRecords(this.dependencies);
         await pullChanges(this.dependencies, (progress) => this.reportProgress(progress));
+        if (pushError) throw pushError;
       } while (this.canRun() && this.hasMoreWork());
       this.status.setState({ failureCount: 0 });
     } catch (error) {

@@ -21,8 +21,11 @@ export function listPendingRecords(records: RecordStore): LocalRecord[] {
   );
 }
 
-/** Sends each pending record once. It rejects when some of them must be sent again later. */
-export async function pushRecords(dependencies: SyncDependencies): Promise<void> {
+/**
+ * Sends each pending record once. A 500 may be specific to one record and must not block the rest
+ * of the sync, so it is returned instead of thrown.
+ */
+export async function pushRecords(dependencies: SyncDependencies): Promise<ApiError | null> {
   let serverError: ApiError | null = null;
   for (const { data } of listPendingRecords(dependencies.records)) {
     // The record may have been edited or deleted while the earlier ones were sent.
@@ -33,12 +36,11 @@ export async function pushRecords(dependencies: SyncDependencies): Promise<void>
       else await pushRecord(dependencies, record);
     } catch (error) {
       if (isRejection(error)) await setSyncState(dependencies.records, record, 'rejected');
-      // A 500 may be specific to this record, so it must not block the others.
       else if (error instanceof ApiError && error.status === 500) serverError = error;
       else throw error;
     }
   }
-  if (serverError) throw serverError;
+  return serverError;
 }
 
 async function pushDeletion(

@@ -129,6 +129,17 @@ describe('pulling', () => {
     expect(device.records.listRecords('entry')).toHaveLength(450);
   });
 
+  it('downloads changes while the server fails on a pending record', async () => {
+    const { device, id } = await openOfflineDevice();
+    await device.records.saveRecord(buildEntry({ id, text: 'failing' }));
+    writeFromOtherDevice(device.api, buildEntry({ text: 'remote' }));
+    device.api.routes[PUT_ENTRY] = () => Promise.reject(new StandInError(500, 'failure'));
+
+    await reconnectDevice(device);
+
+    expect(listLocalTexts(device)).toEqual(['failing', 'remote']);
+  });
+
   it('erases the text of an entry that another device deleted', async () => {
     const { device, id } = await openOfflineDevice();
     device.api.records.deleteRecord('entry', id, '2027-01-08');
