@@ -106,9 +106,8 @@ export class DraftEditor {
 
   /** False for a blank page, and for values that equal the saved entry. */
   private needsDraft(values: EditorValues): boolean {
-    if (values.addedMedia.length > 0) return true;
+    if (cleanText(values.text) === '' && this.listAttachments().length === 0) return false;
     const entry = this.userData.records.getRecord('entry', this.draft.entryId);
-    const equalsEntry = JSON.stringify(toEditorValues(entry?.data)) === JSON.stringify(values);
-    return cleanText(values.text) !== '' && !equalsEntry;
+    return JSON.stringify(toEditorValues(entry?.data)) !== JSON.stringify(values);
   }
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { DRAFTS } from '@/features/journal/drafts';
 import type { LocalDataStore } from '@/features/sync/LocalDataStore';
 import type { RecordStore } from '@/features/sync/RecordStore';
+import { SYNC_METADATA } from '@/features/sync/syncDependencies';
 import type { ApiClient, MediaKind } from '@/services/api';
 import type { Services } from '@/services/Services';
 import { ignoreError } from '@/utils/ignoreError';
@@ -22,12 +23,17 @@ interface MediaFilesDependencies extends Pick<Services, 'files' | 'clock'> {
 /** One user's photo and voice files. A file is kept while a record or a draft refers to it. */
 export class MediaFiles {
   private readonly directory: string;
+  /** A store without a cursor may have been reset, and would not know which files are in use. */
+  private readonly hadCursorAtLaunch: boolean;
+  /** A form holds a new capture before any record or draft refers to it. */
+  private readonly capturedIds = new Set<string>();
   private readonly activeLoads = new Map<string, Promise<string>>();
   private readonly abortController = new AbortController();
 
   constructor(private readonly dependencies: MediaFilesDependencies) {
     const { records, localData, userId } = dependencies;
     this.directory = `media/${userId}`;
+    this.hadCursorAtLaunch = localData.getItems(SYNC_METADATA).has('cursor');
 
     let previousMedia = this.listReferencedMedia();
     const deleteDroppedFiles = (): void => {
@@ -50,6 +56,7 @@ export class MediaFiles {
   async importCapture(kind: MediaKind, sourceUri: string): Promise<Attachment> {
     const { files, clock } = this.dependencies;
     const id = randomUUID();
+    this.capturedIds.add(id);
     const sizeBytes = await files.importFile(sourceUri, this.getPath({ id, kind }));
     const createdAt = clock.getNow().toISOString();
     return { id, kind, sizeBytes, createdAt, durationSec: null, waveform: [] };
@@ -86,13 +93,18 @@ export class MediaFiles {
 
   /** Deletes the files of those `candidates` that no record or draft refers to. */
   deleteUnreferenced(candidates: readonly MediaReference[]): Promise<void> {
-    // `deleteLeftovers` covers a failure at the next launch.
+    // `deleteOrphanedFiles` covers a failure at the next launch.
     return this.deleteUnreferencedFiles(candidates.map(getFileName)).catch(ignoreError);
   }
 
-  /** Deletes the files that a crash left behind. Call it before any capture can start. */
-  async deleteLeftovers(): Promise<void> {
-    await this.deleteUnreferencedFiles(await this.dependencies.files.listFiles(this.directory));
+  /** Deletes the unreferenced files of earlier launches. */
+  async deleteOrphanedFiles(): Promise<void> {
+    if (!this.hadCursorAtLaunch) return;
+    const fileNames = await this.dependencies.files.listFiles(this.directory);
+    const activeIds = [...this.capturedIds, ...this.activeLoads.keys()];
+    await this.deleteUnreferencedFiles(
+      fileNames.filter((name) => !activeIds.some((id) => name.startsWith(id))),
+    );
   }
 
   /** Aborts all transfers, so that no file reappears after sign-out. */

@@ -4,6 +4,8 @@ import { createSerialQueue } from '@/utils/createSerialQueue';
 const SCHEMA_VERSION = 1;
 const SCHEMA_VERSION_KEY = 'schemaVersion';
 const QUARANTINE_PREFIX = 'quarantine:';
+// AsyncStorage deduplicates the keys of concurrent `multiGet` calls in quadratic time.
+const READ_BATCH_KEY_COUNT = 200;
 
 export interface StorageSnapshot {
   values: Map<string, unknown>;
@@ -29,8 +31,7 @@ export class UserStorage {
    * where its bytes are kept and no longer read.
    */
   async readSnapshot(isValid: (key: string, value: unknown) => boolean): Promise<StorageSnapshot> {
-    const keys = await listKeys(this.storage, this.prefix);
-    const pairs = keys.length > 0 ? await this.storage.multiGet(keys) : [];
+    const pairs = await this.readPairs();
     const values = new Map<string, unknown>();
     const corruptPairs: [string, string | null][] = [];
     for (const [storageKey, json] of pairs) {
@@ -73,6 +74,15 @@ export class UserStorage {
       this.isClosed = true;
       return Promise.resolve();
     });
+  }
+
+  private async readPairs(): ReturnType<KeyValueStorage['multiGet']> {
+    const keys = await listKeys(this.storage, this.prefix);
+    const pairs = [];
+    for (let start = 0; start < keys.length; start += READ_BATCH_KEY_COUNT) {
+      pairs.push(...(await this.storage.multiGet(keys.slice(start, start + READ_BATCH_KEY_COUNT))));
+    }
+    return pairs;
   }
 }
 

@@ -6,7 +6,6 @@ import { UploadQueue } from '@/features/media/UploadQueue';
 import { TranscriptionQueue } from '@/features/voice/TranscriptionQueue';
 import type { ApiClient } from '@/services/api';
 import type { Services } from '@/services/Services';
-import { ignoreError } from '@/utils/ignoreError';
 
 import { LocalDataStore } from './LocalDataStore';
 import { isValidStoredValue, RecordStore } from './RecordStore';
@@ -64,11 +63,6 @@ export async function openUserData({ services, api, userId }: OpenOptions): Prom
   const mediaFiles = new MediaFiles({ files, clock, api, records, localData, userId });
   const uploads = new UploadQueue(records, mediaFiles, connectivity);
   const transcriptions = new TranscriptionQueue(records, localData, mediaFiles, connectivity);
-  // Without a cursor the store may have been reset, and would not know which files are in use.
-  // A failure only leaves the files until the next launch.
-  if (localData.getItems(SYNC_METADATA).has('cursor')) {
-    await mediaFiles.deleteLeftovers().catch(ignoreError);
-  }
 
   function close(): Promise<void> {
     syncEngine.stop();

@@ -1,3 +1,5 @@
+import { DraftEditor } from '@/features/editor/DraftEditor';
+import { openDraft } from '@/features/editor/openDraft';
 import { DRAFTS } from '@/features/journal/drafts';
 import { deleteEntry } from '@/features/journal/entries';
 import {
@@ -53,7 +55,7 @@ it('finishes an interrupted cascade at the next launch', async () => {
   jest.spyOn(files, 'deleteFile').mockRejectedValueOnce(new Error('Interrupted.'));
   await deleteEntry(device, entryId);
 
-  await restartDevice(device);
+  await (await restartDevice(device)).mediaFiles.deleteOrphanedFiles();
 
   expect(storage.dumpContents()).not.toContain(media.id);
   expect(files.contents.size).toBe(0);
@@ -63,9 +65,38 @@ it('keeps the files when the key-value store has been reset', async () => {
   const { device } = await openDeviceWithPhoto();
   device.services.storage.values.clear();
 
-  await restartDevice(device);
+  await (await restartDevice(device)).mediaFiles.deleteOrphanedFiles();
 
   expect(device.services.files.contents.size).toBe(1);
+});
+
+it('keeps a new capture that nothing refers to yet', async () => {
+  const { mediaFiles, services } = await restartDevice((await openDeviceWithPhoto()).device);
+  const photo = await mediaFiles.importCapture('photo', 'file:///cache/capture');
+
+  await mediaFiles.deleteOrphanedFiles();
+
+  expect(services.files.contents.has(mediaFiles.getPath(photo))).toBe(true);
+});
+
+it('opens the store without listing the files', async () => {
+  const { device } = await openDeviceWithPhoto();
+  const listFiles = jest.spyOn(device.services.files, 'listFiles');
+
+  await restartDevice(device);
+
+  expect(listFiles).not.toHaveBeenCalled();
+});
+
+it('keeps the draft of an edit to an entry that has only media', async () => {
+  const device = await openMediaDevice();
+  const { entryId } = await saveEntryWithMedia(device, 'photo', { text: '' });
+  const editor = new DraftEditor(device, device.services.clock, openDraft(device, entryId));
+  editor.values.setState({ tags: ['anger'] });
+
+  await editor.saveDraft();
+
+  expect(openDraft(device, entryId).initialValues.tags).toEqual(['anger']);
 });
 
 it('moves only unsent media to a conflict copy', async () => {

@@ -2,6 +2,8 @@ import { ApiStandIn } from '@test/api';
 import { openDevice, type TestDevice } from '@test/openDevice';
 import { buildEntry } from '@test/records';
 
+import { toPendingRecord } from '../records';
+
 function overwriteValue({ services }: TestDevice, keySuffix: string, value: string) {
   const key = [...services.storage.values.keys()].find((name) => name.endsWith(keySuffix))!;
   services.storage.values.set(key, value);
@@ -43,6 +45,18 @@ it('syncs an edit of a corrupt record after restoring it from the server', async
   await syncEngine.requestSync();
 
   expect(api.records.listChanges()).toMatchObject([{ record: { text: 'edited' } }]);
+});
+
+it('reads a large store in batches', async () => {
+  const device = await openDevice();
+  const entries = Array.from({ length: 450 }, () => toPendingRecord(buildEntry(), undefined));
+  await device.records.writeRecords(() => entries);
+  const multiGet = jest.spyOn(device.services.storage, 'multiGet');
+
+  const { records } = await restartDevice(device);
+
+  expect(records.listRecords('entry')).toEqual(entries);
+  expect(multiGet).toHaveBeenCalledTimes(3);
 });
 
 it('restores an emptied store from the server', async () => {
