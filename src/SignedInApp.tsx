@@ -7,6 +7,7 @@ import { useSessionRefresh } from '@/features/account/useSessionRefresh';
 import { AppLockProvider } from '@/features/appLock/AppLockProvider';
 import { usePendingHeartSync } from '@/features/map/usePendingHeartSync';
 import { useBackgroundUploads } from '@/features/media/useBackgroundUploads';
+import { useOrphanedFileCleanup } from '@/features/media/useOrphanedFileCleanup';
 import { OnlineDataProvider } from '@/features/realtime/OnlineDataProvider';
 import { useReminderSchedule } from '@/features/reminders/useReminderSchedule';
 import { useReminderTaps } from '@/features/reminders/useReminderTaps';
@@ -27,6 +28,7 @@ function BackgroundTasks(): null {
   useEntitlementRefresh();
   useBackgroundSync();
   useBackgroundUploads();
+  useOrphanedFileCleanup();
   useBackgroundTranscription();
   useBackgroundRiskChecks();
   useOrphanItemCleanup();
