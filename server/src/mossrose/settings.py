@@ -33,6 +33,7 @@ class Settings(BaseSettings):
 
     database_url: PostgresDsn = Field(repr=False)
     database_pool_size: PositiveInt = 10
+    database_timeout_sec: PositiveInt = 30
     redis_url: RedisDsn = Field(repr=False)
     redis_namespace: str = "mossrose"
 
