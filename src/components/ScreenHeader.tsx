@@ -10,6 +10,7 @@ import { ThemedText } from './ThemedText';
 
 interface ScreenHeaderProps {
   title?: string;
+  subtitle?: string;
   /** `none` is for a tab's root screen, which shows a large title. */
   leading?: 'back' | 'close' | 'none';
   /** Replaces the default action, which is to go back. */
@@ -20,6 +21,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  subtitle,
   leading = 'back',
   onLeadingPress,
   children,
@@ -38,6 +40,11 @@ export function ScreenHeader({
         {title && (
           <ThemedText role="heading" variant={leading === 'none' ? 'title' : 'heading'}>
             {title}
+          </ThemedText>
+        )}
+        {subtitle && (
+          <ThemedText variant="caption" color="textSecondary">
+            {subtitle}
           </ThemedText>
         )}
       </Column>

@@ -61,7 +61,10 @@ export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string
   return (
     <Screen
       header={
-        <ScreenHeader title={`${formatRelativeDate(localDate, today)}, ${formatTime(createdAt)}`}>
+        <ScreenHeader
+          title={formatRelativeDate(localDate, today, 'EEEE')}
+          subtitle={`${formatTime(createdAt)} · ${formatDate(localDate, 'd MMM yyyy')}`}
+        >
           <IconButton
             icon="edit-2"
             accessibilityLabel="Edit entry"

@@ -1,0 +1,21 @@
+import type { KnipConfig } from 'knip';
+
+// Knip evaluates app.config.ts, which requires an https address.
+process.env.EXPO_PUBLIC_API_URL ??= 'https://api.example.com';
+
+const config: KnipConfig = {
+  entry: [
+    '{scripts,benchmarks}/*.ts',
+    'config/withAsyncStorageSize.js',
+    'dev/{index.ts,app.config.ts,metro.config.js}',
+    'e2e/**/*.{spec,screenshots}.ts',
+    '**/__tests__/*.test.{ts,tsx}',
+    'test/{setup,SvgMock}.ts',
+  ],
+  project: ['**/*.{js,ts,tsx}', '!server/**'],
+  ignore: ['**/generated/**'],
+  ignoreBinaries: ['uv'],
+  ignoreExportsUsedInFile: { interface: true, type: true },
+};
+
+export default config;
