@@ -25,8 +25,10 @@ const ANTARCTICA_ID = '010';
 
 const MAP_WIDTH = 1000;
 const MAP_HEIGHT = 580;
-const COARSE_DOT_SPACING = 8;
-const FINE_DOT_SPACING = 4;
+const COARSE_DOT_SPACING = 10;
+const FINE_DOT_SPACING = 5;
+/** Of 255. It is low so that coastal pixels count as land. */
+const MIN_LAND_ALPHA = 48;
 /** A phone has more height than width to spare. */
 const VERTICAL_STRETCH = 1.2;
 
@@ -113,7 +115,7 @@ async function createLandTest(countries: Feature[]): Promise<LandTest> {
     <g transform="scale(1 ${VERTICAL_STRETCH})">${paths.join('')}</g>
   </svg>`;
   const alphas = await sharp(Buffer.from(svg)).extractChannel('alpha').raw().toBuffer();
-  return (x, y) => (alphas[y * MAP_WIDTH + x] ?? 0) > 0;
+  return (x, y) => (alphas[Math.floor(y) * MAP_WIDTH + Math.floor(x)] ?? 0) >= MIN_LAND_ALPHA;
 }
 
 /** Samples the land on a hexagonal grid. */
@@ -122,7 +124,7 @@ function buildDotGrid(isLand: LandTest, columnSpacing: number): DotGrid {
   const rows = Array.from({ length: Math.floor(MAP_HEIGHT / rowSpacing) }, (_, rowIndex) => {
     const runs: [number, number][] = [];
     for (let x = ((rowIndex % 2) * columnSpacing) / 2; x < MAP_WIDTH; x += columnSpacing) {
-      if (!isLand(x, Math.round(rowIndex * rowSpacing))) continue;
+      if (!isLand(x, rowIndex * rowSpacing)) continue;
       const lastRun = runs.at(-1);
       if (lastRun && lastRun[0] + lastRun[1] * columnSpacing === x) lastRun[1] += 1;
       else runs.push([x, 1]);

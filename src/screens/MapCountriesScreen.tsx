@@ -9,9 +9,9 @@ import { ThemedText } from '@/components/ThemedText';
 import { searchCountries } from '@/data/countries';
 import { CountryRow } from '@/features/map/CountryRow';
 import { sortCountries } from '@/features/map/heartCounts';
+import { formatCountryCount } from '@/features/map/labels';
 import { useHeartMap } from '@/features/map/useHeartMap';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/text';
 
 export function MapCountriesScreen(): ReactNode {
   const navigation = useNavigation();
@@ -24,10 +24,7 @@ export function MapCountriesScreen(): ReactNode {
   }
 
   return (
-    <Sheet
-      layout="fill"
-      title={`Hearts in ${formatCount(countries.length, 'country', 'countries')}`}
-    >
+    <Sheet layout="fill" title={`Hearts in ${formatCountryCount(countries.length)}`}>
       <TextField
         label="Find a country"
         labelPosition="hidden"

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Entrance } from '@/animations/Entrance';
 import { playSelectionHaptic } from '@/animations/haptics';
+import { Column } from '@/components/Flex';
 import { ListGroup } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
 import { ThemedText } from '@/components/ThemedText';
@@ -35,13 +36,15 @@ export function MapScreen({ route }: MapScreenProps): ReactNode {
   return (
     <Screen>
       <OfflineBanner />
-      <ThemedText variant="eyebrow" align="center" style={{ marginTop: spacing.sm }}>
-        You are not alone
-      </ThemedText>
+      <Column gap="xxs" style={{ marginTop: spacing.sm, marginBottom: spacing.xs }}>
+        <ThemedText variant="eyebrow" align="center">
+          You are not alone
+        </ThemedText>
+        <MapHeadline heartMap={heartMap} />
+      </Column>
       {heartMap ? (
         <>
-          <Entrance style={{ gap: spacing.sm, marginTop: -spacing.xs }}>
-            <MapHeadline heartMap={heartMap} />
+          <Entrance>
             <InteractiveMap
               heartMap={heartMap}
               selectedCountry={route.params?.selectedCountry}
@@ -66,7 +69,7 @@ export function MapScreen({ route }: MapScreenProps): ReactNode {
         </>
       ) : (
         <>
-          <WorldPreview country={null} />
+          {query.isLoading && <WorldPreview country={null} />}
           <UnloadedQueryState query={query} />
         </>
       )}

@@ -9,7 +9,7 @@ const GLOW_RADIUS_RATIO = 3.6;
 const RING_GAP = 11;
 const RING_WIDTH = 4;
 /** Markers grow more slowly than the map, so zooming in separates neighbors. */
-const SHRINK_EXPONENT = 0.65;
+const SHRINK_EXPONENT = 0.7;
 
 export interface HeartMarkersProps {
   markers: Marker[];

@@ -6,11 +6,11 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getCountryName } from '@/data/countries';
 import type { HeartMap } from '@/services/api';
 import { createThemedStyles, spacing } from '@/theme';
-import { formatCount } from '@/utils/text';
 
 import { centerCamera, getPointsPerUnit, isVisible } from './camera';
 import { CameraLayer } from './CameraLayer';
 import { describeHearts } from './heartCounts';
+import { formatCountryCount } from './labels';
 import { MapToolbar } from './MapToolbar';
 import { MarkerLabel } from './MarkerLabel';
 import { buildMarkers, findNearestMarker } from './markers';
@@ -39,14 +39,14 @@ export function InteractiveMap({
   const { countries, ownCountry } = heartMap;
 
   const markers = buildMarkers(countries);
-  const selectedMarker = markers.find(({ country }) => country === selectedCountry);
-  const labelledMarker = selectedMarker ?? markers.find(({ country }) => country === ownCountry);
-  const labelPrefix = selectedMarker ? `${getCountryName(selectedMarker.country)} · ` : '';
-
   const gesture = useMapGesture(controls, frameWidthPt, (point) => {
     const maxDistance = MAX_TAP_DISTANCE_PT / getPointsPerUnit(renderedCamera, frameWidthPt);
     onSelect(findNearestMarker(markers, point, maxDistance)?.country);
   });
+
+  const selectedMarker = markers.find(({ country }) => country === selectedCountry);
+  const labelledMarker = selectedMarker ?? markers.find(({ country }) => country === ownCountry);
+  const labelPrefix = selectedMarker ? `${getCountryName(selectedMarker.country)} · ` : '';
 
   const revealCountry = useEffectEvent((country: string) => {
     const position = getCountryPosition(country);
@@ -72,7 +72,7 @@ export function InteractiveMap({
           <View
             accessible
             role="img"
-            aria-label={`World map with hearts in ${formatCount(countries.length, 'country', 'countries')}`}
+            aria-label={`World map with hearts in ${formatCountryCount(countries.length)}`}
             collapsable={false}
             style={styles.frame}
           >

@@ -6,7 +6,7 @@ import { useTheme } from '@/theme';
 import { listLandDots, type Region } from './world';
 
 /** The dots grow more slowly than the map, so that they stay smaller than the markers. */
-const SHRINK_EXPONENT = 0.3;
+const SHRINK_EXPONENT = 0.42;
 
 /** One path for all dots: each is a very short line with round caps. */
 export function LandDots({ region, scale }: { region: Region; scale: number }): ReactNode {
@@ -17,7 +17,7 @@ export function LandDots({ region, scale }: { region: Region; scale: number }): 
       d={centers.map(({ x, y }) => `M${x} ${y.toFixed(1)}h0.01`).join('')}
       fill="none"
       stroke={colors.textTertiary}
-      strokeOpacity={0.5}
+      strokeOpacity={0.55}
       strokeWidth={diameter / scale ** SHRINK_EXPONENT}
       strokeLinecap="round"
     />

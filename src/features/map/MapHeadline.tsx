@@ -10,14 +10,19 @@ function getWording({ total, ownCountry }: HeartMap): { prefix: string; suffix: 
   return { prefix: 'The map holds', suffix: total === 1 ? 'heart today.' : 'hearts today.' };
 }
 
-export function MapHeadline({ heartMap }: { heartMap: HeartMap }): ReactNode {
-  const otherHeartCount = heartMap.total - (heartMap.ownCountry ? 1 : 0);
-  if (otherHeartCount <= 0) {
+function getTitleWithoutTotal(heartMap: HeartMap | undefined): string {
+  if (!heartMap) return 'Hearts around\nthe world.';
+  return heartMap.ownCountry
+    ? 'Yours is the first\nheart here.'
+    : 'Yours can be the\nfirst heart here.';
+}
+
+/** Shows the total once the map has a heart other than the user's own. */
+export function MapHeadline({ heartMap }: { heartMap: HeartMap | undefined }): ReactNode {
+  if (!heartMap || heartMap.total <= (heartMap.ownCountry ? 1 : 0)) {
     return (
       <ThemedText role="heading" variant="title" align="center">
-        {heartMap.ownCountry
-          ? 'Yours is the first\nheart here.'
-          : 'Yours can be the\nfirst heart here.'}
+        {getTitleWithoutTotal(heartMap)}
       </ThemedText>
     );
   }

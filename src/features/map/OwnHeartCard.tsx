@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Flex';
 import { ThemedText } from '@/components/ThemedText';
+import { getCountryName } from '@/data/countries';
 import { useProfile } from '@/features/account/SessionContext';
 import { useErrorToast } from '@/hooks/useErrorToast';
 
@@ -29,7 +30,9 @@ export function OwnHeartCard({ hasHeart }: { hasHeart: boolean }): ReactNode {
             {hasHeart ? 'Your heart is on the map' : 'Add your heart to the map'}
           </ThemedText>
           <ThemedText variant="small" color="textSecondary">
-            Only your country is shown.
+            {!hasHeart && country
+              ? `Only your country is shown: ${getCountryName(country)}.`
+              : 'Only your country is shown.'}
           </ThemedText>
         </Column>
         <Button

@@ -1,4 +1,5 @@
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import {
@@ -22,13 +23,27 @@ export function useMapGesture(
   frameWidthPt: number,
   onTap: (point: Point) => void,
 ): ComposedGesture {
+  // A pinch event's own focal point is not relative to the view on every platform; touches are.
+  const focalPointPt = useSharedValue<Point>({ x: 0, y: 0 });
+
+  const renderLiveCamera = (): void => {
+    'worklet';
+    requestRender(liveCamera.get());
+  };
+
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange, focalX, focalY }) => {
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      'worklet';
+      if (!first || !second) return;
+      focalPointPt.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
+    .onChange(({ scaleChange }) => {
+      'worklet';
       const camera = liveCamera.get();
-      const anchor = convertToMapPoint(camera, { x: focalX, y: focalY }, frameWidthPt);
+      const anchor = convertToMapPoint(camera, focalPointPt.get(), frameWidthPt);
       liveCamera.set(zoomCamera(camera, scaleChange, anchor));
     })
-    .onEnd(() => requestRender(liveCamera.get()));
+    .onEnd(renderLiveCamera);
 
   // A vertical drag that the map cannot follow fails this gesture and scrolls the screen instead.
   const { y, height } = getVisibleRegion(renderedCamera);
@@ -43,16 +58,18 @@ export function useMapGesture(
       isAtTop ? PAN_FAILURE_DISTANCE_PT : Number.MAX_SAFE_INTEGER,
     ])
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       const camera = liveCamera.get();
       const pointsPerUnit = getPointsPerUnit(camera, frameWidthPt);
       const offset = { x: -changeX / pointsPerUnit, y: -changeY / pointsPerUnit };
       liveCamera.set(panCamera(camera, offset));
     })
-    .onEnd(() => requestRender(liveCamera.get()));
+    .onEnd(renderLiveCamera);
 
   const tap = Gesture.Tap()
     .maxDistance(MAX_TAP_MOVEMENT_PT)
     .onEnd((touchPt) => {
+      'worklet';
       scheduleOnRN(onTap, convertToMapPoint(liveCamera.get(), touchPt, frameWidthPt));
     });
 

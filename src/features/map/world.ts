@@ -15,7 +15,7 @@ export const MAP_WIDTH = world.width;
 export const MAP_HEIGHT = world.height;
 export const WORLD_REGION: Region = { x: 0, y: 0, width: MAP_WIDTH, height: MAP_HEIGHT };
 
-const FINE_GRID_MIN_SCALE = 3;
+const FINE_GRID_MIN_SCALE = 2.5;
 const DOT_DIAMETER_RATIO = 0.58;
 
 const POSITIONS_BY_COUNTRY: Partial<Record<string, Point>> = world.positions;
