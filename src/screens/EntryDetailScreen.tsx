@@ -21,7 +21,7 @@ import { EntryBurialButton } from '@/features/tombstone/EntryBurialButton';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useClock';
 import type { ReflectionQuote } from '@/services/api';
-import { formatRelativeDate, formatTime } from '@/utils/dates';
+import { formatDate, formatRelativeDate, formatTime } from '@/utils/dates';
 
 export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string }>): ReactNode {
   const { entryId } = route.params;
