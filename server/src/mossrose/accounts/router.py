@@ -13,6 +13,7 @@ from mossrose.accounts.tokens import create_token
 from mossrose.community.content_check import check_content
 from mossrose.core.dependencies import ResourcesDep, SessionDep
 from mossrose.core.rate_limits import RateLimit, enforce_rate_limit, get_client_address
+from mossrose.heart_map.service import move_heart
 from mossrose.realtime.publishing import EventPublisherDep
 
 router = APIRouter(tags=["accounts"])
@@ -49,6 +50,7 @@ async def replace_credential(
 ) -> Session:
     """Replace the recovery key. Only the returned token is valid afterwards."""
     await service.replace_credential(session, user=user, credential=body.credential)
+    publisher.close_sockets_after_commit(user.id)
     return Session(token=create_token(resources.settings, user), user=Profile.model_validate(user))
 
 
@@ -58,8 +60,12 @@ async def get_profile(user: CurrentUser) -> Profile:
 
 
 @router.patch("/me")
-async def update_profile(body: ProfileUpdate, user: CurrentUser) -> Profile:
+async def update_profile(
+    body: ProfileUpdate, user: CurrentUser, session: SessionDep, publisher: EventPublisherDep
+) -> Profile:
     if isinstance(body.display_name, str):
         check_content(body.display_name, field_name="displayName")
     user.sqlmodel_update(body.model_dump(by_alias=False))
+    if "country" in body.model_fields_set:
+        await move_heart(session, publisher=publisher, user_id=user.id, country=user.country)
     return Profile.model_validate(user)

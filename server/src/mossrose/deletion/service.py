@@ -8,6 +8,7 @@ from mossrose.community.stories import hide_user_stories
 from mossrose.core.clock import get_current_time
 from mossrose.core.dependencies import SessionDep
 from mossrose.deletion.tasks import purge_deleted_accounts
+from mossrose.heart_map.service import remove_heart
 from mossrose.jobs.dependencies import TaskDispatcherDep
 from mossrose.realtime.publishing import EventPublisherDep
 
@@ -28,6 +29,8 @@ class AccountDeleter:
         user.token_version += 1
         user.deleted_at = get_current_time()
         await hide_user_stories(self.session, user_id=user.id)
+        await remove_heart(self.session, publisher=self.publisher, user_id=user.id)
+        self.publisher.close_sockets_after_commit(user.id)
         self.dispatcher.enqueue_task(purge_deleted_accounts)
 
 

@@ -11,6 +11,7 @@ from mossrose.community.models import AuthorBlock, CareMessage, Report, Rose, St
 from mossrose.core.database import TableModel
 from mossrose.export.schemas import AccountExport, ExportedProfile, ExportedStory
 from mossrose.feedback.models import Feedback
+from mossrose.heart_map.models import MapHeart
 from mossrose.moderation.models import ModerationAction
 from mossrose.quotas.models import QuotaCounter
 from mossrose.reflections.models import ReflectionReport
@@ -37,6 +38,7 @@ def build_activity_queries(user_id: UUID) -> dict[str, Select[Any]]:
     quotas = select_columns(QuotaCounter, "kind", "used_count", "resets_at")
     moderation_actions = select_columns(ModerationAction, "kind", "story_id", "created_at")
     return {
+        "mapHearts": select_columns(MapHeart, "country", "added_at").filter_by(user_id=user_id),
         "rosesGiven": roses.filter_by(user_id=user_id),
         "rosesReceived": roses.join(Story).where(is_own_story),
         "careMessagesSent": care_messages.filter_by(from_user_id=user_id),
