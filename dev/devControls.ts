@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { SessionManager } from '@/features/account/SessionManager';
-import { clearDevice, TOKEN_KEY } from '@/features/account/sessionStorage';
+import { TOKEN_KEY } from '@/features/account/sessionStorage';
 
 import { devServices } from './devServices';
 import type { DevSettings } from './devSettingOptions';
@@ -33,13 +33,15 @@ export const devControls = {
 
   restartApp: (): Promise<void> => restartApp(),
 
-  eraseDevice: (): Promise<void> => restartApp(() => clearDevice(devServices)),
+  eraseDevice: (): Promise<void> =>
+    restartApp(async () => (await SessionManager.open(devServices)).signOut()),
 
   switchLogin: (credential: string): Promise<void> =>
     restartApp(async () => {
-      await clearDevice(devServices);
       const session = await SessionManager.open(devServices);
-      await session.signInWithCredential(credential);
+      await session.signOut();
+      const refusal = await session.signInWithCredential(credential);
+      if (refusal) throw new Error(`The test login was refused: ${refusal}.`);
       resetEntitlement(credential);
     }),
 

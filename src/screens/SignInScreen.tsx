@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Entrance } from '@/animations/Entrance';
@@ -26,6 +26,7 @@ const ACCOUNT_FEATURES: FeatureListItem[] = [
 ];
 
 export function SignInScreen({ route }: StaticScreenProps<{ birthYear: number }>): ReactNode {
+  const navigation = useNavigation();
   const session = useSession();
   const signIn = useAsyncAction(() => session.signIn(route.params.birthYear));
 
@@ -39,6 +40,12 @@ export function SignInScreen({ route }: StaticScreenProps<{ birthYear: number }>
             label={signIn.error === null ? 'Sign in' : 'Try again'}
             isLoading={signIn.isRunning}
             onPress={signIn.run}
+          />
+          <Button
+            variant="secondary"
+            label="I have a recovery key"
+            isDisabled={signIn.isRunning}
+            onPress={() => navigation.navigate('EnterKey')}
           />
         </>
       }

@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 import type { ApiClient, Profile } from '@/services/api';
 import { useRequiredContext } from '@/utils/useRequiredContext';
 
-import type { AuthStatus, SessionManager } from './SessionManager';
+import type { AuthStatus } from './AccountStore';
+import type { SessionManager } from './SessionManager';
 
 export const SessionContext = createContext<SessionManager | null>(null);
 
@@ -26,4 +27,8 @@ export function useApi(): ApiClient {
 
 export function useAuthStatus(): AuthStatus {
   return useStore(useSession().state, (state) => state.authStatus);
+}
+
+export function useIsKeySaved(): boolean {
+  return useStore(useSession().state, (state) => state.isKeySaved);
 }

@@ -1,185 +1,157 @@
-import { createStore } from 'zustand';
-
-import {
-  type ApiClient,
-  createApiClient,
-  hasErrorCode,
-  isRejection,
-  type Profile,
-  type Session,
-  type SessionRequest,
-} from '@/services/api';
+import { type ApiClient, createApiClient, hasErrorCode } from '@/services/api';
 import type { Services } from '@/services/Services';
 import { createSerialQueue } from '@/utils/createSerialQueue';
 import { ignoreError } from '@/utils/ignoreError';
 
-import { generateCredential } from './credential';
-import {
-  CREDENTIAL_KEY,
-  type ProfileChanges,
-  readAccount,
-  type StoredAccount,
-  TOKEN_KEY,
-  writeAccount,
-} from './sessionStorage';
+import { AccountStore } from './AccountStore';
+import { ensureCredential, readCredential, readPendingCredential } from './credentialStorage';
+import { pushProfileChanges, syncProfile } from './profileSync';
+import { findSession, requestReplacement, requestSession } from './sessionRequests';
+import type { ProfileChanges } from './sessionStorage';
 
 const TOKEN_RENEWAL_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
-export type AuthStatus = 'valid' | 'expired' | 'unknownCredential';
+export type CredentialRefusal = 'unknownCredential' | 'otherAccount';
 
-interface SessionState {
-  /** `null` while signed out. It includes changes that have not reached the server. */
-  profile: Profile | null;
-  authStatus: AuthStatus;
-}
-
-/** Owns the token and the profile. Neither a network error nor a 401 signs the user out. */
+/** Signs in and out, and keeps the session current. Neither a network error nor a 401 signs out. */
 export class SessionManager {
-  readonly state = createStore<SessionState>(() => ({ profile: null, authStatus: 'valid' }));
-  readonly api: ApiClient;
-  private account: StoredAccount | null = null;
-  private readonly enqueueWrite = createSerialQueue();
-  // Profile requests run in order, so an older response cannot overwrite a newer one.
-  private readonly enqueueRequest = createSerialQueue();
+  readonly state: AccountStore['state'];
+  /** Sign-out disables and replaces it, so no request of one user carries the next user's token. */
+  api: ApiClient;
+  private abortController = new AbortController();
+  // Session requests run in order, so an older response cannot overwrite a newer one.
+  private readonly requestQueue = createSerialQueue();
 
   private constructor(
     private readonly services: Services,
-    private token: string | null,
+    private readonly store: AccountStore,
   ) {
-    this.api = createApiClient(services, {
-      getToken: () => this.token,
-      onTokenRejected: () => this.markTokenRejected(),
-    });
+    this.state = store.state;
+    this.api = this.createClient();
   }
 
   static async open(services: Services): Promise<SessionManager> {
-    const [account, token] = await Promise.all([
-      readAccount(services),
-      services.secureStorage.getItem(TOKEN_KEY),
-    ]);
-    const session = new SessionManager(services, token);
-    if (account) session.publishAccount(account);
-    return session;
+    const store = new AccountStore(services);
+    await store.loadAccount();
+    return new SessionManager(services, store);
   }
 
   getToken(): string | null {
-    return this.token;
+    return this.store.token;
   }
 
   /** Signs in with this phone's credential, and creates the account if there is none. */
   async signIn(birthYear: number): Promise<void> {
-    const { secureStorage } = this.services;
-    let credential = await secureStorage.getItem(CREDENTIAL_KEY);
-    if (credential === null) {
-      // Stored before the request, so that a retry after a lost response finds the same account.
-      credential = generateCredential();
-      await secureStorage.setItem(CREDENTIAL_KEY, credential);
-    }
-    await this.startSession(await this.requestSession({ credential, birthYear }));
+    const { api, services, store } = this;
+    await store.finishClearing();
+    const credential = await ensureCredential(services);
+    const session =
+      (await findSession(api, services, await readPendingCredential(services))) ??
+      (await requestSession(api, services, { credential, birthYear }));
+    await store.startSession(session, false);
   }
 
-  /** Signs in to an existing account. `credential` is stored only once the server accepts it. */
-  async signInWithCredential(credential: string): Promise<void> {
-    const session = await this.requestSession({ credential });
-    await this.services.secureStorage.setItem(CREDENTIAL_KEY, credential);
-    await this.startSession(session);
+  /**
+   * Signs in to an existing account, or resolves to the reason for not doing so. `credential` is
+   * stored only on success. Another account is refused while this phone holds a user's data.
+   */
+  signInWithCredential(credential: string): Promise<CredentialRefusal | null> {
+    return this.enqueueRequest(async (api) => {
+      const { services, store } = this;
+      await store.finishClearing();
+      const userId = store.account?.serverProfile.id;
+      const session = await findSession(api, services, credential);
+      if (!session) return 'unknownCredential';
+      if (userId === undefined) await store.startSession(session, true);
+      else if (userId === session.user.id) await store.renewSession(session);
+      else return 'otherAccount';
+      return null;
+    });
   }
 
-  /** Replaces the token. It sends no `birthYear`, so it never creates an account. */
-  async renewToken(): Promise<void> {
-    const credential = await this.services.secureStorage.getItem(CREDENTIAL_KEY);
-    if (credential === null) {
-      this.state.setState({ authStatus: 'unknownCredential' });
-      return;
-    }
-    try {
-      await this.startSession(await this.requestSession({ credential }));
-    } catch (error) {
-      if (!hasErrorCode(error, 'unknown_credential')) throw error;
-      this.state.setState({ authStatus: 'unknownCredential' });
-    }
+  /** Aborts every request and clears the device. `closeUserData` must stop all other writers. */
+  signOut(closeUserData?: () => Promise<void>): Promise<void> {
+    return this.store.clearAccount(async () => {
+      this.abortController.abort();
+      await closeUserData?.();
+      this.abortController = new AbortController();
+      this.api = this.createClient();
+    });
+  }
+
+  renewToken(): Promise<void> {
+    return this.enqueueRequest((api) => this.requestRenewal(api));
+  }
+
+  /** Replaces the recovery key, which revokes the tokens of all other devices. */
+  replaceCredential(): Promise<void> {
+    return this.enqueueRequest(async (api) => {
+      const credential = await this.store.prepareReplacement();
+      const session = await requestReplacement(api, credential).catch(async (error: unknown) => {
+        // This request or an earlier one may have committed although its response was lost.
+        const recoveredSession = await findSession(api, this.services, credential);
+        if (!recoveredSession) throw error;
+        return recoveredSession;
+      });
+      await this.store.renewSession(session);
+    });
+  }
+
+  markKeySaved(): Promise<void> {
+    return this.store.updateAccount(() => ({ isKeySaved: true }));
   }
 
   /** Renews an aging token, sends pending profile changes and fetches the profile. */
   refreshProfile(): Promise<void> {
-    return this.enqueueRequest(async () => {
-      if (!this.account) return;
-      const nowMs = this.services.clock.getNow().getTime();
-      if (nowMs - Date.parse(this.account.tokenIssuedAt) > TOKEN_RENEWAL_AGE_MS) {
-        await this.renewToken();
+    return this.enqueueRequest(async (api) => {
+      const { services, store } = this;
+      if (!store.account) return;
+      const nowMs = services.clock.getNow().getTime();
+      if (nowMs - Date.parse(store.account.tokenIssuedAt) > TOKEN_RENEWAL_AGE_MS) {
+        await this.requestRenewal(api);
       }
-      await this.sendPendingUpdate();
-      const { data: serverProfile } = await this.api.get<Profile>('/me');
-      await this.updateAccount((account) => ({ ...account, serverProfile }));
+      await syncProfile(api, store).catch(async (error: unknown) => {
+        // This phone's own unconfirmed replacement may have revoked the token.
+        const isReplacementPending = (await readPendingCredential(services)) !== null;
+        if (!isReplacementPending || !hasErrorCode(error, 'invalid_token')) throw error;
+        await this.requestRenewal(api);
+      });
     });
   }
 
   /** Applies `changes` on this phone at once, and sends them when the network allows. */
   async updateProfile(changes: ProfileChanges): Promise<void> {
-    await this.updateAccount((account) => ({
-      ...account,
-      pendingUpdate: { ...account.pendingUpdate, ...changes },
+    await this.store.updateAccount(({ pendingUpdate }) => ({
+      pendingUpdate: { ...pendingUpdate, ...changes },
     }));
     // After a failure the changes stay pending for the next `refreshProfile`.
-    this.enqueueRequest(() => this.sendPendingUpdate()).catch(ignoreError);
+    this.enqueueRequest((api) => pushProfileChanges(api, this.store)).catch(ignoreError);
   }
 
-  private markTokenRejected(): void {
-    if (this.state.getState().authStatus === 'valid')
-      this.state.setState({ authStatus: 'expired' });
-  }
-
-  private async requestSession(request: Omit<SessionRequest, 'timeZone'>): Promise<Session> {
-    const body: SessionRequest = { ...request, timeZone: this.services.clock.getTimeZone() };
-    return (await this.api.post<Session>('/auth/session', body)).data;
-  }
-
-  private startSession({ token, user }: Session): Promise<void> {
-    return this.enqueueWrite(async () => {
-      const account: StoredAccount = {
-        serverProfile: user,
-        pendingUpdate: this.account?.serverProfile.id === user.id ? this.account.pendingUpdate : {},
-        tokenIssuedAt: this.services.clock.getNow().toISOString(),
-      };
-      await this.services.secureStorage.setItem(TOKEN_KEY, token);
-      await writeAccount(this.services, account);
-      this.token = token;
-      this.state.setState({ authStatus: 'valid' });
-      this.publishAccount(account);
+  private createClient(): ApiClient {
+    const api = createApiClient(this.services, {
+      getToken: () => this.store.token,
+      onTokenRejected: () => {
+        const { authStatus } = this.state.getState();
+        if (authStatus === 'valid') this.state.setState({ authStatus: 'expired' });
+      },
     });
+    api.defaults.signal = this.abortController.signal;
+    return api;
   }
 
-  /** Sends one field per request, so that a refused value cannot discard the other changes. */
-  private async sendPendingUpdate(): Promise<void> {
-    for (const [field, sentValue] of Object.entries(this.account?.pendingUpdate ?? {})) {
-      const response = await this.api
-        .patch<Profile>('/me', { [field]: sentValue })
-        .catch((error: unknown) => {
-          if (!isRejection(error)) throw error;
-        });
-      await this.updateAccount((account) => ({
-        ...account,
-        serverProfile: response?.data ?? account.serverProfile,
-        pendingUpdate: Object.fromEntries(
-          Object.entries(account.pendingUpdate).filter(
-            ([pendingField, value]) => pendingField !== field || value !== sentValue,
-          ),
-        ),
-      }));
-    }
+  /** Binds `request` to the current client, so that a sign-out also aborts it while it waits. */
+  private enqueueRequest<Result>(request: (api: ApiClient) => Promise<Result>): Promise<Result> {
+    const { api } = this;
+    return this.requestQueue(() => request(api));
   }
 
-  private updateAccount(update: (account: StoredAccount) => StoredAccount): Promise<void> {
-    return this.enqueueWrite(async () => {
-      if (!this.account) return;
-      const account = update(this.account);
-      await writeAccount(this.services, account);
-      this.publishAccount(account);
-    });
-  }
-
-  private publishAccount(account: StoredAccount): void {
-    this.account = account;
-    this.state.setState({ profile: { ...account.serverProfile, ...account.pendingUpdate } });
+  private async requestRenewal(api: ApiClient): Promise<void> {
+    const { services } = this;
+    const session =
+      (await findSession(api, services, await readCredential(services))) ??
+      (await findSession(api, services, await readPendingCredential(services)));
+    if (session) await this.store.renewSession(session);
+    else this.state.setState({ authStatus: 'unknownCredential' });
   }
 }

@@ -1,8 +1,7 @@
 import type { Profile, ProfileUpdate } from '@/services/api';
-import { listKeys, STORAGE_KEY_PREFIX } from '@/services/keyValueStorage';
+import { STORAGE_KEY_PREFIX } from '@/services/keyValueStorage';
 import type { Services } from '@/services/Services';
 
-export const CREDENTIAL_KEY = 'credential';
 export const TOKEN_KEY = 'token';
 const ACCOUNT_KEY = `${STORAGE_KEY_PREFIX}account`;
 
@@ -12,6 +11,8 @@ export interface StoredAccount {
   /** Changes made on this phone that the server has not confirmed. */
   pendingUpdate: ProfileChanges;
   tokenIssuedAt: string;
+  /** Whether the user has a copy of the current recovery key. */
+  isKeySaved: boolean;
 }
 
 export type ProfileChanges = Partial<Pick<Profile, keyof ProfileUpdate>>;
@@ -28,10 +29,4 @@ export async function readAccount({ storage }: Services): Promise<StoredAccount 
 
 export function writeAccount({ storage }: Services, account: StoredAccount): Promise<void> {
   return storage.multiSet([[ACCOUNT_KEY, JSON.stringify(account)]]);
-}
-
-export async function clearDevice({ storage, secureStorage }: Services): Promise<void> {
-  await secureStorage.removeItem(CREDENTIAL_KEY);
-  await secureStorage.removeItem(TOKEN_KEY);
-  await storage.multiRemove(await listKeys(storage, STORAGE_KEY_PREFIX));
 }

@@ -1,0 +1,56 @@
+import {
+  type ApiClient,
+  type CredentialReplacement,
+  hasErrorCode,
+  type Session,
+  type SessionRequest,
+} from '@/services/api';
+import type { Services } from '@/services/Services';
+
+/** A session, and the credential that the server accepted for it. */
+export interface IssuedSession extends Session {
+  credential: string;
+}
+
+export async function requestSession(
+  api: ApiClient,
+  { clock }: Services,
+  request: Omit<SessionRequest, 'timeZone'>,
+): Promise<IssuedSession> {
+  const body: SessionRequest = { ...request, timeZone: clock.getTimeZone() };
+  const { data } = await api.post<Session>('/auth/session', body);
+  return { ...data, credential: request.credential };
+}
+
+/** Sends no `birthYear`, so it creates no account. Resolves to `null` for an unknown credential. */
+export async function findSession(
+  api: ApiClient,
+  services: Services,
+  credential: string | null,
+): Promise<IssuedSession | null> {
+  if (credential === null) return null;
+  try {
+    return await requestSession(api, services, { credential });
+  } catch (error) {
+    if (hasErrorCode(error, 'unknown_credential')) return null;
+    throw error;
+  }
+}
+
+export async function requestReplacement(
+  api: ApiClient,
+  credential: string,
+): Promise<IssuedSession> {
+  const body: CredentialReplacement = { credential };
+  const { data } = await api.put<Session>('/me/credential', body);
+  return { ...data, credential };
+}
+
+/** Also resolves when an earlier request, whose response was lost, deleted the account. */
+export async function requestDeletion(api: ApiClient): Promise<void> {
+  try {
+    await api.delete('/me');
+  } catch (error) {
+    if (!hasErrorCode(error, 'account_deleted')) throw error;
+  }
+}

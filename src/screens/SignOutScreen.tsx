@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { FeatureList } from '@/components/FeatureList';
+import { Hero } from '@/components/Hero';
+import { ListGroup } from '@/components/ListGroup';
+import { LinkRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ThemedText } from '@/components/ThemedText';
+import { useConfirm } from '@/contexts/DialogContext';
+import { useAuthStatus, useSession } from '@/features/account/SessionContext';
+import { useSignOutWarnings } from '@/features/account/useSignOutWarnings';
+import { useReauthentication } from '@/features/appLock/useReauthentication';
+import { useUserData } from '@/features/sync/UserDataContext';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+
+export function SignOutScreen(): ReactNode {
+  const navigation = useNavigation();
+  const session = useSession();
+  const userData = useUserData();
+  const confirm = useConfirm();
+  const reauthenticate = useReauthentication();
+  const hasKey = useAuthStatus() !== 'unknownCredential';
+  const warnings = useSignOutWarnings();
+  const hasWarnings = warnings.length > 0;
+
+  const signOut = useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Erase your journal from this phone?',
+      message: hasWarnings
+        ? 'Whatever is only on this phone will be gone for good.'
+        : 'You will need your recovery key to open it again.',
+      confirmLabel: 'Erase and sign out',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await reauthenticate())) await session.signOut(userData.close);
+  });
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Sign out" />}
+      footer={
+        <>
+          <ErrorBanner error={signOut.error} />
+          <Button
+            variant={hasWarnings ? 'danger' : 'primary'}
+            label={hasWarnings ? 'Sign out anyway' : 'Sign out of this phone'}
+            isLoading={signOut.isRunning}
+            onPress={signOut.run}
+          />
+        </>
+      }
+    >
+      {hasWarnings ? (
+        <>
+          <ThemedText role="heading" variant="subtitle">
+            Some things would be lost.
+          </ThemedText>
+          <ThemedText color="textSecondary">
+            Signing out erases everything Mossrose keeps on this phone.
+          </ThemedText>
+          <FeatureList items={warnings} />
+        </>
+      ) : (
+        <Hero
+          title="It’s all backed up."
+          message="Signing out erases your journal from this phone. Your recovery key brings it back."
+        />
+      )}
+      <ListGroup title="Before you go">
+        {hasKey && (
+          <LinkRow
+            icon="key"
+            label="See my recovery key"
+            onPress={() => navigation.navigate('RecoveryKey')}
+          />
+        )}
+        <LinkRow
+          icon="download"
+          label="Export a copy"
+          onPress={() => navigation.navigate('Export')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}
