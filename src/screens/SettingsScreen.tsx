@@ -27,6 +27,16 @@ export function SettingsScreen(): ReactNode {
       <ReminderSettings />
       <ListGroup title="Privacy">
         <AppLockRow />
+        <LinkRow
+          icon="key"
+          label="Recovery key"
+          onPress={() => navigation.navigate('RecoveryKey')}
+        />
+        <LinkRow
+          icon="download"
+          label="Export my journal"
+          onPress={() => navigation.navigate('Export')}
+        />
         <AiConsentRow />
       </ListGroup>
       <ListGroup title="You">
@@ -74,6 +84,15 @@ export function SettingsScreen(): ReactNode {
         <LegalRow icon="info" page="disclaimer" />
         <LegalRow icon="shield" page="privacy" />
         <LegalRow icon="file-text" page="terms" />
+      </ListGroup>
+      <ListGroup title="Account">
+        <LinkRow icon="log-out" label="Sign out" onPress={() => navigation.navigate('SignOut')} />
+        <LinkRow
+          icon="trash-2"
+          label="Delete my account"
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </ListGroup>
       <ThemedText variant="small" color="textTertiary" align="center">
         Mossrose {Constants.expoConfig?.version}

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
 import { ProgressState } from '@/components/ProgressState';
@@ -6,6 +7,7 @@ import { formatCount, formatNumber } from '@/utils/text';
 import type { ExportProgress } from './writeExport';
 
 export function ExportProgressView({ writtenFileCount, fileCount }: ExportProgress): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const isPreparing = fileCount === 0;
   return (
     <ProgressState

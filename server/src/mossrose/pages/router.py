@@ -4,10 +4,12 @@ from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
 from mossrose.core.dependencies import SettingsDep
+from mossrose.pages import deletion
 from mossrose.pages.rendering import LEGAL_DOCUMENTS, render_page
 from mossrose.pages.schemas import ContactDetails
 
 router = APIRouter(tags=["pages"])
+router.include_router(deletion.router)
 
 
 @router.get("/contact")
@@ -23,8 +25,3 @@ async def get_privacy_page(settings: SettingsDep) -> HTMLResponse:
 @router.get("/terms", include_in_schema=False)
 async def get_terms_page(settings: SettingsDep) -> HTMLResponse:
     return render_page(settings, "document.html", document=LEGAL_DOCUMENTS["terms"])
-
-
-@router.get("/delete-account", include_in_schema=False)
-async def get_deletion_page(settings: SettingsDep) -> HTMLResponse:
-    return render_page(settings, "deletion.html")

@@ -8,5 +8,12 @@
   <h2>In the app</h2>
   <p>Open Settings and delete your account there. On another phone, sign in with your recovery key first.</p>
   <h2>Without the app</h2>
-  <p>Send your request to <a href="mailto:{{ contact_email }}?subject=Delete%20my%20account">{{ contact_email }}</a>. Accounts have no email address, so you will need your recovery key to show which one is yours.</p>
+  <p>Accounts have no email address, so your recovery key shows which one is yours. A phone that still has the app keeps its own copy until you sign out there.</p>
+  <form id="request" class="card" method="post" action="#request">
+    <label for="recovery-key">Recovery key</label>
+    <input id="recovery-key" name="recovery_key" type="text" required autocomplete="off" autocapitalize="characters" spellcheck="false" />
+    <label><input name="is_confirmed" type="checkbox" required /> I understand that this can’t be undone.</label>
+    {% if error_message is defined %}<p class="error" role="alert">{{ error_message }}</p>{% endif %}
+    <button>Delete for good</button>
+  </form>
 {% endblock %}
