@@ -10,6 +10,9 @@ import {
 } from '../support/fixtures';
 import { openMap, serveFullMap } from '../support/map';
 
+// The tests share one map and receive each other's count events.
+test.describe.configure({ mode: 'default' });
+
 test.beforeEach(async ({ page }) => signIn(page, await createAccount()));
 
 test('map with hearts', async ({ page }) => {
