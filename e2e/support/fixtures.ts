@@ -19,25 +19,27 @@ export { expect };
 export interface TestAccount {
   id: string;
   credential: string;
+  apiUrl: string;
   /** Sends requests to the real server as this user. */
   api: APIRequestContext;
 }
 
-export async function openAccount(credential: string): Promise<TestAccount> {
-  const anonymousApi = await request.newContext({ baseURL: API_URL });
+export async function openAccount(credential: string, apiUrl = API_URL): Promise<TestAccount> {
+  const anonymousApi = await request.newContext({ baseURL: apiUrl });
   const response = await anonymousApi.post('/auth/session', {
     data: { credential, birthYear: 1996, timeZone: 'UTC' },
     failOnStatusCode: true,
   });
   const { token, user }: Session = await response.json();
   const extraHTTPHeaders = { Authorization: `Bearer ${token}` };
-  const api = await request.newContext({ baseURL: API_URL, extraHTTPHeaders });
-  return { id: user.id, credential, api };
+  const api = await request.newContext({ baseURL: apiUrl, extraHTTPHeaders });
+  return { id: user.id, credential, apiUrl, api };
 }
 
 /** Creates a new, onboarded account with AI consent. */
-export async function createAccount(profile: ProfileUpdate = {}) {
-  const account = await openAccount(Array.from({ length: 26 }, () => randomInt(10)).join(''));
+export async function createAccount(profile: ProfileUpdate = {}, apiUrl = API_URL) {
+  const credential = Array.from({ length: 26 }, () => randomInt(10)).join('');
+  const account = await openAccount(credential, apiUrl);
   await account.api.patch('/me', {
     data: { hasCompletedOnboarding: true, hasAiConsent: true, ...profile },
     failOnStatusCode: true,
@@ -55,15 +57,15 @@ export async function listServerChanges({ api }: TestAccount) {
   return page.items;
 }
 
-export async function openApp(page: Page) {
-  await page.addInitScript((apiUrl) => (globalThis.devApiUrl = apiUrl), API_URL);
+export async function openApp(page: Page, apiUrl = API_URL) {
+  await page.addInitScript((value) => (globalThis.devApiUrl = value), apiUrl);
   await page.goto('/');
   await page.waitForFunction(() => 'devControls' in globalThis);
 }
 
 /** Opens the app on Home, signed in to `account`. */
-export async function signIn(page: Page, { credential }: TestAccount) {
-  await openApp(page);
+export async function signIn(page: Page, { credential, apiUrl }: TestAccount) {
+  await openApp(page, apiUrl);
   await page.evaluate((value) => devControls.switchLogin(value), credential);
   await expect(page.getByTestId('strength-value')).toBeVisible();
 }
