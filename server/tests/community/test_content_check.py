@@ -17,6 +17,13 @@ REFUSED_TEXTS_BY_CODE = {
         "06.12.34.56.78",
         "\uff10\uff17\uff17\uff10\uff10900123",
         "text me:4155552671.",
+        "415/555/2671",
+        "415_555_2671",
+        "415 . 555 . 2671",
+        "(415) 550-1230",
+        "555 555 5555",
+        "4 1 5 5 5 5 2 6 7 1",
+        "four one five, five five five, two six seven one",
     ],
     "contains_email_address": [
         "jo@example.com",
@@ -24,6 +31,9 @@ REFUSED_TEXTS_BY_CODE = {
         "jo (at) example (dot) org",
         "jo at gmail dot com",
         "jo@gmail",
+        "jo @ gmail",
+        "jo(at)hotmail",
+        "jo at proton.me",
     ],
     "contains_link": [
         "https://example.test/a",
@@ -33,9 +43,23 @@ REFUSED_TEXTS_BY_CODE = {
         "example[.]net",
         "bit.ly/abc",
         "t.me/someone",
+        "gofund.me/abc",
+        "twitch.tv/jo",
+        "beacons.ai/jo",
+        "example dot com",
+        "example . com",
         "example.c\u200bom",
     ],
-    "contains_slur": ["you FAGGOT", "f4gg0ts", "what a rétard", "stupid_tranny"],
+    "contains_slur": [
+        "you FAGGOT",
+        "f4gg0ts",
+        "what a rétard",
+        "stupid_tranny",
+        "retarrrrd",
+        "f*ggot",
+        "such a f a g g o t",
+        "left me for a fag",
+    ],
 }
 
 ORDINARY_TEXTS = [
@@ -52,6 +76,12 @@ ORDINARY_TEXTS = [
     "1 000 000 reasons, 525,600 minutes",
     "I count 1 2 3 4 5 6 7 8 9 10 and breathe 4-7-8.",
     "I called 116 123 and then 988.",
+    "I said sorry 99999999999 times and I am 99.999999% sure.",
+    "Rent was 1250-1750. I went 150 145 140 135 lbs.",
+    "I keep seeing 11:11 and 111 222 333 444.",
+    "one two three four, one two three four, one two three four",
+    "5 4 3 2 1 5 4 3 2 1",
+    "I breathe 4-7-8, 4-7-8, 4-7-8.",
     "ok.so anyway",
     "It is over.it really is.to be honest...me too.love hurts",
     "It was fine.co-parenting is hard.come on",
@@ -62,7 +92,10 @@ ORDINARY_TEXTS = [
     "We saw raccoons in Pakistan and ate spicy food in Niger.",
     "They sniggered at my fire retardant pyjamas.",
     "A chink of light. They kept the Maine Coon.",
+    "A chink of hope, and chinks in their emotional armour.",
+    "I went out for a fag and deleted 5pics.",
     "This is fucking shit and they are a bastard.",
+    "What a f*****g c**t.",
 ]
 
 

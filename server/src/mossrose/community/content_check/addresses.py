@@ -2,28 +2,29 @@
 
 import re
 
-MAIL_PROVIDER = r"(?:gmail|hotmail|outlook|yahoo|icloud|protonmail)"
+MAIL_PROVIDER = r"(?:gmail|hotmail|outlook|yahoo|icloud|proton|protonmail)"
 BRACKETED_AT = r" ?[(\[]at[)\]] ?"
 BRACKETED_DOT = r" ?[(\[](?:dot|\.)[)\]] ?"
 DOT = rf"(?:\.|{BRACKETED_DOT})"
+SPACED_DOT = r"(?: dot | ?\. ?)"
 
-# Top-level domains that are also words (so, me, it, to, love) are absent, because people often
-# omit the space after a full stop.
 TOP_LEVEL_DOMAIN = (
-    r"(?:com|net|org|edu|gov|info|biz|xyz|app|dev|io|co|ly|gg|uk|de|fr|nl|ru|ca|au|eu)"
+    r"(?:com|net|org|edu|gov|info|biz|xyz|app|dev|blog|io|co|ly|gg|uk|de|fr|nl|ru|ca|au|eu)"
 )
-SHORT_LINK_HOST = r"(?:t\.me|wa\.me|m\.me|fb\.me|paypal\.me|youtu\.be|linktr\.ee|goo\.gl|amzn\.to)"
+# People often omit the space after a full stop, so these match only when a path follows.
+AMBIGUOUS_TOP_LEVEL_DOMAIN = r"(?:me|be|to|it|in|us|so|ee|gl|tv|ai|online|shop|site|link)"
 
 EMAIL_ADDRESS_PATTERN = re.compile(
     rf"\w(?:@|{BRACKETED_AT})[a-z][a-z0-9-]*{DOT}[a-z]{{2}}"
-    rf"|\w(?: at | ?@ ?){MAIL_PROVIDER}(?: dot | ?\. ?)com\b"
-    rf"|\w@{MAIL_PROVIDER}\b"
+    rf"|\w at {MAIL_PROVIDER}(?:{SPACED_DOT}com|\.me)\b"
+    rf"|\w(?: ?@ ?|{BRACKETED_AT}){MAIL_PROVIDER}\b"
 )
 LINK_PATTERN = re.compile(
     r"[a-z]://\w"
     r"|\bwww\.\w"
     rf"|[a-z0-9]{DOT}{TOP_LEVEL_DOMAIN}(?![\w-])"
-    rf"|\b{SHORT_LINK_HOST}/"
+    rf"|[a-z0-9]{DOT}{AMBIGUOUS_TOP_LEVEL_DOMAIN}/\S"
+    rf"|[a-z0-9](?<!\ba)(?<!\bthe){SPACED_DOT}com\b"
 )
 
 

@@ -1,23 +1,35 @@
 """Detects English slurs in normalized text. Only whole words match, and swearing does not."""
 
 import re
+from itertools import groupby
 
 SLURS = (
-    "beaner", "chink", "coon", "darkie", "dyke", "fag", "faggot", "gook", "gyppo", "jigaboo",
-    "kike", "ladyboy", "mongoloid", "nigga", "nigger", "paki", "pikey", "poofter", "raghead",
-    "retard", "retarded", "shemale", "spic", "towelhead", "trannie", "tranny", "wetback", "wog",
-    "zipperhead",
+    "beaner", "chink", "coon", "darkie", "dyke", "fag", "faggot", "faggy", "fagot", "gook", "gyppo",
+    "jigaboo", "kike", "ladyboy", "mongoloid", "nigga", "nigger", "paki", "pikey", "poofter",
+    "raghead", "retard", "retarded", "sandnigger", "shemale", "spic", "towelhead", "trannie",
+    "tranny", "wetback", "wog", "zipperhead",
 )  # fmt: skip
-SUBSTITUTES_BY_LETTER = {"a": "4@", "e": "3", "i": "1!", "o": "0", "s": "5$"}
+SUBSTITUTES_BY_LETTER = {"a": "4@", "e": "3", "i": "1!", "o": "0", "s": "$"}
 HARMLESS_PHRASE_PATTERN = re.compile(
-    r"chinks? (?:of \w*light|in \w+ (?:armou?r|curtains?|blinds?|wall))"
-    r"|maine coon|spic[ -](?:and|n|&)[ -]span|van dyke|offa.s dyke"
-    r"|fag (?:break|end|packet)|(?:pack|packet) of fags|(?:for|had|having|lit|smok\w+) a fag\b"
+    r"chinks? (?:of\b|in (?:\w+ ){1,3}(?:armou?r|curtain|blind|wall|door|heart))"
+    r"|maine[ -]coon|coon hound|spic[ -](?:and|n|&)[ -]span|(?:van|offa.s|devil.s|along the) dyke"
+    r"|fag (?:break|end|packet)|(?:pack|packet|out) of fags"
+    r"|(?:(?:out|outside|went) for|had|having|need|lit|smok\w+) a fag\b"
 )
 
 
+def build_letter_pattern(letter: str, count: int) -> str:
+    pattern = f"[{letter}{SUBSTITUTES_BY_LETTER.get(letter, '')}]{{{count},}}+"
+    # An asterisk replaces exactly one vowel, so that masked swearing (f*****g) does not match.
+    return rf"(?:{pattern}|\*{{{count}}})" if letter in "aeiou" else pattern
+
+
 def build_word_pattern(word: str) -> str:
-    return "".join(f"[{letter}{SUBSTITUTES_BY_LETTER.get(letter, '')}]" for letter in word)
+    """Match `word` with repeated or substituted letters, or with a separator between letters."""
+    letter_patterns = (
+        build_letter_pattern(letter, len(list(run))) for letter, run in groupby(word)
+    )
+    return f"{''.join(letter_patterns)}|{'[-. ]'.join(word)}"
 
 
 SLUR_PATTERN = re.compile(
