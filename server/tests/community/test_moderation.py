@@ -111,6 +111,14 @@ async def test_author_can_post_after_the_suspension_is_lifted(author, moderator,
     assert (await post_story(author)).status_code == 200
 
 
+async def test_restoring_a_story_lifts_its_suspension(author, moderator, story_id):
+    await apply_action(moderator, story_id, "suspend-author")
+
+    await apply_action(moderator, story_id, "restore")
+
+    assert (await post_story(author)).status_code == 200
+
+
 async def test_lifting_one_of_two_suspensions_keeps_the_other(author, moderator, story_id):
     for suspended_id in (await create_story(author), story_id):
         await apply_action(moderator, suspended_id, "suspend-author")

@@ -29,7 +29,10 @@ async def hide_story(session: AsyncSession, *, moderator: User, story_id: UUID) 
 
 
 async def restore_story(session: AsyncSession, *, moderator: User, story_id: UUID) -> None:
-    """Make the story visible and dismiss its reports, so that only new reporters count."""
+    """Make the story visible and dismiss its reports, so that only new reporters count.
+
+    A suspension for this story is lifted, because the story leaves the lists that offer that.
+    """
     story = await record_action(session, ActionKind.RESTORE, moderator=moderator, story_id=story_id)
     story.state = StoryState.VISIBLE
     story.queued_at = None
@@ -38,6 +41,10 @@ async def restore_story(session: AsyncSession, *, moderator: User, story_id: UUI
         .where(col(Report.story_id) == story_id, col(Report.dismissed_at).is_(None))
         .values(dismissed_at=get_current_time())
     )
+    if story.has_author_suspension:
+        await set_author_suspension(
+            session, moderator=moderator, story_id=story_id, is_suspended=False
+        )
 
 
 async def set_author_suspension(
