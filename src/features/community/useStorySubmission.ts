@@ -10,16 +10,24 @@ import { useSession } from '@/features/account/SessionContext';
 import type { SessionManager } from '@/features/account/SessionManager';
 import { useRiskCheck } from '@/features/safety/useRiskCheck';
 import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
-import { type FeedStory, hasErrorCode } from '@/services/api';
+import { type FeedStory, hasErrorCode, type StoryRequest } from '@/services/api';
 import { cleanText } from '@/utils/text';
 
 import { insertFeedStory } from './feedCache';
 import { createEmptyDraft, type StoryDraft } from './useStoryDraft';
 
 async function postStory(session: SessionManager, draft: StoryDraft): Promise<FeedStory> {
+  const previewedName = session.state.getState().profile?.displayName;
   // The accepted rules and the display name may not have reached the server yet.
   await session.refreshProfile();
-  const request = { ...draft, title: cleanText(draft.title), body: cleanText(draft.body) };
+  // The server has another name if it refused this one, or if a second phone changed it.
+  const isNameConfirmed = session.state.getState().profile?.displayName === previewedName;
+  const request: StoryRequest = {
+    id: draft.id,
+    title: cleanText(draft.title),
+    body: cleanText(draft.body),
+    showName: draft.showName && isNameConfirmed,
+  };
   return (await session.api.post<FeedStory>('/stories', request)).data;
 }
 

@@ -59,6 +59,25 @@ test('a story is anonymous by default', async () => {
   expect(listPosts(app)).toMatchObject([{ title: 'Coffee', body: BODY, showName: false }]);
 });
 
+test('a story has the name when its author chooses to show it', async () => {
+  const app = await writeStory();
+  await pressControl(/Show my name/, 'switch');
+
+  await submitStory();
+
+  expect(listPosts(app)).toMatchObject([{ showName: true }]);
+});
+
+test('a story is anonymous when the server has another name than the form showed', async () => {
+  const app = await writeStory();
+  app.api.profile.displayName = 'Joanna Smith';
+  await pressControl(/Show my name/, 'switch');
+
+  await submitStory();
+
+  expect(listPosts(app)).toMatchObject([{ showName: false }]);
+});
+
 test('a shared story is in the feed and leaves no draft', async () => {
   await writeStory();
 

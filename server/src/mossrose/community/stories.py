@@ -22,6 +22,12 @@ from mossrose.core.errors import NotFoundError
 from mossrose.quotas.service import DailyQuota, reserve_quota
 
 STORY_QUOTA = DailyQuota(kind="story", limit=3)
+ANONYMOUS_NAME = "anonymous"
+
+
+def get_public_name(author: User) -> str | None:
+    """Return None for the name "Anonymous", whose stories a block must not link to named ones."""
+    return None if (author.display_name or "").casefold() == ANONYMOUS_NAME else author.display_name
 
 
 def check_new_story(story: Story, *, author: User) -> None:
@@ -50,7 +56,7 @@ async def create_story(
     story = Story(
         id=request.id,
         author_id=author.id,
-        author_name=author.display_name if request.show_name else None,
+        author_name=get_public_name(author) if request.show_name else None,
         title=request.title,
         body=request.body,
     )
