@@ -5,6 +5,7 @@ import {
   openFeed,
   openModeration,
   openSettingsRow,
+  postPageOfStories,
   postStory,
 } from './support/community';
 import {
@@ -133,9 +134,22 @@ test('a story posted while offline arrives after reconnecting', async ({ page })
   await expect(page.getByLabel('1 new story')).toBeVisible();
 });
 
+test('a reconnect after a full page of new stories keeps what is being read', async ({ page }) => {
+  await postPageOfStories();
+  const card = findStoryCard(page, await postStory(await createAuthor()));
+  await openFeed(page);
+  await updateDevSettings(page, { network: 'offline' });
+  await postPageOfStories();
+
+  await updateDevSettings(page, { network: 'online' });
+
+  await expect(page.getByLabel(/\d+ new stories/)).toBeVisible();
+  await expect(card).toBeInViewport();
+});
+
 test('scrolling loads the next page', async ({ page }) => {
   const oldestStory = await postStory(await createAuthor());
-  await Promise.all(Array.from({ length: 20 }, async () => postStory(await createAuthor())));
+  await postPageOfStories();
   await openFeed(page);
 
   await page.mouse.move(200, 400);

@@ -13,6 +13,8 @@ import {
   type TestAccount,
 } from './fixtures';
 
+const PAGE_SIZE = 20;
+
 export function createAuthor() {
   return createAccount({ displayName: 'Alex', hasAcceptedCommunityRules: true });
 }
@@ -25,6 +27,10 @@ export async function postStory({ api }: TestAccount, story: Partial<StoryReques
     failOnStatusCode: true,
   });
   return (await response.json()) as FeedStory;
+}
+
+export async function postPageOfStories() {
+  await Promise.all(Array.from({ length: PAGE_SIZE }, async () => postStory(await createAuthor())));
 }
 
 export async function addReports({ id }: FeedStory, reportCount: number) {

@@ -6,11 +6,19 @@ from uuid import uuid4
 import pytest
 
 from mossrose.community.enums import ReportReason, StoryState
+from mossrose.community.feed import MAX_REFRESHED_STORY_COUNT
 from mossrose.community.models import Report, Story
 from mossrose.community.pagination import PAGE_SIZE
 from mossrose.core.clock import get_current_time
 from tests.support.clients import get_error
-from tests.support.stories import block_author, create_story, list_ids, list_items, report_story
+from tests.support.stories import (
+    block_author,
+    create_story,
+    list_ids,
+    list_items,
+    post_story,
+    report_story,
+)
 
 
 async def insert_stories(resources, author, count, **columns):
@@ -38,6 +46,40 @@ async def test_pages_list_every_story_once_newest_first(resources, author, path)
     expected_ids = await insert_stories(resources, author, 2 * PAGE_SIZE + 1)
 
     assert await list_ids(author, path) == expected_ids
+
+
+async def get_feed_page(user, **params):
+    return (await user.client.get("/stories", params=params)).raise_for_status().json()
+
+
+async def test_refreshed_first_page_gains_new_stories_and_keeps_its_end(resources, author):
+    await insert_stories(resources, author, PAGE_SIZE + 1)
+    page = await get_feed_page(author)
+    new_story = (await post_story(author)).json()
+
+    refreshed_page = await get_feed_page(author, until=page["nextCursor"])
+
+    assert refreshed_page == page | {"items": [new_story, *page["items"]]}
+
+
+async def test_refresh_past_the_limit_returns_a_regular_first_page(resources, author, time_machine):
+    await insert_stories(resources, author, PAGE_SIZE + 1)
+    page = await get_feed_page(author)
+    time_machine.move_to(get_current_time() + timedelta(days=1))
+    await insert_stories(resources, author, MAX_REFRESHED_STORY_COUNT)
+
+    assert await get_feed_page(author, until=page["nextCursor"]) == await get_feed_page(author)
+
+
+async def test_refresh_of_an_emptied_page_returns_older_stories(resources, author, user):
+    story_ids = await insert_stories(resources, author, PAGE_SIZE + 1)
+    page = await get_feed_page(user)
+    for story_id in story_ids[:PAGE_SIZE]:
+        await author.client.delete(f"/stories/{story_id}")
+
+    refreshed_page = await get_feed_page(user, until=page["nextCursor"])
+
+    assert [story["id"] for story in refreshed_page["items"]] == story_ids[PAGE_SIZE:]
 
 
 async def test_queue_pages_list_every_story_once(resources, author, user, moderator):
@@ -73,6 +115,17 @@ async def test_block_hides_named_or_anonymous_stories_never_both(
     blocked_id = await create_story(author, showName=is_blocked_story_named)
     await create_story(author, showName=is_blocked_story_named)
     expected_id = await create_story(author, showName=not is_blocked_story_named)
+
+    await block_author(user, blocked_id)
+
+    assert await list_ids(user) == [expected_id]
+
+
+async def test_block_does_not_link_a_story_named_anonymous_to_a_later_name(author, user):
+    await author.client.patch("/me", json={"displayName": "ANONYMOUS"})
+    blocked_id = await create_story(author, showName=True)
+    await author.client.patch("/me", json={"displayName": "Jo"})
+    expected_id = await create_story(author, showName=True)
 
     await block_author(user, blocked_id)
 

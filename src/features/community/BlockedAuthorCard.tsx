@@ -10,7 +10,7 @@ import type { BlockedAuthor } from '@/services/api';
 
 import { ANONYMOUS_NAME } from './labels';
 import { removeCachedItem } from './pagedQuery';
-import { useErrorToast } from './storyErrors';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 export function BlockedAuthorCard({ block }: { block: BlockedAuthor }): ReactNode {
   const api = useApi();

@@ -10,7 +10,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing, useTheme } from '@/theme';
 
 import type { PagedQuery } from './pagedQuery';
-import { useErrorToast } from './storyErrors';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 const MESSAGE_HEIGHT_RATIO = 0.62;
 

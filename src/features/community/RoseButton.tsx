@@ -11,7 +11,7 @@ import { formatCount, formatNumber } from '@/utils/text';
 
 import { raiseRoseCount, updateFeedStory } from './feedCache';
 import { ReactionButton } from './ReactionButton';
-import { useErrorToast } from './storyErrors';
+import { useStoryErrorToast } from './storyErrors';
 
 const ROSE_SIZE_PT = 20;
 const BLOOM_ROTATION_DEG = 120;
@@ -20,7 +20,7 @@ const BLOOM_SPRING = { mass: 1, stiffness: 180, damping: 9 };
 export function RoseButton({ story }: { story: FeedStory }): ReactNode {
   const api = useApi();
   const queryClient = useQueryClient();
-  const showErrorToast = useErrorToast();
+  const showErrorToast = useStoryErrorToast();
   const bloomProgress = useSharedValue(1);
   const bloomStyle = useAnimatedStyle(() => ({
     transform: [

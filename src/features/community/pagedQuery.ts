@@ -31,12 +31,22 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
+/**
+ * A refetch loads as many pages as before. `until` keeps the end of the feed's first page, so that
+ * new stories do not push those being read off the last page.
+ */
+function getFirstPageParams(queryClient: QueryClient, path: PagedPath): { until?: string } {
+  if (path !== '/stories') return {};
+  const cachedData = queryClient.getQueryData<InfiniteData<Page<FeedStory>>>([path]);
+  return { until: cachedData?.pages[0]?.nextCursor ?? undefined };
+}
+
 export function usePagedQuery<Path extends PagedPath>(path: Path): PagedQuery<ItemByPath[Path]> {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: [path],
-    queryFn: async ({ pageParam }) => {
-      const params = { cursor: pageParam || undefined };
+    queryFn: async ({ client, pageParam }) => {
+      const params = pageParam ? { cursor: pageParam } : getFirstPageParams(client, path);
       return (await api.get<Page<ItemByPath[Path]>>(path, { params })).data;
     },
     initialPageParam: '',

@@ -1,5 +1,4 @@
-import { useToast } from '@/contexts/ToastContext';
-import { describeError } from '@/services/api';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 /** The explanations of the server's content check, for stories and display names. */
 export const CONTENT_ERROR_MESSAGES: Partial<Record<string, string>> = {
@@ -22,7 +21,6 @@ export const STORY_ERROR_MESSAGES = {
     'An earlier version of this was shared after all. Share again to post this one too.',
 };
 
-export function useErrorToast(): (error: unknown) => void {
-  const showToast = useToast();
-  return (error) => showToast(describeError(error, STORY_ERROR_MESSAGES), 'danger');
+export function useStoryErrorToast(): (error: unknown) => void {
+  return useErrorToast(STORY_ERROR_MESSAGES);
 }

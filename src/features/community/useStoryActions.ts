@@ -6,7 +6,7 @@ import { useApi } from '@/features/account/SessionContext';
 import type { FeedStory } from '@/services/api';
 
 import { removeCachedItem } from './pagedQuery';
-import { useErrorToast } from './storyErrors';
+import { useStoryErrorToast } from './storyErrors';
 
 /** Each action asks first and reports its outcome in a toast, so it can outlive its screen. */
 interface StoryActions {
@@ -19,7 +19,7 @@ export function useStoryActions(): StoryActions {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showToast = useToast();
-  const showErrorToast = useErrorToast();
+  const showErrorToast = useStoryErrorToast();
 
   async function deleteStory(storyId: string): Promise<void> {
     const isConfirmed = await confirm({

@@ -26,7 +26,8 @@ export function ModerationCard({ story }: { story: ModerationStory }): ReactNode
   async function suspendAuthor(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Suspend this author?',
-      message: 'They won’t be able to share stories. Their journal is not affected.',
+      message:
+        'They won’t be able to share until you lift this or restore the story. Their journal is not affected.',
       confirmLabel: 'Suspend',
       cancelLabel: 'Not now',
       isDestructive: true,

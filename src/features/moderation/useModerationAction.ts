@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 
 import { useToast } from '@/contexts/ToastContext';
 import { useApi } from '@/features/account/SessionContext';
-import { useErrorToast } from '@/features/community/storyErrors';
+import { useStoryErrorToast } from '@/features/community/storyErrors';
 
 const CONFIRMATION_BY_ACTION = {
   hide: 'The story is hidden.',
@@ -25,7 +25,7 @@ export function useModerationAction(
   return useMutation({
     mutationFn: (action: ModerationAction) => api.post(`/moderation/stories/${storyId}/${action}`),
     onSuccess: (_response, action) => showToast(CONFIRMATION_BY_ACTION[action]),
-    onError: useErrorToast(),
+    onError: useStoryErrorToast(),
     onSettled: () =>
       Promise.all(
         AFFECTED_PATHS.map((path) => queryClient.invalidateQueries({ queryKey: [path] })),

@@ -106,6 +106,18 @@ test('a reconnect refetches, and missed stories wait behind the pill', async () 
   expect(await screen.findByLabelText('1 new story')).toBeOnTheScreen();
 });
 
+test('a reconnect refetches the first page up to its previous end', async () => {
+  const app = await openCommunity([STORY]);
+  app.api.routes['GET /stories'] = ({ params }) =>
+    params.cursor ? { items: [], nextCursor: null } : { items: [STORY], nextCursor: 'end' };
+  await emitEvent(app, { type: 'ready' });
+
+  await emitEvent(app, { type: 'ready' });
+
+  const sentParams = app.api.listRequests('GET /stories').map(({ params }) => params);
+  expect(sentParams).toContainEqual({ until: 'end' });
+});
+
 test('the socket closes in the background and reconnects on foreground', async () => {
   const { services } = await openCommunity([STORY]);
 

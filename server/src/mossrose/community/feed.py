@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, exists, func, literal_column, select
+from sqlalchemy import Executable, Uuid, bindparam, exists, func, literal_column, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,6 +17,8 @@ from mossrose.community.pagination import (
     parse_cursor,
 )
 from mossrose.community.schemas import CarePhraseCount, FeedPage, FeedStory, OwnStory, OwnStoryPage
+
+MAX_REFRESHED_STORY_COUNT = 200
 
 USER_ID = bindparam("user_id", type_=Uuid())
 
@@ -41,7 +43,6 @@ STORY_PAGE_QUERY = (
         col(Story.created_at),
         select(func.count()).where(IS_STORY_ROSE).label("rose_count"),
     )
-    .where(build_page_filter(Story))
     .order_by(*build_page_order(Story))
     # With a bound limit, PostgreSQL would plan the prepared statement again on each execution.
     .limit(literal_column(str(FETCH_LIMIT)))
@@ -61,18 +62,38 @@ FEED_QUERY = STORY_PAGE_QUERY.add_columns(
     .where(IS_STORY_CARE, col(CareMessage.from_user_id) == USER_ID)
     .label("sent_care_phrase_id"),
 ).where(col(Story.state) == StoryState.VISIBLE, ~IS_REPORTED_BY_USER, ~IS_BLOCKED_BY_USER)
+FEED_PAGE_QUERY = FEED_QUERY.where(build_page_filter(Story))
+FEED_REFRESH_QUERY = FEED_QUERY.where(~build_page_filter(Story)).limit(
+    MAX_REFRESHED_STORY_COUNT + 1
+)
 
 OWN_STORIES_QUERY = STORY_PAGE_QUERY.add_columns(col(Story.state)).where(
-    col(Story.author_id) == USER_ID, col(Story.deleted_at).is_(None)
+    build_page_filter(Story), col(Story.author_id) == USER_ID, col(Story.deleted_at).is_(None)
 )
 
 
-async def get_feed_page(session: AsyncSession, *, user_id: UUID, cursor: str | None) -> FeedPage:
+async def list_feed_stories(
+    session: AsyncSession, query: Executable, *, user_id: UUID, cursor: str | None
+) -> list[FeedStory]:
     connection = await session.connection()
-    rows = await connection.execute(FEED_QUERY, {"user_id": user_id, **parse_cursor(cursor)})
+    rows = await connection.execute(query, {"user_id": user_id, **parse_cursor(cursor)})
     field_names = list(rows.keys())
-    stories = [FeedStory(**dict(zip(field_names, row, strict=True))) for row in rows.all()]
+    return [FeedStory(**dict(zip(field_names, row, strict=True))) for row in rows.all()]
+
+
+async def get_feed_page(session: AsyncSession, *, user_id: UUID, cursor: str | None) -> FeedPage:
+    stories = await list_feed_stories(session, FEED_PAGE_QUERY, user_id=user_id, cursor=cursor)
     return FeedPage(items=stories[:PAGE_SIZE], next_cursor=build_next_cursor(stories))
+
+
+async def refresh_first_page(session: AsyncSession, *, user_id: UUID, end_cursor: str) -> FeedPage:
+    """Return all stories up to `end_cursor`, or a regular first page if none or too many remain."""
+    stories = await list_feed_stories(
+        session, FEED_REFRESH_QUERY, user_id=user_id, cursor=end_cursor
+    )
+    if 0 < len(stories) <= MAX_REFRESHED_STORY_COUNT:
+        return FeedPage(items=stories, next_cursor=end_cursor)
+    return await get_feed_page(session, user_id=user_id, cursor=None)
 
 
 async def get_own_story_page(

@@ -28,9 +28,18 @@ router = APIRouter(tags=["community"])
 
 @router.get("/stories")
 async def list_stories(
-    user: CurrentUser, session: SessionDep, cursor: CursorParameter = None
+    user: CurrentUser,
+    session: SessionDep,
+    cursor: CursorParameter = None,
+    until: CursorParameter = None,
 ) -> FeedPage:
-    """List visible stories, newest first, without those that the caller reported or blocked."""
+    """List visible stories, newest first, without those that the caller reported or blocked.
+
+    To refresh the first page, pass its `nextCursor` as `until` and omit `cursor`. The page then
+    ends where it did, so new stories displace none that the caller has loaded.
+    """
+    if until and not cursor:
+        return await feed.refresh_first_page(session, user_id=user.id, end_cursor=until)
     return await feed.get_feed_page(session, user_id=user.id, cursor=cursor)
 
 
