@@ -17,10 +17,18 @@ from tests.support.media import (
 )
 from tests.support.records import list_records
 
+# An EXIF tag id and its value type. GPSLatitudeRef must be a string.
+RATIONAL_LATITUDE_TAG = b"\x00\x02\x00\x05"
+RATIONAL_LATITUDE_REF_TAG = b"\x00\x01\x00\x05"
+
 INVALID_FILES = {
     "text-named-jpg": ("photo", lambda: b"not an image"),
     "empty-photo": ("photo", lambda: b""),
     "truncated-jpeg": ("photo", lambda: create_phone_jpeg()[:-40]),
+    "malformed-exif": (
+        "photo",
+        lambda: create_phone_jpeg().replace(RATIONAL_LATITUDE_TAG, RATIONAL_LATITUDE_REF_TAG),
+    ),
     "gif": ("photo", lambda: encode_image(Image.new("P", (8, 8)), "GIF")),
     "too-many-pixels": ("photo", lambda: encode_image(Image.new("1", (6000, 6000)), "PNG")),
     "audio-as-photo": ("photo", encode_audio),

@@ -1,5 +1,6 @@
 """Validates a photo and removes its metadata."""
 
+import struct
 from io import BytesIO
 
 from PIL import Image, ImageOps
@@ -10,6 +11,8 @@ from mossrose.media.errors import InvalidMediaError
 ACCEPTED_FORMATS = ("JPEG", "PNG")
 MAX_PIXEL_COUNT = 25_000_000
 JPEG_QUALITY = 88
+# Pillow raises the last three for malformed EXIF data.
+DECODING_ERRORS = (OSError, SyntaxError, ValueError, LookupError, TypeError, struct.error)
 PIXEL_LIMIT_MESSAGE = f"file: the image exceeds {MAX_PIXEL_COUNT} pixels"
 
 
@@ -32,6 +35,6 @@ def sanitize_photo(content: bytes) -> ValidatedFile:
         # Pillow would copy the comment from `info`.
         image.info.clear()
         image.save(output, "JPEG", quality=JPEG_QUALITY)
-    except (OSError, SyntaxError, ValueError) as error:
+    except DECODING_ERRORS as error:
         raise InvalidMediaError("file: must be a complete JPEG or PNG image") from error
     return ValidatedFile(content=output.getvalue(), content_type="image/jpeg")
