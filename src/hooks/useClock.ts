@@ -2,7 +2,8 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { type LocalDate, toLocalDate } from '@/utils/dates';
+import { getCurrentHour, getToday } from '@/services/clock';
+import { type DayPeriod, type LocalDate, toDayPeriod } from '@/utils/dates';
 
 const TICK_INTERVAL_MS = 30_000;
 
@@ -24,5 +25,11 @@ export function useClockValue<Value extends string | number>(
 }
 
 export function useToday(): LocalDate {
-  return useClockValue(toLocalDate);
+  const { clock } = useServices();
+  return useClockValue(() => getToday(clock));
+}
+
+export function useDayPeriod(): DayPeriod {
+  const { clock } = useServices();
+  return useClockValue(() => toDayPeriod(getCurrentHour(clock)));
 }

@@ -12,6 +12,7 @@ import { CountryStep } from '@/features/onboarding/CountryStep';
 import { NameStep } from '@/features/onboarding/NameStep';
 import { ReminderStep } from '@/features/reminders/ReminderStep';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 const STEPS = [NameStep, CountryStep, ReminderStep, AiConsentStep];
 
@@ -29,15 +30,17 @@ export function OnboardingScreen(): ReactNode {
     }
   });
 
+  function showPreviousStep(): void {
+    setStepIndex(stepIndex - 1);
+  }
+
+  useHardwareBack(showPreviousStep, stepIndex > 0);
+
   const header = (
     <>
       <Row gap="md">
         {stepIndex > 0 && (
-          <IconButton
-            icon="chevron-left"
-            accessibilityLabel="Back"
-            onPress={() => setStepIndex(stepIndex - 1)}
-          />
+          <IconButton icon="chevron-left" accessibilityLabel="Back" onPress={showPreviousStep} />
         )}
         <Column fill>
           <StepProgress

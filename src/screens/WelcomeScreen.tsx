@@ -49,6 +49,8 @@ export function WelcomeScreen(): ReactNode {
             labelPosition="inside"
             placeholder="YYYY"
             inputMode="numeric"
+            // The iOS number pad has no return key. This adds a Done button above it.
+            returnKeyType="done"
             onSubmitEditing={() => void submitBirthYear()}
             style={styles.year}
           />

@@ -6,7 +6,7 @@ export type LocalDate = string;
 
 const UTC_DAY_MS = 86_400_000;
 
-/** The calendar date of `instant` in the phone's current time zone. */
+/** The calendar date of `instant` in the time zone at launch. For today's date, use `getToday`. */
 export function toLocalDate(instant: Date): LocalDate {
   return format(instant, 'yyyy-MM-dd');
 }
@@ -33,7 +33,7 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate, pattern?: 
   return formatDate(date, pattern ?? (isSameYear ? 'd MMMM' : 'd MMMM yyyy'));
 }
 
-/** "1:52 am", in the phone's current time zone. */
+/** "1:52 am", in the time zone at launch. */
 export function formatTime(instant: Date | string): string {
   return format(instant, 'h:mm aaa');
 }
@@ -41,7 +41,10 @@ export function formatTime(instant: Date | string): string {
 export type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
 
 export function getDayPeriod(instant: Date): DayPeriod {
-  const hour = instant.getHours();
+  return toDayPeriod(instant.getHours());
+}
+
+export function toDayPeriod(hour: number): DayPeriod {
   if (hour < 5) return 'night';
   if (hour < 12) return 'morning';
   return hour < 17 ? 'afternoon' : 'evening';

@@ -3,23 +3,33 @@ import type { LocalDate } from './dates';
 // No time zone changes its offset twice within this span.
 const OFFSET_SAMPLE_DISTANCE_MS = 24 * 60 * 60 * 1000;
 
+const WALL_CLOCK_FORMAT: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  hour12: false,
+};
+
 /**
- * Converts between instants and a named time zone's calendar. `Date` cannot do this after a flight,
- * because Hermes caches the phone's time zone until the app restarts.
+ * Converts between instants and the calendar of the phone's current time zone. `Date` cannot do
+ * this after a flight, because Hermes caches the time zone until the app restarts.
  */
 export class TimeZoneConverter {
   private readonly formatter: Intl.DateTimeFormat;
 
   constructor(timeZone: string) {
-    this.formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      hour12: false,
-    });
+    try {
+      this.formatter = new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FORMAT, timeZone });
+    } catch {
+      // Hermes rejects some names that phones report. Without a name it uses the system's zone.
+      this.formatter = new Intl.DateTimeFormat('en-US', WALL_CLOCK_FORMAT);
+    }
+  }
+
+  getHour(instantMs: number): number {
+    return new Date(this.getWallClockMs(instantMs)).getUTCHours();
   }
 
   getLocalDate(instantMs: number): LocalDate {

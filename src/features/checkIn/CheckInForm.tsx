@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { playLightHaptic } from '@/animations/haptics';
 import { Button } from '@/components/Button';
@@ -16,11 +17,12 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useRiskCheck } from '@/features/safety/useRiskCheck';
 import { useUserData } from '@/features/sync/UserDataContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useClockValue } from '@/hooks/useClock';
+import { useDayPeriod } from '@/hooks/useClock';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { API_LIMITS, type Emotion } from '@/services/api';
+import { getToday } from '@/services/clock';
 import { spacing } from '@/theme';
-import { type DayPeriod, getDayPeriod, toLocalDate } from '@/utils/dates';
+import type { DayPeriod } from '@/utils/dates';
 import { cleanText } from '@/utils/text';
 
 import { MoodPicker } from './MoodPicker';
@@ -42,31 +44,31 @@ export function CheckInForm({ onSaved }: { onSaved: () => void }): ReactNode {
   const { records } = useUserData();
   const { clock } = useServices();
   const checkRisk = useRiskCheck();
-  const periodLabel = PERIOD_LABELS[useClockValue(getDayPeriod)];
+  const periodLabel = PERIOD_LABELS[useDayPeriod()];
   const { control, handleSubmit, getValues } = useForm<CheckInValues>({
     defaultValues: { tags: [], note: '' },
   });
   useDiscardConfirmation(() => cleanText(getValues('note')) !== '');
 
-  const save = useAsyncAction(
-    handleSubmit(async ({ mood, tags, note }) => {
-      const now = clock.getNow();
-      await records.saveRecord({
-        type: 'checkIn',
-        data: {
-          id: randomUUID(),
-          mood,
-          tags,
-          note: cleanText(note) || null,
-          localDate: toLocalDate(now),
-          createdAt: now.toISOString(),
-        },
-      });
-      playLightHaptic();
-      onSaved();
-      checkRisk({ text: note, savedMessage: 'Your check-in is saved' });
-    }),
-  );
+  async function saveCheckIn({ mood, tags, note }: CheckInValues): Promise<void> {
+    await records.saveRecord({
+      type: 'checkIn',
+      data: {
+        id: randomUUID(),
+        mood,
+        tags,
+        note: cleanText(note) || null,
+        localDate: getToday(clock),
+        createdAt: clock.getNow().toISOString(),
+      },
+    });
+    playLightHaptic();
+    onSaved();
+    checkRisk({ text: note, savedMessage: 'Your check-in is saved' });
+  }
+
+  // The mood and tag errors are out of view while the keyboard is open.
+  const save = useAsyncAction(handleSubmit(saveCheckIn, () => Keyboard.dismiss()));
 
   return (
     <Screen
