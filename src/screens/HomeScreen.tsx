@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { Entrance } from '@/animations/Entrance';
 import { Row } from '@/components/Flex';
 import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
+import { RestoreProgress } from '@/features/account/RestoreProgress';
+import { SaveKeyCard } from '@/features/account/SaveKeyCard';
 import { FirstEntryCard } from '@/features/home/FirstEntryCard';
 import { FirstVisitCards } from '@/features/home/FirstVisitCards';
 import { HomeHeader } from '@/features/home/HomeHeader';
@@ -21,7 +22,7 @@ import { spacing } from '@/theme';
 export function HomeScreen(): ReactNode {
   const hasActivity = useActiveDates().length > 0;
   const hasEntries = useRecords('entry').size > 0;
-  const isLoading = useIsRestoring() && !hasActivity;
+  const isLoading = useIsRestoring();
 
   return (
     <Screen
@@ -33,12 +34,13 @@ export function HomeScreen(): ReactNode {
       }
     >
       {isLoading ? (
-        <Skeleton accessibilityLabel="Opening your journal" />
+        <RestoreProgress />
       ) : (
         <Entrance style={{ gap: spacing.sm }}>
           {hasActivity ? (
             <>
               <StrengthCard />
+              <SaveKeyCard />
               {!hasEntries && <FirstEntryCard />}
               <StonePreviewCard />
             </>
