@@ -15,7 +15,7 @@ import { createSubscriber, setEntitlement } from './support/subscription';
 const OVERTHINKING_ENTRIES = [
   'I was replaying our messages all night.',
   'Lay there REREADING her texts until the sun came up',
-  'can’t stop thinking about that last call,  what did he mean',
+  'No sleep,  just going through our chat all night',
 ];
 
 test('acceptance 6: the locked card opens the Paywall', async ({ page }) => {

@@ -21,7 +21,8 @@ export async function runCheckout(
       (await submitEntitlement(dependencies, entitlement, { isRestore: method === 'restore' }));
     return isSubscriber ? null : 'noSubscription';
   } catch (error) {
-    if (error instanceof BillingError) return error.code;
+    // `getEntitlement` confirms a paid purchase, so its failure must not offer Subscribe again.
+    if (error instanceof BillingError && method !== 'getEntitlement') return error.code;
     if (hasErrorCode(error, 'purchase_in_use')) return 'purchaseInUse';
     return hasErrorCode(error, 'invalid_proof') ? 'invalidProof' : 'unconfirmed';
   }

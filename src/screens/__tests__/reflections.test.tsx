@@ -4,6 +4,7 @@ import { FINDING_EXPLANATIONS } from '@/features/reflections/findings';
 import type { RecordData } from '@/features/sync/records';
 import type { Profile } from '@/services/api';
 import { StandInError } from '@test/api';
+import { changeAppState } from '@test/appState';
 import { buildCheckIn, buildEntry } from '@test/records';
 import { addReflectionRoute, buildReflection } from '@test/reflections';
 import { openScreen, pressControl, renderApp } from '@test/renderApp';
@@ -41,6 +42,11 @@ async function openEntry({ profile, changes, hasReflection = false }: EntryOptio
   return { ...app, route, failNextRequest };
 }
 
+async function reopenEntry() {
+  await pressControl('Back');
+  await openScreen('EntryDetail', { entryId: ENTRY.data.id });
+}
+
 describe('requesting a reflection', () => {
   it('shows the reflection after a failure and a retry', async () => {
     const { failNextRequest } = await openEntry();
@@ -60,6 +66,38 @@ describe('requesting a reflection', () => {
     await pressControl('Reflect on this entry');
 
     expect(await screen.findByText('That’s all the reflections for today.')).toBeOnTheScreen();
+  });
+
+  it('can be requested again the day after the daily limit', async () => {
+    const { services, failNextRequest } = await openEntry();
+    failNextRequest(429, 'daily_limit_reached');
+    await pressControl('Reflect on this entry');
+    await screen.findByText('That’s all the reflections for today.');
+    services.clock.now = new Date(2027, 0, 9, 8);
+
+    await changeAppState('active');
+
+    expect(screen.getByRole('button', { name: 'Reflect on this entry' })).toBeOnTheScreen();
+  });
+
+  it('still shows a running request after the entry is reopened', async () => {
+    const { api } = await openEntry();
+    api.routes['POST /reflections'] = () => new Promise(() => undefined);
+    await pressControl('Reflect on this entry');
+
+    await reopenEntry();
+
+    expect(screen.getByRole('progressbar', { name: 'Writing your reflection' })).toBeOnTheScreen();
+  });
+
+  it('still shows a failure after the entry is reopened', async () => {
+    const { failNextRequest } = await openEntry();
+    failNextRequest(503, 'language_model_unavailable');
+    await pressControl('Reflect on this entry');
+
+    await reopenEntry();
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
   it('shows the locked card after a 402', async () => {

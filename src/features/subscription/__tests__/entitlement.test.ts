@@ -105,6 +105,13 @@ describe('runCheckout', () => {
     expect(await runCheckout(device, 'restore')).toBe('noSubscription');
   });
 
+  test('a store failure while confirming leaves the purchase unconfirmed', async () => {
+    const device = await openSubscriberDevice('active');
+    device.billing.getEntitlement.mockRejectedValue(new BillingError('timeout'));
+
+    expect(await runCheckout(device, 'getEntitlement')).toBe('unconfirmed');
+  });
+
   test.each([
     [409, 'purchase_in_use', 'purchaseInUse'],
     [422, 'invalid_proof', 'invalidProof'],
