@@ -1,3 +1,6 @@
+// The fake clock reports UTC, so `Date` must use it too, on any machine.
+process.env.TZ = 'UTC';
+
 const APP_SOURCE_PATTERN = '^(?!.*(node_modules|__tests__)).*/src/.+\\.tsx?$';
 
 const TRANSFORMED_PACKAGES = [

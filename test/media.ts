@@ -52,7 +52,7 @@ export function saveDraftAsEntry(device: TestDevice, fields: Partial<Draft>) {
   const entry = device.records.getRecord('entry', entryId);
   const baseRevision = entry?.revision ?? null;
   const draft = { text: 'Typed.', tags: [], ...entry?.data, entryId, baseRevision, ...fields };
-  return saveEntry(device, draft, device.services.clock.getNow());
+  return saveEntry(device, draft, device.services.clock);
 }
 
 /** Captures one photo or voice note, and saves it with a new or existing entry. */

@@ -44,7 +44,7 @@ export function BuryScreen({ route }: StaticScreenProps<{ entryId?: string }>): 
 
   const burial = useAsyncAction(
     handleSubmit(async ({ label }) => {
-      await buryItem(records, { id: itemId, label, entryId, photo }, clock.getNow());
+      await buryItem(records, { id: itemId, label, entryId, photo }, clock);
       // The Support sheet replaces the animation, and it must open after this navigation.
       const params = { burialItemId: detectRisk(label) ? undefined : itemId };
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Tombstone', params }));

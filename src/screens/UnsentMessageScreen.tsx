@@ -48,7 +48,7 @@ export function UnsentMessageScreen(): ReactNode {
   const choice = useAsyncAction(async (outcome: MessageOutcome) => {
     if (outcome === 'discard' && !(await confirm(DISCARD_DIALOG))) return;
     const content = { ...recordIds, text };
-    const entryId = await applyMessageOutcome(userData, content, outcome, clock.getNow());
+    const entryId = await applyMessageOutcome(userData, content, outcome, clock);
     isAppliedRef.current = true;
     playLightHaptic();
     const savedMessage = outcome === 'discard' ? undefined : OUTCOME_LABELS[outcome];

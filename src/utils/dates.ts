@@ -40,10 +40,6 @@ export function formatTime(instant: Date | string): string {
 
 export type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
 
-export function getDayPeriod(instant: Date): DayPeriod {
-  return toDayPeriod(instant.getHours());
-}
-
 export function toDayPeriod(hour: number): DayPeriod {
   if (hour < 5) return 'night';
   if (hour < 12) return 'morning';

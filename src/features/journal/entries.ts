@@ -5,7 +5,7 @@ import type { UserData } from '@/features/sync/openUserData';
 import { type LocalRecord, toDeletionMarker, toPendingRecord } from '@/features/sync/records';
 import type { RecordStore } from '@/features/sync/RecordStore';
 import { joinTranscripts } from '@/features/voice/transcripts';
-import { toLocalDate } from '@/utils/dates';
+import { type Clock, getToday } from '@/services/clock';
 import { ignoreError } from '@/utils/ignoreError';
 import { cleanText } from '@/utils/text';
 
@@ -18,14 +18,15 @@ function buildEntryRecords(
   records: RecordStore,
   id: string,
   draft: DraftContent,
-  now: Date,
+  clock: Clock,
 ): LocalRecord[] {
+  const now = clock.getNow();
   const { addedMedia = [], removedMediaIds = [], noteTranscripts = [] } = draft;
   const previous = records.getRecord('entry', id);
   const data = {
     id,
     riskFlag: false,
-    localDate: toLocalDate(now),
+    localDate: getToday(clock),
     createdAt: now.toISOString(),
     ...previous?.data,
     text: cleanText(draft.text),
@@ -52,13 +53,13 @@ function buildEntryRecords(
 export async function saveEntry(
   { records, localData }: UserData,
   draft: DraftContent,
-  now: Date,
+  clock: Clock,
 ): Promise<string> {
   let id = draft.entryId;
   await records.editRecords(() => {
     // Another device may have deleted the entry while it was open here.
     if (records.getRecord('deletion', id)) id = randomUUID();
-    return buildEntryRecords(records, id, draft, now);
+    return buildEntryRecords(records, id, draft, clock);
   });
   // The entry is stored. A leftover draft would only reopen the same entry with the same text.
   await localData.removeItem(DRAFTS, draft.entryId).catch(ignoreError);

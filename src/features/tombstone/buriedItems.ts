@@ -1,7 +1,7 @@
 import { type Attachment, buildMediaRecord } from '@/features/media/attachments';
 import { type LocalRecord, toPendingRecord } from '@/features/sync/records';
 import type { RecordStore } from '@/features/sync/RecordStore';
-import { toLocalDate } from '@/utils/dates';
+import { type Clock, getToday } from '@/services/clock';
 import { cleanText } from '@/utils/text';
 
 export type BuriedItemRecord = LocalRecord<'buriedItem'>;
@@ -17,16 +17,16 @@ interface Burial {
 export function buryItem(
   records: RecordStore,
   { id, label, entryId, photo }: Burial,
-  now: Date,
+  clock: Clock,
 ): Promise<void> {
-  const localDate = toLocalDate(now);
+  const localDate = getToday(clock);
   const data = {
     id,
     label: cleanText(label),
     entryId,
     photoMediaId: photo?.id ?? null,
     localDate,
-    buriedAt: now.toISOString(),
+    buriedAt: clock.getNow().toISOString(),
   };
   return records.editRecords(() => [
     toPendingRecord({ type: 'buriedItem', data }, undefined),
