@@ -6,6 +6,7 @@ process.env.EXPO_PUBLIC_API_URL ??= 'https://api.example.com';
 const config: KnipConfig = {
   entry: [
     '{scripts,benchmarks}/*.ts',
+    'benchmarks/app/{app.benchmark,playwright.config}.ts',
     'config/withAsyncStorageSize.js',
     'dev/{index.ts,app.config.ts,metro.config.js}',
     'e2e/**/*.{spec,screenshots}.ts',
