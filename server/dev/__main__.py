@@ -72,7 +72,7 @@ def run_dev_server(
     run_processes(
         {
             "API": build_uvicorn_command("dev.app:create_dev_app", host=host, port=port),
-            "worker": ["mossrose", "worker"],
+            "worker": ["dev.worker"],
             "scheduler": ["mossrose", "scheduler"],
             **stand_in_commands,
         }
