@@ -32,7 +32,7 @@ export function useSaveEntry(
       return;
     }
     const entryId = await editor.finishDraft(() =>
-      saveEntry(userData, { ...editor.draft, ...values }, clock.getNow()),
+      saveEntry(userData, { ...editor.draft, ...values }, clock),
     );
     playLightHaptic();
     navigation.dispatch(StackActions.popTo('EntryDetail', { entryId }));

@@ -5,8 +5,8 @@ import { ThemedText } from '@/components/ThemedText';
 import { useProfile } from '@/features/account/SessionContext';
 import { SupportButton } from '@/features/safety/SupportButton';
 import { SettingsButton } from '@/features/settings/SettingsButton';
-import { useClockValue, useToday } from '@/hooks/useClock';
-import { type DayPeriod, formatDate, getDayPeriod } from '@/utils/dates';
+import { useDayPeriod, useToday } from '@/hooks/useClock';
+import { type DayPeriod, formatDate } from '@/utils/dates';
 
 const GREETINGS: Record<DayPeriod, { withName: string; withoutName: string }> = {
   morning: { withName: 'Morning', withoutName: 'Good morning.' },
@@ -18,7 +18,7 @@ const GREETINGS: Record<DayPeriod, { withName: string; withoutName: string }> = 
 export function HomeHeader({ isFirstVisit }: { isFirstVisit: boolean }): ReactNode {
   const { displayName } = useProfile();
   const today = useToday();
-  const { withName, withoutName } = GREETINGS[useClockValue(getDayPeriod)];
+  const { withName, withoutName } = GREETINGS[useDayPeriod()];
   const greeting = displayName ? `${withName}, ${displayName}.` : withoutName;
 
   return (

@@ -6,6 +6,7 @@ import type { UserData } from '@/features/sync/openUserData';
 import { buryItem } from '@/features/tombstone/buriedItems';
 import { suggestLabel } from '@/features/tombstone/labels';
 import { API_LIMITS } from '@/services/api';
+import type { Clock } from '@/services/clock';
 import { cleanText, countCodePoints } from '@/utils/text';
 
 export type MessageOutcome = 'keep' | 'bury' | 'discard';
@@ -42,18 +43,18 @@ export async function applyMessageOutcome(
   userData: UserData,
   message: MessageRecordIds & { text: string },
   outcome: MessageOutcome,
-  now: Date,
+  clock: Clock,
 ): Promise<string | undefined> {
   const text = cleanText(message.text);
   const fitsLabel = countCodePoints(text) <= API_LIMITS.BuriedItemWrite.label.maxLength;
   const needsEntry = outcome === 'keep' || (outcome === 'bury' && !fitsLabel);
   const draft = { entryId: message.entryId, text, tags: [], baseRevision: null };
-  const entryId = needsEntry ? await saveEntry(userData, draft, now) : undefined;
+  const entryId = needsEntry ? await saveEntry(userData, draft, clock) : undefined;
 
   if (outcome === 'bury') {
     const label = fitsLabel ? text : suggestLabel(text);
     const item = { id: message.buriedItemId, label, entryId: entryId ?? null };
-    await buryItem(userData.records, item, now);
+    await buryItem(userData.records, item, clock);
   }
   await userData.localData.removeItem(UNSENT_MESSAGES, MESSAGE_KEY);
   return entryId;

@@ -15,7 +15,7 @@ async function writeMessage(text: string) {
   const message = { ...createMessageRecordIds(), text };
   await storeUnsentMessage(device.localData, text);
   const applyOutcome = (outcome: MessageOutcome) =>
-    applyMessageOutcome(device, message, outcome, device.services.clock.getNow());
+    applyMessageOutcome(device, message, outcome, device.services.clock);
   return { ...device, applyOutcome };
 }
 

@@ -60,7 +60,7 @@ export class SimulatedDevice {
     const editor = this.editor ?? this.openEditor(entryIndex);
     this.editor = null;
     const draft = { ...editor, text: editor.text + token, tags: [] };
-    await saveEntry(this.userData, draft, this.services.clock.getNow());
+    await saveEntry(this.userData, draft, this.services.clock);
   }
 
   setOnline(isOnline: boolean) {
