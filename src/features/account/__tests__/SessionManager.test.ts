@@ -45,7 +45,10 @@ it('stays signed in after a network error', async () => {
 
   await expect(session.refreshProfile()).rejects.toThrow();
 
-  expect(session.state.getState()).toMatchObject({ authStatus: 'valid', profile: expect.anything() });
+  expect(session.state.getState()).toMatchObject({
+    authStatus: 'valid',
+    profile: expect.anything(),
+  });
 });
 
 it('keeps the profile when the token expires', async () => {
@@ -54,7 +57,10 @@ it('keeps the profile when the token expires', async () => {
 
   await expect(session.refreshProfile()).rejects.toThrow();
 
-  expect(session.state.getState()).toMatchObject({ authStatus: 'expired', profile: expect.anything() });
+  expect(session.state.getState()).toMatchObject({
+    authStatus: 'expired',
+    profile: expect.anything(),
+  });
 });
 
 it('renews a token older than a week, without a birth year', async () => {

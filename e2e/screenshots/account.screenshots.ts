@@ -1,0 +1,101 @@
+import {
+  openAccountScreen,
+  openExportedJournal,
+  openKeyEntry,
+  revokeKey,
+  seedPhoto,
+  submitKey,
+} from '../support/account';
+import { captureScreen } from '../support/captureScreen';
+import {
+  createAccount,
+  expect,
+  findText,
+  pressControl,
+  signIn,
+  test,
+  updateDevSettings,
+} from '../support/fixtures';
+import { seedEntry, startEntry, writeEntry } from '../support/journal';
+
+test('restore', async ({ page }) => {
+  const account = await createAccount();
+  for (let index = 0; index < 300; index += 1) await seedEntry(account);
+  await openKeyEntry(page);
+  await captureScreen(page, 'sign-in-key-entry');
+  await submitKey(page, '7K3M Q9TD 4XW2H B6RN 0ZC8 5PJVE');
+  await captureScreen(page, 'sign-in-unknown-key');
+
+  // The second page never arrives.
+  await page.route(/changes\?cursor=/, () => {});
+  await submitKey(page, account.credential);
+  await expect(findText(page, '200 entries so far')).toBeVisible();
+  await captureScreen(page, 'sign-in-restoring');
+});
+
+test('recovery key and sign-out', async ({ page }) => {
+  const account = await createAccount({ displayName: 'Maya' });
+  for (let index = 0; index < 3; index += 1) await seedEntry(account);
+  await signIn(page, account);
+  await openAccountScreen(page, 'Sign out');
+  await captureScreen(page, 'account-sign-out');
+  await pressControl(page, 'See my recovery key');
+  await captureScreen(page, 'account-key-hidden');
+  await pressControl(page, 'Show my key');
+  await pressControl(page, 'Replace my key');
+  await pressControl(page, 'Replace it');
+  await captureScreen(page, 'account-key-replaced');
+
+  await page.reload();
+  await expect(findText(page, 'Save your recovery key')).toBeVisible();
+  await captureScreen(page, 'home-save-key');
+  await updateDevSettings(page, { network: 'offline' });
+  await writeEntry(page, 'I walked the long way home.');
+  await pressControl(page, 'Back');
+  await startEntry(page, 'What I never said was');
+  await pressControl(page, 'Close');
+  await openAccountScreen(page, 'Sign out');
+  await captureScreen(page, 'account-sign-out-warnings');
+});
+
+test('export', async ({ page }) => {
+  const account = await createAccount();
+  const text = 'I found the ticket from our first film in my coat.\nI didn’t cry until the bus.';
+  const entryId = await seedEntry(account, { text, tags: ['longing', 'sadness'] });
+  await seedPhoto(account, entryId);
+  await signIn(page, account);
+  await openAccountScreen(page, 'Export my journal');
+  await captureScreen(page, 'account-export');
+  await updateDevSettings(page, { network: 'offline' });
+  await pressControl(page, 'Make my copy');
+  await captureScreen(page, 'account-export-incomplete');
+
+  await updateDevSettings(page, { network: 'online' });
+  await page.route(
+    '**/media/*',
+    async (route) => {
+      await captureScreen(page, 'account-exporting');
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await pressControl(page, 'Export again');
+  await expect(findText(page, 'Everything is in it.')).toBeVisible();
+  await captureScreen(page, 'account-export-ready');
+  await openExportedJournal(page);
+  await captureScreen(page, 'account-export-journal');
+});
+
+test('deletion and unknown credential', async ({ page, account }) => {
+  await openAccountScreen(page, 'Delete my account');
+  await captureScreen(page, 'account-delete');
+  await pressControl(page, 'Delete everything');
+  await captureScreen(page, 'account-delete-confirmation');
+  await pressControl(page, 'Keep my account');
+  await updateDevSettings(page, { network: 'offline' });
+  await captureScreen(page, 'account-delete-offline');
+
+  await updateDevSettings(page, { network: 'online' });
+  await revokeKey(page, account);
+  await captureScreen(page, 'sign-in-key-revoked');
+});
