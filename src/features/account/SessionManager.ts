@@ -70,13 +70,18 @@ export class SessionManager {
   }
 
   /** Aborts every request and clears the device. `closeUserData` must stop all other writers. */
-  signOut(closeUserData?: () => Promise<void>): Promise<void> {
-    return this.store.clearAccount(async () => {
-      this.abortController.abort();
-      await closeUserData?.();
-      this.abortController = new AbortController();
-      this.api = this.createClient();
-    });
+  async signOut(closeUserData?: () => Promise<void>): Promise<void> {
+    try {
+      await this.store.clearAccount(async () => {
+        this.abortController.abort();
+        await closeUserData?.();
+      });
+    } finally {
+      if (this.abortController.signal.aborted) {
+        this.abortController = new AbortController();
+        this.api = this.createClient();
+      }
+    }
   }
 
   renewToken(): Promise<void> {
