@@ -80,7 +80,7 @@ test('a second phone restores 300 entries and a photo from a lower-case key with
   await openAccountScreen(secondPage, 'Export my journal');
   await secondPage.context().setOffline(true);
   await pressControl(secondPage, 'Make my copy');
-  await expect(findText(secondPage, '300 entries, 0 check-ins, 1 photo')).toBeVisible();
+  await expect(findText(secondPage, '300 entries, 1 photo')).toBeVisible();
   await secondPage.context().close();
 });
 

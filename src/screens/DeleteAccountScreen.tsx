@@ -53,7 +53,7 @@ export function DeleteAccountScreen(): ReactNode {
     const isConfirmed = await confirm({
       title: 'Delete everything?',
       message:
-        'Your account and your journal will be gone for good. Your recovery key can’t bring them back.',
+        'Your journal and stories are erased from this phone now, and from our server within 30 days. This doesn’t cancel a subscription.',
       confirmLabel: 'Delete for good',
       cancelLabel: 'Keep my account',
       isDestructive: true,
@@ -92,7 +92,7 @@ export function DeleteAccountScreen(): ReactNode {
       <ThemedText role="heading" variant="subtitle">
         It’s yours to erase.
       </ThemedText>
-      <ThemedText color="textSecondary">This can’t be undone. Here is what happens.</ThemedText>
+      <ThemedText color="textSecondary">This can’t be undone.</ThemedText>
       <FeatureList items={DELETION_EFFECTS} />
       <ListGroup title="Before you go">
         <LinkRow

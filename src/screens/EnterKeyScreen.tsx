@@ -16,7 +16,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 const REFUSAL_MESSAGES: Record<CredentialRefusal, string> = {
   unknownCredential:
-    'We don’t know that key. Check it for a slip. If you replaced it, use the new one.',
+    'We don’t know that key. Check it for typos. If you replaced it, use the new one.',
   otherAccount:
     'That key opens a different journal. To use it, go back, export what is on this phone, then erase it.',
 };

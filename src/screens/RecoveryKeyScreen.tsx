@@ -29,7 +29,7 @@ const KEY_GUIDELINES: FeatureListItem[] = [
   {
     icon: 'shield',
     title: 'We can’t reset it',
-    description: 'We don’t know who you are, and keep no copy.',
+    description: 'We keep no copy of your key.',
   },
 ];
 

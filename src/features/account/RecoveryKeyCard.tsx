@@ -70,11 +70,13 @@ export function RecoveryKeyCard({ credential }: { credential: string | null }): 
 const useStyles = createThemedStyles((colors) => ({
   group: {
     flexGrow: 1,
-    minWidth: '31%',
-    paddingVertical: spacing.sm,
+    minWidth: '45%',
+    paddingVertical: spacing.xs,
     borderRadius: radii.field,
     overflow: 'hidden',
-    letterSpacing: 1.5,
+    fontSize: 22,
+    lineHeight: 30,
+    letterSpacing: 2,
     backgroundColor: applyOpacity(colors.primary, TINT_OPACITY),
   },
 }));

@@ -2,7 +2,7 @@ import { getRandomBytes } from 'expo-crypto';
 
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const CREDENTIAL_LENGTH = 26;
-const GROUP_OFFSETS = [0, 4, 8, 13, 17, 21];
+const GROUP_OFFSETS = [0, 4, 8, 12, 16, 21];
 
 /** 26 random Crockford base32 characters. 256 is a multiple of 32, so each is uniform. */
 export function generateCredential(): string {

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
 import { useConfirm } from '@/contexts/DialogContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -43,6 +44,7 @@ async function loadRecoveryKey(
 }
 
 export function useRecoveryKey(): RecoveryKeyActions {
+  const navigation = useNavigation();
   const services = useServices();
   const session = useSession();
   const confirm = useConfirm();
@@ -50,6 +52,9 @@ export function useRecoveryKey(): RecoveryKeyActions {
   const showError = useErrorToast();
   const reauthenticate = useReauthentication();
   const [recoveryKey, setRecoveryKey] = useState<RecoveryKey | null>(null);
+
+  // Another screen can change the credential.
+  useEffect(() => navigation.addListener('blur', () => setRecoveryKey(null)), [navigation]);
 
   async function showKey(): Promise<void> {
     setRecoveryKey(await loadRecoveryKey(services, session));

@@ -17,7 +17,7 @@ function describeContents(data: ExportData): string {
   const media = listAttachments(data).filter(({ id }) => !data.missingMediaIds.includes(id));
   return [
     formatCount(data.records.entry.length, 'entry', 'entries'),
-    formatCount(data.records.checkIn.length, 'check-in'),
+    data.records.checkIn.length > 0 && formatCount(data.records.checkIn.length, 'check-in'),
     describeAttachments(media),
   ]
     .filter(Boolean)

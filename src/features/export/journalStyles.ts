@@ -18,6 +18,7 @@ export const JOURNAL_STYLES: Html = {
   body { max-width: 42rem; margin: 0 auto; padding: 2rem 1.25rem; color: var(--text); }
   body { font: 1.0625rem/1.6 system-ui, sans-serif; overflow-wrap: anywhere; }
   h1, h2 { margin: 2rem 0 0.5rem; font-family: Georgia, serif; font-weight: normal; }
+  h1 { line-height: 1.2; }
   h3, h4 { margin: 0; color: var(--primary); font-size: 0.9rem; }
   p { margin: 0.5rem 0; white-space: pre-wrap; }
   small { display: block; color: var(--secondary); }

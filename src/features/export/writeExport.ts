@@ -4,6 +4,7 @@ import type { AccountExport, ApiClient, Profile } from '@/services/api';
 import type { Services } from '@/services/Services';
 import { createSerialQueue } from '@/utils/createSerialQueue';
 import { toLocalDate } from '@/utils/dates';
+import { ignoreError } from '@/utils/ignoreError';
 
 import { createSnapshot, type ExportData, getArchivePath, listAttachments } from './exportData';
 import { renderJournal } from './renderJournal';
@@ -44,18 +45,21 @@ async function syncRecords({ services, userData }: ExportOptions): Promise<boole
 async function addMediaFiles(
   zip: ZipWriter,
   attachments: Attachment[],
+  canDownload: boolean,
   { services, userData: { mediaFiles }, signal, onProgress }: ExportOptions,
 ): Promise<Attachment[]> {
   const missingMedia: Attachment[] = [];
   for (const [index, media] of attachments.entries()) {
     if (signal.aborted) throw new Error('The export was aborted.');
     onProgress({ writtenFileCount: index, fileCount: attachments.length + TEXT_FILE_COUNT });
-    if ((await mediaFiles.loadUri(media).catch(() => null)) === null) {
+    const path = mediaFiles.getPath(media);
+    if (canDownload) await mediaFiles.loadUri(media).catch(ignoreError);
+    if ((await services.files.getUri(path)) === null) {
       missingMedia.push(media);
       continue;
     }
     await zip.addBinaryFile(getArchivePath(media), (onChunk) =>
-      services.files.readChunks(mediaFiles.getPath(media), onChunk),
+      services.files.readChunks(path, onChunk),
     );
   }
   return missingMedia;
@@ -69,7 +73,9 @@ async function writeArchive(zip: ZipWriter, options: ExportOptions): Promise<Exp
   ]);
   const serverData = response?.data ?? null;
   const snapshot = createSnapshot(userData, profile, serverData, services.clock.getNow());
-  const missingMedia = await addMediaFiles(zip, listAttachments(snapshot), options);
+  // With an unreachable server, every download would wait for its own timeout.
+  const canDownload = serverData !== null;
+  const missingMedia = await addMediaFiles(zip, listAttachments(snapshot), canDownload, options);
 
   const omissions = [
     !(isSynced && serverData) && 'Anything in your backup that hasn’t reached this phone',
