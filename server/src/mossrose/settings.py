@@ -66,6 +66,7 @@ class Settings(BaseSettings):
     rate_limit_ai_calls_per_hour: PositiveInt = 300
     rate_limit_uploads_per_hour: PositiveInt = 600
     rate_limit_reports_per_hour: PositiveInt = 60
+    rate_limit_heart_changes_per_hour: PositiveInt = 60
     rate_limit_feedback_per_hour: PositiveInt = 20
     rate_limit_purchase_proofs_per_hour: PositiveInt = 120
 
