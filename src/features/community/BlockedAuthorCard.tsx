@@ -6,11 +6,11 @@ import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Flex';
 import { ThemedText } from '@/components/ThemedText';
 import { useApi } from '@/features/account/SessionContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import type { BlockedAuthor } from '@/services/api';
 
 import { ANONYMOUS_NAME } from './labels';
 import { removeCachedItem } from './pagedQuery';
-import { useErrorToast } from '@/hooks/useErrorToast';
 
 export function BlockedAuthorCard({ block }: { block: BlockedAuthor }): ReactNode {
   const api = useApi();

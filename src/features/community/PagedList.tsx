@@ -6,11 +6,11 @@ import { Banner } from '@/components/Banner';
 import { useListPadding } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { UnloadedQueryState } from '@/components/UnloadedQueryState';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing, useTheme } from '@/theme';
 
 import type { PagedQuery } from './pagedQuery';
-import { useErrorToast } from '@/hooks/useErrorToast';
 
 const MESSAGE_HEIGHT_RATIO = 0.62;
 
