@@ -1,9 +1,9 @@
 import { type Attachment, describeAttachments } from '@/features/media/attachments';
 import type { UserData } from '@/features/sync/openUserData';
 import type { AccountExport, ApiClient, Profile } from '@/services/api';
+import { getToday } from '@/services/clock';
 import type { Services } from '@/services/Services';
 import { createSerialQueue } from '@/utils/createSerialQueue';
-import { toLocalDate } from '@/utils/dates';
 import { ignoreError } from '@/utils/ignoreError';
 
 import { createSnapshot, type ExportData, getArchivePath, listAttachments } from './exportData';
@@ -97,7 +97,7 @@ async function writeArchive(zip: ZipWriter, options: ExportOptions): Promise<Exp
  */
 export function writeExport(options: ExportOptions): Promise<ExportResult> {
   const { clock, sharing } = options.services;
-  const fileName = `mossrose-${toLocalDate(clock.getNow())}.zip`;
+  const fileName = `mossrose-${getToday(clock)}.zip`;
   return enqueueExport(async () => {
     const output = sharing.createArchive(fileName);
     try {

@@ -2,8 +2,8 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Select, select
-from sqlmodel import col
+from sqlalchemy import Select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mossrose.accounts.models import User
@@ -20,7 +20,7 @@ from mossrose.sync.models import RecordRow
 
 
 def select_columns(model: type[TableModel], *column_names: str) -> Select[Any]:
-    return select(*(getattr(model, name).label(to_camel(name)) for name in column_names))
+    return Select(*(getattr(model, name).label(to_camel(name)) for name in column_names))
 
 
 def build_activity_queries(user_id: UUID) -> dict[str, Select[Any]]:
@@ -54,7 +54,7 @@ def build_activity_queries(user_id: UUID) -> dict[str, Select[Any]]:
 
 
 async def build_account_export(session: AsyncSession, *, user: User) -> AccountExport:
-    stories = await session.scalars(
+    stories = await session.exec(
         select(Story).filter_by(author_id=user.id).order_by(col(Story.created_at))
     )
     connection = await session.connection()
