@@ -1,17 +1,19 @@
-import { type ApiClient, isRejection, type Profile } from '@/services/api';
+import { type ApiClient, hasErrorCode, isRejection, type Profile } from '@/services/api';
 
 import type { AccountStore } from './AccountStore';
 
-/** Sends one field per request, so that a refused value cannot discard the other changes. */
+/** Sends one field per request, so that a refused or rate-limited value blocks no other change. */
 export async function pushProfileChanges(api: ApiClient, store: AccountStore): Promise<void> {
   for (const [field, sentValue] of Object.entries(store.account?.pendingUpdate ?? {})) {
-    const response = await api
-      .patch<Profile>('/me', { [field]: sentValue })
-      .catch((error: unknown) => {
-        if (!isRejection(error)) throw error;
-      });
+    let serverProfile: Profile | undefined;
+    try {
+      serverProfile = (await api.patch<Profile>('/me', { [field]: sentValue })).data;
+    } catch (error) {
+      if (hasErrorCode(error, 'rate_limited')) continue;
+      if (!isRejection(error)) throw error;
+    }
     await store.updateAccount((account) => ({
-      serverProfile: response?.data ?? account.serverProfile,
+      serverProfile: serverProfile ?? account.serverProfile,
       pendingUpdate: Object.fromEntries(
         Object.entries(account.pendingUpdate).filter(
           ([pendingField, value]) => pendingField !== field || value !== sentValue,

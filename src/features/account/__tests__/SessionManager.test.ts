@@ -116,3 +116,17 @@ it('keeps the other profile changes when the server refuses one', async () => {
 
   expect(session.state.getState().profile).toMatchObject({ displayName: null, country: 'GB' });
 });
+
+it('sends the other profile changes while one is rate-limited', async () => {
+  const { api, session } = await openSignedInSession();
+  const updateProfile = api.routes['PATCH /me']!;
+  api.routes['PATCH /me'] = (request) => {
+    if ('country' in (request.body as object)) throw new StandInError(429, 'rate_limited');
+    return updateProfile(request);
+  };
+
+  await session.updateProfile({ country: 'GB', displayName: 'Maya' });
+  await session.refreshProfile();
+
+  expect(api.profile.displayName).toBe('Maya');
+});
