@@ -1,26 +1,31 @@
-"""Fixtures on real PostgreSQL and Redis. Each run has its own database and Redis namespace."""
+"""Fixtures on real PostgreSQL and Redis. Each process has its own database and Redis namespace."""
 
+import gc
 import io
 import os
 import secrets
 import sys
-from dataclasses import replace
 
 import hypothesis
 import pytest
 from asgi_lifespan import LifespanManager
+from httpx import ConnectError, MockTransport
 from pydantic import SecretStr
 from redis import Redis
 from sqlalchemy import create_engine
 
 from dev.database import drop_database, ensure_database, get_database_name, replace_database_name
 from dev.environment import DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL, derive_secret
-from mossrose.adapters import create_adapters
+from mossrose.adapters import Adapters
 from mossrose.app import create_app
 from mossrose.core.database import build_driver_url, load_metadata
 from mossrose.core.logs import configure_logging
+from mossrose.language_model.client import ChatCompletionsClient
+from mossrose.media.storage import DirectoryStorage
 from mossrose.migrations.runner import apply_migrations
 from mossrose.settings import Settings
+from mossrose.subscriptions.verifiers import create_purchase_verifiers
+from mossrose.transcription.client import SpeechServerClient
 from tests.support.clients import create_client, create_signed_in_user
 from tests.support.task_queue import RecordingTaskQueue
 
@@ -29,6 +34,11 @@ hypothesis.settings.register_profile(
     "untimed", deadline=None, suppress_health_check=[hypothesis.HealthCheck.too_slow]
 )
 hypothesis.settings.load_profile("untimed")
+
+
+def pytest_collection_finish():
+    # Garbage collection would otherwise traverse every imported module again and again.
+    gc.freeze()
 
 
 @pytest.fixture(scope="session")
@@ -98,9 +108,21 @@ def log_stream(settings):
     sys.stdout.write(stream.getvalue())
 
 
+def refuse_connection(request):
+    raise ConnectError("The test provides no server for this adapter.", request=request)
+
+
 @pytest.fixture
 def adapters(settings):
-    return replace(create_adapters(settings), task_queue=RecordingTaskQueue())
+    # A client with the default transport would load the CA bundle for every test.
+    transport = MockTransport(refuse_connection)
+    return Adapters(
+        task_queue=RecordingTaskQueue(),
+        language_model=ChatCompletionsClient(settings, transport=transport),
+        speech_recognizer=SpeechServerClient(settings, transport=transport),
+        media_storage=DirectoryStorage(settings.media_directory),
+        purchase_verifiers=create_purchase_verifiers(settings),
+    )
 
 
 @pytest.fixture

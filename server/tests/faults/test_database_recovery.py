@@ -1,8 +1,8 @@
 import asyncio
 
 import pytest
-
 from sqlmodel.ext.asyncio.session import AsyncSession
+
 from mossrose.core.database import create_database_engine
 from mossrose.sync.storage import allocate_revision
 from tests.support.clients import create_client

@@ -33,7 +33,12 @@ BOUNDARY_VALUES = [
 
 DOCUMENT = create_api().openapi()
 SCHEMA = schemathesis.openapi.from_dict(DOCUMENT)
-ROUTES = [f"{method.upper()} {path}" for path, item in DOCUMENT["paths"].items() for method in item]
+OPERATIONS = {
+    f"{method.upper()} {path}": operation
+    for path, operations in DOCUMENT["paths"].items()
+    for method, operation in operations.items()
+}
+ROUTES_WITH_BODY = [route for route, operation in OPERATIONS.items() if "requestBody" in operation]
 
 
 @pytest.fixture
@@ -63,7 +68,9 @@ def generate_cases(route):
 
     @hypothesis.seed(SEED)
     @hypothesis.settings(
-        max_examples=EXAMPLE_COUNT, database=None, suppress_health_check=list(hypothesis.HealthCheck)
+        max_examples=EXAMPLE_COUNT,
+        database=None,
+        suppress_health_check=list(hypothesis.HealthCheck),
     )
     @hypothesis.given(hypothesis.strategies.one_of(strategies))
     def collect_case(case):
@@ -87,8 +94,8 @@ def generate_boundary_requests(route, ids):
             yield request
 
 
-@pytest.mark.parametrize("route", ROUTES)
-async def test_generated_requests_cause_no_server_error(app, owner, target_ids, route):
+@pytest.mark.parametrize("route", OPERATIONS)
+async def test_generated_requests_cause_no_server_error(app, owner, route):
     headers = {"Authorization": f"Bearer {owner.token}"}
     async with serve_app(app) as port:
         for case in generate_cases(route):
@@ -98,7 +105,7 @@ async def test_generated_requests_cause_no_server_error(app, owner, target_ids, 
             assert response.status_code < 500, case.as_curl_command()
 
 
-@pytest.mark.parametrize("route", ROUTES)
+@pytest.mark.parametrize("route", ROUTES_WITH_BODY)
 async def test_boundary_values_cause_no_server_error(owner, target_ids, route):
     for request in generate_boundary_requests(route, target_ids):
         assert (await owner.client.request(**request)).status_code < 500, request

@@ -1,5 +1,5 @@
 import pytest
-from sqlalchemy import select
+from sqlmodel import select
 
 from dev.environment import derive_secret
 from mossrose.core.resources import open_resources
@@ -16,7 +16,7 @@ async def read_encrypted_columns(resources):
     async with resources.session_factory() as session:
         return {
             str(column): list(
-                await session.scalars(select(column).order_by(*column.table.primary_key))
+                await session.exec(select(column).order_by(*column.table.primary_key))
             )
             for column in find_encrypted_columns()
         }

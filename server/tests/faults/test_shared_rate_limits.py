@@ -5,7 +5,6 @@ from tests.support.clients import get_error
 from tests.support.processes import open_api_socket, run_api_process
 from tests.support.routes import build_request
 
-# The first route of each limit shows that the count is shared, and the others that they use it.
 LIMITED_ROUTES = [
     "POST /auth/session",
     "POST /risk",

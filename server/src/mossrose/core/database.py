@@ -1,7 +1,10 @@
 """The PostgreSQL engine and the base of all tables."""
 
+import asyncio
 from enum import StrEnum
+from typing import Any
 
+import psycopg
 from sqlalchemy import URL, Enum, MetaData, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import SQLModel
@@ -49,12 +52,41 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+class TimeLimitedConnection(psycopg.AsyncConnection):
+    """Closes when PostgreSQL stops responding, which would otherwise exhaust the pool for good.
+
+    libpq has no response timeout, and `statement_timeout` cannot end a wait on a dead connection.
+    """
+
+    response_timeout_sec: int
+
+    async def wait(self, *args: Any, **kwargs: Any) -> Any:  # noqa: ANN401 - passed through
+        try:
+            async with asyncio.timeout(self.response_timeout_sec):
+                return await super().wait(*args, **kwargs)
+        except TimeoutError as error:
+            await self.close()
+            raise psycopg.OperationalError("No response within DATABASE_TIMEOUT_SEC.") from error
+
+
+async def connect_to_database(settings: Settings) -> TimeLimitedConnection:
+    url = make_url(str(settings.database_url)).set(drivername="postgresql")
+    connection = await TimeLimitedConnection.connect(
+        url.render_as_string(hide_password=False),
+        connect_timeout=CONNECT_TIMEOUT_SEC,
+        # The transaction of a lost connection would keep its user's row locked against all writes.
+        options=f"-c idle_in_transaction_session_timeout={settings.database_timeout_sec}s",
+    )
+    connection.response_timeout_sec = settings.database_timeout_sec
+    return connection
+
+
 def create_database_engine(settings: Settings) -> AsyncEngine:
     return create_async_engine(
-        build_driver_url(str(settings.database_url)),
+        "postgresql+psycopg://",
+        async_creator=lambda: connect_to_database(settings),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SEC,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SEC},
         hide_parameters=True,
     )

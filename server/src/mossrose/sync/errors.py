@@ -27,6 +27,12 @@ class RecordDeletedError(ApiError):
     message = "The record was deleted, and its id cannot be reused."
 
 
+class RecordQuotaExceededError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "record_quota_exceeded"
+    message = "The account has its maximum number of records."
+
+
 class SyncEpochChangedError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "sync_epoch_changed"

@@ -12,7 +12,13 @@ from mossrose.sync.errors import RevisionConflictError
 from mossrose.sync.models import DeviceWrite, RecordRow
 from mossrose.sync.registry import RECORD_TYPE_BY_SCHEMA
 from mossrose.sync.schemas import RecordT, RecordWrite, SyncedRecord
-from mossrose.sync.storage import allocate_revision, find_row, parse_row, save_row
+from mossrose.sync.storage import (
+    allocate_revision,
+    enforce_record_quota,
+    find_row,
+    parse_row,
+    save_row,
+)
 
 # Fields that keep the value of the first write.
 IMMUTABLE_FIELDS = {"local_date", "created_at"}
@@ -65,6 +71,7 @@ async def put_record(
 
     row = await find_row(session, user_id=user_id, record_type=record_type, record_id=record_id)
     if row is None:
+        await enforce_record_quota(session, user_id=user_id, revision=revision)
         row = RecordRow(id=record_id, user_id=user_id, record_type=record_type)
     else:
         current = parse_row(row, schema)

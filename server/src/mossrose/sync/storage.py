@@ -3,16 +3,19 @@
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col, update
+from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mossrose.accounts.errors import InvalidTokenError
 from mossrose.accounts.models import User
 from mossrose.core.errors import NotFoundError
-from mossrose.sync.errors import RecordDeletedError
+from mossrose.sync.errors import RecordDeletedError, RecordQuotaExceededError
 from mossrose.sync.models import RecordRow
 from mossrose.sync.registry import RecordType
 from mossrose.sync.schemas import RecordT, SyncedRecord
+
+# Per user. Ten records a day reach it after 13 years.
+MAX_RECORD_COUNT = 50_000
 
 
 async def allocate_revision(session: AsyncSession, *, user_id: UUID) -> int:
@@ -32,6 +35,18 @@ async def allocate_revision(session: AsyncSession, *, user_id: UUID) -> int:
         # The account was deleted after the request was authenticated.
         raise InvalidTokenError
     return revision
+
+
+async def enforce_record_quota(session: AsyncSession, *, user_id: UUID, revision: int) -> None:
+    """Raise if the user cannot store another record. `revision` is from `allocate_revision`."""
+    # Each record takes a revision, so the count is needed only beyond that many revisions.
+    if revision <= MAX_RECORD_COUNT:
+        return
+    record_counts = await session.exec(
+        select(func.count()).where(RecordRow.user_id == user_id, ~col(RecordRow.is_deleted))
+    )
+    if record_counts.one() >= MAX_RECORD_COUNT:
+        raise RecordQuotaExceededError
 
 
 async def find_row(
