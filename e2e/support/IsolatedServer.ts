@@ -55,7 +55,12 @@ export class IsolatedServer {
   }
 
   async createBackup() {
-    await this.runCommand('pg_dump', '--format=custom', `--file=${this.dumpPath}`, this.databaseUrl);
+    await this.runCommand(
+      'pg_dump',
+      '--format=custom',
+      `--file=${this.dumpPath}`,
+      this.databaseUrl,
+    );
     await cp(this.mediaDirectory, this.mediaBackupDirectory, { recursive: true });
   }
 

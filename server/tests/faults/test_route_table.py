@@ -3,7 +3,7 @@
 import json
 
 from mossrose.app import create_api
-from mossrose.realtime.schemas import CloseCode
+from mossrose.realtime.broadcaster import CloseCode
 from tests.support.clients import get_error
 from tests.support.realtime import open_socket, serve_app, wait_for_close_code
 from tests.support.records import list_records
@@ -13,6 +13,7 @@ PUBLIC_ROUTES = [
     "POST /auth/session",
     "GET /contact",
     "GET /delete-account",
+    "POST /delete-account",
     "GET /health/live",
     "GET /health/ready",
     "GET /openapi.json",
