@@ -7,7 +7,7 @@ const config: KnipConfig = {
   entry: [
     '{scripts,benchmarks}/*.ts',
     'benchmarks/app/{app.benchmark,playwright.config}.ts',
-    'config/withAsyncStorageSize.js',
+    'config/with*.js',
     'dev/{index.ts,app.config.ts,metro.config.js}',
     'e2e/**/*.{spec,screenshots}.ts',
     '**/__tests__/*.test.{ts,tsx}',
