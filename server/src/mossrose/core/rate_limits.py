@@ -22,6 +22,7 @@ class RateLimit(StrEnum):
     AI_CALLS = "ai-calls"
     UPLOADS = "uploads"
     REPORTS = "reports"
+    HEART_CHANGES = "heart-changes"
     FEEDBACK = "feedback"
     PURCHASE_PROOFS = "purchase-proofs"
 
@@ -33,6 +34,7 @@ def get_max_request_count(settings: Settings, limit: RateLimit) -> int:
         RateLimit.AI_CALLS: settings.rate_limit_ai_calls_per_hour,
         RateLimit.UPLOADS: settings.rate_limit_uploads_per_hour,
         RateLimit.REPORTS: settings.rate_limit_reports_per_hour,
+        RateLimit.HEART_CHANGES: settings.rate_limit_heart_changes_per_hour,
         RateLimit.FEEDBACK: settings.rate_limit_feedback_per_hour,
         RateLimit.PURCHASE_PROOFS: settings.rate_limit_purchase_proofs_per_hour,
     }[limit]
