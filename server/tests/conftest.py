@@ -9,7 +9,7 @@ import sys
 import hypothesis
 import pytest
 from asgi_lifespan import LifespanManager
-from httpx import ConnectError, MockTransport
+from httpx import AsyncHTTPTransport, create_ssl_context
 from pydantic import SecretStr
 from redis import Redis
 from sqlalchemy import create_engine
@@ -108,14 +108,15 @@ def log_stream(settings):
     sys.stdout.write(stream.getvalue())
 
 
-def refuse_connection(request):
-    raise ConnectError("The test provides no server for this adapter.", request=request)
+@pytest.fixture(scope="session")
+def ssl_context():
+    """Shared, because each HTTP client would otherwise load the CA bundle in every test."""
+    return create_ssl_context()
 
 
 @pytest.fixture
-def adapters(settings):
-    # A client with the default transport would load the CA bundle for every test.
-    transport = MockTransport(refuse_connection)
+def adapters(settings, ssl_context):
+    transport = AsyncHTTPTransport(verify=ssl_context)
     return Adapters(
         task_queue=RecordingTaskQueue(),
         language_model=ChatCompletionsClient(settings, transport=transport),
