@@ -1,3 +1,5 @@
+import { useStore } from 'zustand';
+
 import type { FeatureListItem } from '@/components/FeatureList';
 import { STORY_DRAFTS } from '@/features/community/useStoryDraft';
 import { DRAFTS } from '@/features/journal/drafts';
@@ -6,7 +8,6 @@ import { getUnsentMessage } from '@/features/noContact/unsentMessage';
 import { type LocalRecord, PUSHED_TYPES } from '@/features/sync/records';
 import { useCollection, useUserData } from '@/features/sync/UserDataContext';
 import { formatCount } from '@/utils/text';
-import { useStore } from 'zustand';
 
 import { useAuthStatus, useIsKeySaved } from './SessionContext';
 
