@@ -61,10 +61,16 @@ async def get_profile(user: CurrentUser) -> Profile:
 
 @router.patch("/me")
 async def update_profile(
-    body: ProfileUpdate, user: CurrentUser, session: SessionDep, publisher: EventPublisherDep
+    body: ProfileUpdate,
+    user: CurrentUser,
+    session: SessionDep,
+    resources: ResourcesDep,
+    publisher: EventPublisherDep,
 ) -> Profile:
     if isinstance(body.display_name, str):
         check_content(body.display_name, field_name="displayName")
+    if isinstance(body.country, str) and body.country != user.country:
+        await enforce_rate_limit(resources, limit=RateLimit.HEART_CHANGES, subject=str(user.id))
     user.sqlmodel_update(body.model_dump(by_alias=False))
     if "country" in body.model_fields_set:
         await move_heart(session, publisher=publisher, user_id=user.id, country=user.country)
