@@ -7,6 +7,7 @@ import { RoseArt } from '@/components/RoseArt';
 import { ScreenBackground } from '@/components/ScreenBackground';
 import { ThemedText } from '@/components/ThemedText';
 import { useSafeBottomInset } from '@/components/useBottomInset';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { spacing } from '@/theme';
 
 interface LockCoverProps {
@@ -19,15 +20,11 @@ export function LockCover({ isLocked, onUnlock }: LockCoverProps): ReactNode {
   const paddingBottom = useSafeBottomInset();
 
   useEffect(() => {
-    if (!isLocked) return;
-    Keyboard.dismiss();
-    // Android's Back would otherwise close the screens under the cover.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
+    if (isLocked) Keyboard.dismiss();
   }, [isLocked]);
+
+  // Android's Back would otherwise close the screens under the cover.
+  useHardwareBack(() => BackHandler.exitApp(), isLocked);
 
   return (
     <View style={[styles.cover, { paddingBottom }]}>
