@@ -70,7 +70,7 @@ export function RecoveryKeyCard({ credential }: { credential: string | null }): 
 const useStyles = createThemedStyles((colors) => ({
   group: {
     flexGrow: 1,
-    minWidth: '45%',
+    flexBasis: '45%',
     paddingVertical: spacing.xs,
     borderRadius: radii.field,
     overflow: 'hidden',
