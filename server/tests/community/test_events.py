@@ -56,6 +56,16 @@ async def test_deletion_publishes_story_hidden(websocket, author, story_id):
     assert await receive_event(websocket) == {"type": "storyHidden", "storyId": story_id}
 
 
+async def test_repeated_deletion_publishes_nothing(websocket, author, story_id):
+    await author.client.delete(f"/stories/{story_id}")
+    await receive_event(websocket)
+
+    (await author.client.delete(f"/stories/{story_id}")).raise_for_status()
+    await create_story(author)
+
+    assert (await receive_event(websocket))["type"] == "newStory"
+
+
 async def test_refused_and_repeated_posts_publish_nothing(websocket, author, story_id):
     await post_story(author, body="example.com")
     await post_story(author, id=story_id)

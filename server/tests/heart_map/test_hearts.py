@@ -6,7 +6,7 @@ from mossrose.accounts.errors import InvalidTokenError
 from mossrose.accounts.models import User
 from mossrose.core.clock import get_current_time
 from mossrose.heart_map import service
-from tests.support.clients import create_signed_in_user, update_user
+from tests.support.clients import create_signed_in_user, get_error, update_user
 from tests.support.realtime import open_authenticated_socket, receive_event, serve_app
 from tests.support.sockets import reserve_refusing_port
 
@@ -47,6 +47,25 @@ async def test_second_country_moves_the_heart(user):
     await put_heart(user, "FR")
 
     assert await get_counts(user) == {"FR": 1}
+
+
+@pytest.mark.settings(rate_limit_heart_changes_per_hour=1)
+@pytest.mark.parametrize(("method", "path"), [("PUT", "/map/heart"), ("PATCH", "/me")])
+async def test_heart_changes_are_rate_limited(user, method, path):
+    await put_heart(user, "GB")
+
+    response = await user.client.request(method, path, json={"country": "FR"})
+
+    assert get_error(response) == (429, "rate_limited")
+
+
+@pytest.mark.settings(rate_limit_heart_changes_per_hour=1)
+async def test_removal_is_not_rate_limited(user):
+    await put_heart(user, "GB")
+
+    await user.client.delete("/map/heart")
+
+    assert await get_counts(user) == {}
 
 
 async def test_repeated_removal_removes_only_the_callers_heart(user, other_user):

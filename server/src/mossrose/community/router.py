@@ -62,8 +62,9 @@ async def create_story(
 async def delete_story(
     story_id: UUID, user: CurrentUser, session: SessionDep, publisher: EventPublisherDep
 ) -> None:
-    await stories.delete_story(session, author_id=user.id, story_id=story_id)
-    publisher.publish_after_commit(StoryHiddenEvent(story_id=story_id))
+    is_deleted = await stories.delete_story(session, author_id=user.id, story_id=story_id)
+    if is_deleted:
+        publisher.publish_after_commit(StoryHiddenEvent(story_id=story_id))
 
 
 @router.put("/stories/{story_id}/rose")

@@ -71,7 +71,7 @@ async def create_story(
 def build_erasure(author_id: UUID) -> Update:
     return (
         update(Story)
-        .where(col(Story.author_id) == author_id)
+        .where(col(Story.author_id) == author_id, col(Story.deleted_at).is_(None))
         .values(
             state=StoryState.HIDDEN,
             title="",
@@ -83,10 +83,13 @@ def build_erasure(author_id: UUID) -> Update:
     )
 
 
-async def delete_story(session: AsyncSession, *, author_id: UUID, story_id: UUID) -> None:
-    result = await session.exec(build_erasure(author_id).where(col(Story.id) == story_id))
-    if result.rowcount == 0:
+async def delete_story(session: AsyncSession, *, author_id: UUID, story_id: UUID) -> bool:
+    """Return whether this call deleted the story. A repeated call changes nothing."""
+    story = await session.get(Story, story_id)
+    if story is None or story.author_id != author_id:
         raise NotFoundError
+    result = await session.exec(build_erasure(author_id).where(col(Story.id) == story_id))
+    return result.rowcount > 0
 
 
 async def hide_user_stories(session: AsyncSession, *, user_id: UUID) -> None:

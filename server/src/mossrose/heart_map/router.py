@@ -1,7 +1,8 @@
 from fastapi import APIRouter
 
-from mossrose.accounts.dependencies import CurrentUser
+from mossrose.accounts.dependencies import CurrentUser, limit_user_rate
 from mossrose.core.dependencies import SessionDep
+from mossrose.core.rate_limits import RateLimit
 from mossrose.heart_map import service
 from mossrose.heart_map.schemas import HeartMap, HeartRequest
 from mossrose.realtime.publishing import EventPublisherDep
@@ -14,7 +15,7 @@ async def get_heart_map(user: CurrentUser, session: SessionDep) -> HeartMap:
     return await service.get_heart_map(session, user_id=user.id)
 
 
-@router.put("/map/heart")
+@router.put("/map/heart", dependencies=[limit_user_rate(RateLimit.HEART_CHANGES)])
 async def put_heart(
     body: HeartRequest, user: CurrentUser, session: SessionDep, publisher: EventPublisherDep
 ) -> HeartMap:
