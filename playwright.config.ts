@@ -40,7 +40,7 @@ export default defineConfig({
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
     },
     {
-      command: `serve dev/dist --listen tcp://127.0.0.1:${PREVIEW_PORT} --no-clipboard`,
+      command: `serve dev/dist --listen tcp://127.0.0.1:${PREVIEW_PORT} --no-clipboard --no-compression`,
       url: PREVIEW_URL,
       env: { NO_UPDATE_CHECK: '1' },
     },

@@ -13,6 +13,7 @@ import { useReminderSchedule } from '@/features/reminders/useReminderSchedule';
 import { useReminderTaps } from '@/features/reminders/useReminderTaps';
 import { useBackgroundRiskChecks } from '@/features/safety/useBackgroundRiskChecks';
 import { AppearanceProvider } from '@/features/settings/AppearanceProvider';
+import { StrengthProvider } from '@/features/strength/StrengthProvider';
 import { useEntitlementRefresh } from '@/features/subscription/useEntitlement';
 import { openUserData } from '@/features/sync/openUserData';
 import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
@@ -49,8 +50,10 @@ export function SignedInApp({ userId }: { userId: string }): ReactNode {
           <OnlineDataProvider>
             <AppearanceProvider>
               <AppLockProvider>
-                <RootNavigator />
-                <BackgroundTasks />
+                <StrengthProvider>
+                  <RootNavigator />
+                  <BackgroundTasks />
+                </StrengthProvider>
               </AppLockProvider>
             </AppearanceProvider>
           </OnlineDataProvider>

@@ -8,6 +8,10 @@ hideLibraryWarnings();
 
 beforeEach(mockAppState);
 
+// React Native defines these globals, and its Jest preset does not.
+globalThis.requestIdleCallback = jest.fn();
+globalThis.cancelIdleCallback = jest.fn();
+
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
