@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAuthStatus, useSession } from '@/features/account/SessionContext';
 import { useCollection, useRecords, useUserData } from '@/features/sync/UserDataContext';
+import { useIdleEffect } from '@/hooks/useIdleEffect';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOnlineEffect } from '@/hooks/useOnlineEffect';
 import { createSerialQueue } from '@/utils/createSerialQueue';
@@ -11,16 +12,6 @@ import { PENDING_AI_CHECKS, runPendingAiChecks } from './aiRiskChecks';
 import { loadRiskPhrases } from './detectRisk';
 import { reconcileRiskFlags, RISK_FLAGS } from './riskFlags';
 import { useLateFlagDelivery } from './useLateFlagDelivery';
-
-// After the first screen has settled, and before anyone can have written and saved.
-const PHRASE_PRELOAD_DELAY_MS = 2000;
-
-function usePhrasePreload(): void {
-  useEffect(() => {
-    const timer = setTimeout(loadRiskPhrases, PHRASE_PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-}
 
 /** A new check runs at once. A failed one waits for a launch, a reconnect or the foreground. */
 function useAiCheckQueue(): void {
@@ -55,7 +46,8 @@ function useFlagReconciliation(): void {
 
 /** Finishes the work that `useRiskCheck` starts, whichever screen is open and across restarts. */
 export function useBackgroundRiskChecks(): void {
-  usePhrasePreload();
+  // Right after the first screen, so that neither a keystroke nor a save waits for the compilation.
+  useIdleEffect(() => loadRiskPhrases());
   useAiCheckQueue();
   useFlagReconciliation();
   useLateFlagDelivery();
