@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
-import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Entrance } from '@/animations/Entrance';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { Button } from './Button';
@@ -32,15 +33,8 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const styles = useStyles();
   useAnnouncement(title);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(() => onClose(false));
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View

@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 
 import { MessageState } from './MessageState';
@@ -12,6 +13,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  override componentDidCatch(): void {
+    // After an error at launch, the splash screen would cover the recovery screen.
+    hideSplashScreen();
   }
 
   override render(): ReactNode {

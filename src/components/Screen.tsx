@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { ScreenBackground } from './ScreenBackground';
 import { useBottomInset } from './useBottomInset';
 
@@ -32,6 +33,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const topInset = Math.max(useSafeAreaInsets().top, spacing.sm) + spacing.xxs;
   const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
   const padding = [styles.content, { paddingBottom: footer ? spacing.xxs : bottomInset }];
 
   return (
@@ -44,17 +46,24 @@ export function Screen({
       >
         {header && <View style={styles.header}>{header}</View>}
         {layout === 'scroll' ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
+            footerHeight={footerHeight}
             showsVerticalScrollIndicator={false}
             contentContainerStyle={[styles.scrollContent, padding, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, layout === 'fixed' && padding, contentStyle]}>{children}</View>
         )}
-        {footer && <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
+        {footer && (
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: bottomInset }]}
+          >
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
