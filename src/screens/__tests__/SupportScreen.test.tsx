@@ -65,7 +65,7 @@ describe('region', () => {
   it('follows the locale before sign-in', async () => {
     await renderApp({ isSignedIn: false });
 
-    await pressControl('Get help');
+    await pressControl('Need help right now?');
 
     expect(screen.getByText('Call 1737')).toBeOnTheScreen();
   });
