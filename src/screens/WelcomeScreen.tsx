@@ -5,15 +5,17 @@ import { StyleSheet } from 'react-native';
 
 import { Entrance } from '@/animations/Entrance';
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Flex';
+import { Column } from '@/components/Flex';
 import { FormTextField } from '@/components/FormTextField';
 import { Screen } from '@/components/Screen';
 import { ThemedText } from '@/components/ThemedText';
 import { useServices } from '@/contexts/ServicesContext';
 import { isAdult, parseBirthYear } from '@/features/account/ageGate';
-import { SupportButton } from '@/features/safety/SupportButton';
 import { WelcomeScene } from '@/features/tombstone/WelcomeScene';
 import { fontFamilies, spacing } from '@/theme';
+
+// The footer does not scroll, and must fit above the keyboard.
+const MAX_DISCLAIMER_FONT_SCALE = 1.3;
 
 export function WelcomeScreen(): ReactNode {
   const navigation = useNavigation();
@@ -34,11 +36,6 @@ export function WelcomeScreen(): ReactNode {
 
   return (
     <Screen
-      header={
-        <Row justify="flex-end">
-          <SupportButton />
-        </Row>
-      }
       contentStyle={styles.content}
       footer={
         <>
@@ -55,10 +52,22 @@ export function WelcomeScreen(): ReactNode {
             style={styles.year}
           />
           <Button label="Continue" onPress={() => void submitBirthYear()} />
-          <ThemedText variant="small" color="textTertiary" align="center">
-            For adults 18 and over. Mossrose is a place to reflect. It is not therapy and does not
-            replace professional help.
-          </ThemedText>
+          <Column align="center">
+            <ThemedText
+              variant="small"
+              color="textTertiary"
+              align="center"
+              maxFontSizeMultiplier={MAX_DISCLAIMER_FONT_SCALE}
+            >
+              For adults 18 and over. Mossrose is a place to reflect. It is not therapy and does not
+              replace professional help.
+            </ThemedText>
+            <Button
+              variant="text"
+              label="Need help right now?"
+              onPress={() => navigation.navigate('Support', {})}
+            />
+          </Column>
         </>
       }
     >
