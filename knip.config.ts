@@ -5,6 +5,8 @@ process.env.EXPO_PUBLIC_API_URL ??= 'https://api.example.com';
 
 const config: KnipConfig = {
   entry: [
+    '{babel,metro}.config.js',
+    'test/fakes/expoAudio.ts',
     '{scripts,benchmarks}/*.ts',
     'benchmarks/app/{app.benchmark,playwright.config}.ts',
     'config/with*.js',
@@ -16,6 +18,8 @@ const config: KnipConfig = {
   project: ['**/*.{js,ts,tsx}', '!server/**'],
   ignore: ['**/generated/**'],
   ignoreBinaries: ['uv'],
+  // playwright.config.ts runs `serve`. Knip assumes `expo-updates`, which the app does not use.
+  ignoreDependencies: ['serve', 'expo-updates'],
   ignoreExportsUsedInFile: { interface: true, type: true },
 };
 
