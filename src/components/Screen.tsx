@@ -16,10 +16,11 @@ interface ScreenProps {
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /**
-   * `scroll` scrolls padded content. `fixed` pads content that fills the screen. `list` adds no
-   * padding, for a virtualized list that applies `useListPadding` itself.
+   * `scroll` scrolls padded content. `form` also keeps the caret in view, which costs work on every
+   * keystroke, so it is only for content with a text field. `fixed` pads content that fills the
+   * screen. `list` adds no padding, for a virtualized list that applies `useListPadding` itself.
    */
-  layout?: 'scroll' | 'fixed' | 'list';
+  layout?: 'scroll' | 'form' | 'fixed' | 'list';
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -45,7 +46,7 @@ export function Screen({
         style={[styles.fill, { paddingTop: topInset }]}
       >
         {header && <View style={styles.header}>{header}</View>}
-        {layout === 'scroll' ? (
+        {layout === 'scroll' || layout === 'form' ? (
           <FormScrollView
             footerHeight={footerHeight}
             showsVerticalScrollIndicator={false}

@@ -54,6 +54,7 @@ export function BuryScreen({ route }: StaticScreenProps<{ entryId?: string }>): 
 
   return (
     <Screen
+      layout="form"
       header={<ScreenHeader title="Bury something" leading="close" />}
       contentStyle={{ gap: spacing.md, paddingTop: spacing.xs }}
       footer={
