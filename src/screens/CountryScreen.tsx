@@ -18,7 +18,7 @@ export function CountryScreen({ route }: CountryScreenProps): ReactNode {
   }
 
   return (
-    <Screen header={<ScreenHeader title="Your country" />}>
+    <Screen layout="form" header={<ScreenHeader title="Your country" />}>
       <CountrySearch selectedCode={selectedCode} onSelect={selectCountry} />
       {selectedCode && (
         <Button label="Remove my country" variant="secondary" onPress={() => selectCountry(null)} />

@@ -51,6 +51,7 @@ export function EnterKeyScreen(): ReactNode {
 
   return (
     <Screen
+      layout="form"
       header={<ScreenHeader />}
       footer={
         <>

@@ -48,6 +48,7 @@ export function ProfileScreen({ route }: ProfileScreenProps): ReactNode {
 
   return (
     <Screen
+      layout="form"
       header={<ScreenHeader title="Name and country" />}
       footer={
         <>

@@ -31,7 +31,7 @@ export function OnboardingStep({
   children,
 }: OnboardingStepProps): ReactNode {
   return (
-    <Screen header={header} footer={footer}>
+    <Screen layout="form" header={header} footer={footer}>
       <Entrance style={{ gap: spacing.sm }}>
         {artwork}
         <ThemedText role="heading" variant="title">
