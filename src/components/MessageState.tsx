@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Entrance } from '@/animations/Entrance';
 import { spacing } from '@/theme';
@@ -9,6 +9,9 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { RoseArt } from './RoseArt';
 import { ThemedText } from './ThemedText';
+
+const ROSE_HEIGHT_RATIO = 0.18;
+const BADGE_HEIGHT_RATIO = 0.085;
 
 interface MessageStateProps {
   title: string;
@@ -20,9 +23,14 @@ interface MessageStateProps {
 
 /** An empty or error state: artwork, one sentence and one action. */
 export function MessageState({ title, message, icon, action }: MessageStateProps): ReactNode {
+  const { height } = useWindowDimensions();
   return (
     <Entrance style={styles.container}>
-      {icon ? <IconBadge icon={icon} size={72} /> : <RoseArt size={150} />}
+      {icon ? (
+        <IconBadge icon={icon} size={height * BADGE_HEIGHT_RATIO} />
+      ) : (
+        <RoseArt size={height * ROSE_HEIGHT_RATIO} />
+      )}
       <ThemedText role="heading" variant="subtitle" align="center">
         {title}
       </ThemedText>

@@ -102,7 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
   // No lineHeight: on iOS it shifts the text of a single-line input below the center.
   input: {
     flex: 1,
-    minWidth: 72,
+    minWidth: '25%',
     minHeight: sizes.button,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
