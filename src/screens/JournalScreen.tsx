@@ -17,6 +17,7 @@ import { useJournalEntries } from '@/features/journal/useJournalEntries';
 import { ConnectionBanner } from '@/features/sync/ConnectionBanner';
 import { useCollection } from '@/features/sync/UserDataContext';
 import { useToday } from '@/hooks/useClock';
+import { useDeferredWhileHidden } from '@/hooks/useDeferredWhileHidden';
 import type { Emotion } from '@/services/api';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/text';
@@ -24,8 +25,8 @@ import { formatCount } from '@/utils/text';
 export function JournalScreen(): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const entries = useJournalEntries();
-  const drafts = useCollection(DRAFTS);
+  const entries = useDeferredWhileHidden(useJournalEntries());
+  const drafts = useDeferredWhileHidden(useCollection(DRAFTS));
   const bottomInset = useBottomInset();
   const [tag, setTag] = useState<Emotion | null>(null);
   const [inputQuery, setInputQuery] = useState('');
