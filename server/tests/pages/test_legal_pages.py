@@ -1,7 +1,9 @@
 import pytest
 
 
-@pytest.mark.parametrize("statement", ["never sold", "no tracking", "can decrypt your entries"])
+@pytest.mark.parametrize(
+    "statement", ["never sold", "no tracking", "can decrypt your entries", "your own device backup"]
+)
 async def test_privacy_page_states_what_happens_to_data(client, statement):
     assert statement in (await client.get("/privacy")).text
 
