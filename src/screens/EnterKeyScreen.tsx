@@ -19,6 +19,8 @@ const REFUSAL_MESSAGES: Record<CredentialRefusal, string> = {
     'We don’t know that key. Check it for typos. If you replaced it, use the new one.',
   otherAccount:
     'That key opens a different journal. To use it, go back, export what is on this phone, then erase it.',
+  otherCredentialStored:
+    'This phone still has the key to a different journal. Go back and sign in to save that key. Then sign out to use this one.',
 };
 
 const KEY_LOCATIONS: FeatureListItem[] = [

@@ -7,7 +7,13 @@ import { createSerialQueue } from '@/utils/createSerialQueue';
 import { clearDeviceIfMarked, markDeviceForClearing } from './clearDevice';
 import { ensurePendingCredential, writeCredential } from './credentialStorage';
 import type { IssuedSession } from './sessionRequests';
-import { readAccount, type StoredAccount, TOKEN_KEY, writeAccount } from './sessionStorage';
+import {
+  APP_LOCK_KEY,
+  readAccount,
+  type StoredAccount,
+  TOKEN_KEY,
+  writeAccount,
+} from './sessionStorage';
 
 export type AuthStatus = 'valid' | 'expired' | 'unknownCredential';
 
@@ -16,9 +22,15 @@ interface SessionState {
   profile: Profile | null;
   authStatus: AuthStatus;
   isKeySaved: boolean;
+  isAppLockEnabled: boolean;
 }
 
-const SIGNED_OUT_STATE: SessionState = { profile: null, authStatus: 'valid', isKeySaved: false };
+const SIGNED_OUT_STATE: SessionState = {
+  profile: null,
+  authStatus: 'valid',
+  isKeySaved: false,
+  isAppLockEnabled: false,
+};
 
 /** The stored account and its token. Writes run in order, and none succeeds after sign-out. */
 export class AccountStore {
@@ -31,11 +43,13 @@ export class AccountStore {
 
   async loadAccount(): Promise<void> {
     await this.finishClearing();
-    const [account, token] = await Promise.all([
+    const [account, token, appLockValue] = await Promise.all([
       readAccount(this.services),
       this.services.secureStorage.getItem(TOKEN_KEY),
+      this.services.secureStorage.getItem(APP_LOCK_KEY),
     ]);
     this.token = token;
+    this.state.setState({ isAppLockEnabled: appLockValue === 'true' });
     if (account) this.publishAccount(account);
   }
 
@@ -58,6 +72,13 @@ export class AccountStore {
       const account = { ...previous, ...getChanges(previous) };
       await writeAccount(this.services, account);
       this.publishAccount(account);
+    });
+  }
+
+  setAppLockEnabled(isAppLockEnabled: boolean): Promise<void> {
+    return this.writeWhileSignedIn(async () => {
+      await this.services.secureStorage.setItem(APP_LOCK_KEY, String(isAppLockEnabled));
+      this.state.setState({ isAppLockEnabled });
     });
   }
 

@@ -29,6 +29,10 @@ export function useAuthStatus(): AuthStatus {
   return useStore(useSession().state, (state) => state.authStatus);
 }
 
+export function useIsAppLockEnabled(): boolean {
+  return useStore(useSession().state, (state) => state.isAppLockEnabled);
+}
+
 export function useIsKeySaved(): boolean {
   return useStore(useSession().state, (state) => state.isKeySaved);
 }

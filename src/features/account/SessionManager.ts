@@ -6,12 +6,17 @@ import { ignoreError } from '@/utils/ignoreError';
 import { AccountStore } from './AccountStore';
 import { ensureCredential, readCredential, readPendingCredential } from './credentialStorage';
 import { pushProfileChanges, syncProfile } from './profileSync';
-import { findSession, requestReplacement, requestSession } from './sessionRequests';
+import {
+  findSession,
+  hasOtherValidCredential,
+  requestReplacement,
+  requestSession,
+} from './sessionRequests';
 import type { ProfileChanges } from './sessionStorage';
 
 const TOKEN_RENEWAL_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
-export type CredentialRefusal = 'unknownCredential' | 'otherAccount';
+export type CredentialRefusal = 'unknownCredential' | 'otherAccount' | 'otherCredentialStored';
 
 /** Signs in and out, and keeps the session current. Neither a network error nor a 401 signs out. */
 export class SessionManager {
@@ -53,7 +58,7 @@ export class SessionManager {
 
   /**
    * Signs in to an existing account, or resolves to the reason for not doing so. `credential` is
-   * stored only on success. Another account is refused while this phone holds a user's data.
+   * stored only on success. Another account is refused while this phone holds a user's data or key.
    */
   signInWithCredential(credential: string): Promise<CredentialRefusal | null> {
     return this.enqueueRequest(async (api) => {
@@ -62,9 +67,13 @@ export class SessionManager {
       const userId = store.account?.serverProfile.id;
       const session = await findSession(api, services, credential);
       if (!session) return 'unknownCredential';
-      if (userId === undefined) await store.startSession(session, true);
-      else if (userId === session.user.id) await store.renewSession(session);
-      else return 'otherAccount';
+      if (userId === session.user.id) {
+        await store.renewSession(session);
+        return null;
+      }
+      if (userId !== undefined) return 'otherAccount';
+      if (await hasOtherValidCredential(api, services, credential)) return 'otherCredentialStored';
+      await store.startSession(session, true);
       return null;
     });
   }
@@ -100,6 +109,10 @@ export class SessionManager {
       });
       await this.store.renewSession(session);
     });
+  }
+
+  setAppLockEnabled(isEnabled: boolean): Promise<void> {
+    return this.store.setAppLockEnabled(isEnabled);
   }
 
   markKeySaved(): Promise<void> {

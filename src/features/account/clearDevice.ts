@@ -4,7 +4,7 @@ import type { Services } from '@/services/Services';
 import { ignoreError } from '@/utils/ignoreError';
 
 import { CREDENTIAL_KEY, PENDING_CREDENTIAL_KEY } from './credentialStorage';
-import { TOKEN_KEY } from './sessionStorage';
+import { APP_LOCK_KEY, TOKEN_KEY } from './sessionStorage';
 
 // It is in the secure store, so it outlives an uninstall whenever the credential does.
 const CLEARING_MARKER_KEY = 'isClearingDevice';
@@ -19,7 +19,7 @@ export async function clearDeviceIfMarked(services: Services): Promise<void> {
   const { files, secureStorage, sharing, storage } = services;
   if ((await secureStorage.getItem(CLEARING_MARKER_KEY)) === null) return;
 
-  for (const key of [TOKEN_KEY, PENDING_CREDENTIAL_KEY, CREDENTIAL_KEY]) {
+  for (const key of [TOKEN_KEY, PENDING_CREDENTIAL_KEY, CREDENTIAL_KEY, APP_LOCK_KEY]) {
     await secureStorage.removeItem(key);
   }
   await storage.multiRemove(await listKeys(storage, STORAGE_KEY_PREFIX));

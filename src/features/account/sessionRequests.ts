@@ -7,6 +7,8 @@ import {
 } from '@/services/api';
 import type { Services } from '@/services/Services';
 
+import { readCredential, readPendingCredential } from './credentialStorage';
+
 /** A session, and the credential that the server accepted for it. */
 export interface IssuedSession extends Session {
   credential: string;
@@ -35,6 +37,23 @@ export async function findSession(
     if (hasErrorCode(error, 'unknown_credential')) return null;
     throw error;
   }
+}
+
+/**
+ * Whether a stored credential other than `credential` opens a journal. The iOS keychain outlives
+ * an uninstall, and can then hold the only copy of that journal's key.
+ */
+export async function hasOtherValidCredential(
+  api: ApiClient,
+  services: Services,
+  credential: string,
+): Promise<boolean> {
+  const storedCredentials = [await readCredential(services), await readPendingCredential(services)];
+  for (const storedCredential of storedCredentials.filter((stored) => stored !== credential)) {
+    const session = await findSession(api, services, storedCredential);
+    if (session?.user.hasCompletedOnboarding) return true;
+  }
+  return false;
 }
 
 export async function requestReplacement(

@@ -3,6 +3,8 @@ import { STORAGE_KEY_PREFIX } from '@/services/keyValueStorage';
 import type { Services } from '@/services/Services';
 
 export const TOKEN_KEY = 'token';
+/** In the secure store, so that a reinstall that keeps the credential also keeps the app lock. */
+export const APP_LOCK_KEY = 'isAppLockEnabled';
 const ACCOUNT_KEY = `${STORAGE_KEY_PREFIX}account`;
 
 export interface StoredAccount {

@@ -1,17 +1,11 @@
 import type { AppStateStatus } from 'react-native';
 import { createStore } from 'zustand';
 
-import type { LocalDataStore } from '@/features/sync/LocalDataStore';
-import { getPreference, type Preference, setPreference } from '@/features/sync/preferences';
+import type { SessionManager } from '@/features/account/SessionManager';
 import type { Services } from '@/services/Services';
 
 /** Android's photo picker and permission prompts send the app to the background. */
 export const GRACE_PERIOD_MS = 30_000;
-
-export const IS_APP_LOCK_ENABLED: Preference<boolean> = {
-  name: 'isAppLockEnabled',
-  defaultValue: false,
-};
 
 interface AppLockState {
   isLocked: boolean;
@@ -26,7 +20,7 @@ export class AppLock {
 
   constructor(
     private readonly services: Pick<Services, 'clock' | 'screenLock'>,
-    private readonly localData: LocalDataStore,
+    private readonly session: SessionManager,
   ) {
     this.state.setState({ isLocked: this.isEnabled() });
   }
@@ -34,7 +28,7 @@ export class AppLock {
   /** The owner must confirm both turning the lock on and turning it off. */
   async setEnabled(isEnabled: boolean): Promise<void> {
     if (await this.authenticateOwner(isEnabled ? 'Turn on the lock' : 'Turn off the lock')) {
-      await setPreference(this.localData, IS_APP_LOCK_ENABLED, isEnabled);
+      await this.session.setAppLockEnabled(isEnabled);
     }
   }
 
@@ -86,7 +80,7 @@ export class AppLock {
   }
 
   private isEnabled(): boolean {
-    return getPreference(this.localData, IS_APP_LOCK_ENABLED);
+    return this.session.state.getState().isAppLockEnabled;
   }
 
   private getNowMs(): number {

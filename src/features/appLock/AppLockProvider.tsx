@@ -3,12 +3,11 @@ import { useStore } from 'zustand';
 
 import { Column } from '@/components/Flex';
 import { useServices } from '@/contexts/ServicesContext';
-import { usePreference } from '@/features/sync/preferences';
-import { useUserData } from '@/features/sync/UserDataContext';
+import { useIsAppLockEnabled, useSession } from '@/features/account/SessionContext';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { ignoreError } from '@/utils/ignoreError';
 
-import { AppLock, IS_APP_LOCK_ENABLED } from './AppLock';
+import { AppLock } from './AppLock';
 import { AppLockContext } from './AppLockContext';
 import { LockCover } from './LockCover';
 
@@ -16,9 +15,9 @@ import { LockCover } from './LockCover';
 export function AppLockProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const { screenLock } = services;
-  const { localData } = useUserData();
-  const [appLock] = useState(() => new AppLock(services, localData));
-  const [isEnabled] = usePreference(IS_APP_LOCK_ENABLED);
+  const session = useSession();
+  const [appLock] = useState(() => new AppLock(services, session));
+  const isEnabled = useIsAppLockEnabled();
   const { isLocked, isInForeground } = useStore(appLock.state);
   const isCovered = isLocked || (isEnabled && !isInForeground);
 

@@ -4,12 +4,11 @@ import { useStore } from 'zustand';
 import { SwitchRow } from '@/components/ListRow';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
-import { usePreference } from '@/features/sync/preferences';
+import { useIsAppLockEnabled } from '@/features/account/SessionContext';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import type { UnlockMethod } from '@/services/screenLock';
 import { ignoreError } from '@/utils/ignoreError';
 
-import { IS_APP_LOCK_ENABLED } from './AppLock';
 import { useAppLock } from './AppLockContext';
 
 const LABELS: Record<UnlockMethod, string> = {
@@ -25,7 +24,7 @@ export function AppLockRow(): ReactNode {
   const appLock = useAppLock();
   const showToast = useToast();
   const showError = useErrorToast();
-  const [isEnabled] = usePreference(IS_APP_LOCK_ENABLED);
+  const isEnabled = useIsAppLockEnabled();
   const isInForeground = useStore(appLock.state, (state) => state.isInForeground);
   const [method, setMethod] = useState<UnlockMethod>('passcode');
   const hasPasscode = method !== 'none';

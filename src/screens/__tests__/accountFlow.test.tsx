@@ -3,9 +3,8 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { splitCredential } from '@/features/account/credential';
 import { readCredential } from '@/features/account/credentialStorage';
-import { IS_APP_LOCK_ENABLED } from '@/features/appLock/AppLock';
+import { SessionManager } from '@/features/account/SessionManager';
 import { storeUnsentMessage } from '@/features/noContact/unsentMessage';
-import { setPreference } from '@/features/sync/preferences';
 import { addAccountRoutes, dropNextResponse } from '@test/accounts';
 import { saveEntryWithMedia } from '@test/media';
 import { openDevice } from '@test/openDevice';
@@ -45,8 +44,7 @@ it.each([
   const { services } = await renderApp({
     prepare: async (app) => {
       addAccountRoutes(app.api);
-      const { localData } = await openDevice(app.api, app.services);
-      await setPreference(localData, IS_APP_LOCK_ENABLED, true);
+      await (await SessionManager.open(app.services)).setAppLockEnabled(true);
     },
   });
   await openScreen(route);

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
 import { Keyboard } from 'react-native';
 
+import { SessionManager } from '@/features/account/SessionManager';
 import { navigationRef } from '@/navigation/navigationRef';
 import { changeAppState } from '@test/appState';
 import {
@@ -124,6 +125,15 @@ describe('the app lock', () => {
     await restartApp(app);
 
     expect(screen.getByRole('button')).toHaveAccessibleName('Unlock');
+  });
+
+  it('stays on after a reinstall that keeps the keychain', async () => {
+    await restartApp(app, async () => {
+      app.services.storage.values.clear();
+      await (await SessionManager.open(app.services)).signIn(1996);
+    });
+
+    expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
   });
 
   it('covers the app in the app switcher', async () => {

@@ -1,3 +1,4 @@
+import type { SessionRequest } from '@/services/api';
 import { addAccountRoutes, dropNextResponse } from '@test/accounts';
 import { ApiStandIn } from '@test/api';
 import { createTestServices, type TestServices } from '@test/createTestServices';
@@ -6,6 +7,7 @@ import { readCredential } from '../credentialStorage';
 import { SessionManager } from '../SessionManager';
 
 const OTHER_CREDENTIAL = '7'.repeat(26);
+const OTHER_USER_ID = '00000000-0000-4000-8000-000000000002';
 
 async function openAccount() {
   const api = new ApiStandIn();
@@ -45,12 +47,61 @@ describe('recovery', () => {
   it('refuses the credential of another account while signed in', async () => {
     const { api, account, services, session, originalCredential } = await openAccount();
     const { id } = api.profile;
-    api.profile.id = '00000000-0000-4000-8000-000000000002';
+    api.profile.id = OTHER_USER_ID;
     account.credential = OTHER_CREDENTIAL;
 
     expect(await session.signInWithCredential(OTHER_CREDENTIAL)).toBe('otherAccount');
     expect(session.state.getState().profile?.id).toBe(id);
     expect(await readCredential(services)).toBe(originalCredential);
+  });
+});
+
+describe('recovery after a reinstall that keeps the keychain', () => {
+  async function reinstallApp({ api, services }: { api: ApiStandIn; services: TestServices }) {
+    const createSession = api.routes['POST /auth/session']!;
+    api.routes['POST /auth/session'] = (request) =>
+      (request.body as SessionRequest).credential === OTHER_CREDENTIAL
+        ? { token: 'other-token', user: { ...api.profile, id: OTHER_USER_ID } }
+        : createSession(request);
+    services.storage.values.clear();
+    return SessionManager.open(services);
+  }
+
+  it('does not overwrite the stored credential of another account', async () => {
+    const context = await openAccount();
+    const session = await reinstallApp(context);
+
+    expect(await session.signInWithCredential(OTHER_CREDENTIAL)).toBe('otherCredentialStored');
+    expect(await readCredential(context.services)).toBe(context.originalCredential);
+  });
+
+  it('does not discard the unconfirmed replacement of another account', async () => {
+    const session = await reinstallApp(await openAccountAfterInterruptedReplacement());
+
+    expect(await session.signInWithCredential(OTHER_CREDENTIAL)).toBe('otherCredentialStored');
+  });
+
+  it('accepts the stored credential', async () => {
+    const context = await openAccount();
+    const session = await reinstallApp(context);
+
+    expect(await session.signInWithCredential(context.originalCredential)).toBeNull();
+  });
+
+  it('overwrites a revoked credential', async () => {
+    const context = await openAccount();
+    const session = await reinstallApp(context);
+    context.account.credential = OTHER_CREDENTIAL;
+
+    expect(await session.signInWithCredential(OTHER_CREDENTIAL)).toBeNull();
+  });
+
+  it('overwrites the credential of an account that never finished onboarding', async () => {
+    const context = await openAccount();
+    const session = await reinstallApp(context);
+    context.api.profile.hasCompletedOnboarding = false;
+
+    expect(await session.signInWithCredential(OTHER_CREDENTIAL)).toBeNull();
   });
 });
 
@@ -101,6 +152,7 @@ describe('sign-out', () => {
     const { services, session } = await openAccount();
     await services.files.writeFile('media/photo.jpg', new Uint8Array(1));
     services.sharing.createArchive('export.zip').close();
+    await session.setAppLockEnabled(true);
 
     await session.signOut();
 

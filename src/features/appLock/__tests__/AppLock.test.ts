@@ -1,20 +1,23 @@
-import { getPreference, setPreference } from '@/features/sync/preferences';
-import { openDevice } from '@test/openDevice';
+import { SessionManager } from '@/features/account/SessionManager';
+import { ApiStandIn } from '@test/api';
+import { createTestServices } from '@test/createTestServices';
 
-import { AppLock, GRACE_PERIOD_MS, IS_APP_LOCK_ENABLED } from '../AppLock';
+import { AppLock, GRACE_PERIOD_MS } from '../AppLock';
 
 async function createLock({ isEnabled = true, isUnlocked = true } = {}) {
-  const { services, localData } = await openDevice();
+  const services = createTestServices(new ApiStandIn());
   const { clock, screenLock } = services;
-  await setPreference(localData, IS_APP_LOCK_ENABLED, isEnabled);
-  const appLock = new AppLock(services, localData);
+  const session = await SessionManager.open(services);
+  await session.signIn(1996);
+  await session.setAppLockEnabled(isEnabled);
+  const appLock = new AppLock(services, session);
   if (isUnlocked) await appLock.requestUnlock();
 
   function advanceClock(durationMs: number) {
     clock.now = new Date(clock.now.getTime() + durationMs);
   }
 
-  return { appLock, screenLock, localData, advanceClock };
+  return { appLock, screenLock, session, advanceClock };
 }
 
 it.each([true, false])('starts with isLocked equal to the preference (%s)', async (isEnabled) => {
@@ -81,12 +84,12 @@ it('unlocks on a phone whose passcode was removed', async () => {
 it.each([true, false])(
   'keeps the preference (%s) when the prompt is refused',
   async (isEnabled) => {
-    const { appLock, screenLock, localData } = await createLock({ isEnabled });
+    const { appLock, screenLock, session } = await createLock({ isEnabled });
     screenLock.isAccepting = false;
 
     await appLock.setEnabled(!isEnabled);
 
-    expect(getPreference(localData, IS_APP_LOCK_ENABLED)).toBe(isEnabled);
+    expect(session.state.getState().isAppLockEnabled).toBe(isEnabled);
   },
 );
 
