@@ -13,6 +13,7 @@ from mossrose.buried_items.schemas import BuriedItem, BuriedItemWrite
 from mossrose.check_ins.schemas import CheckIn, CheckInWrite
 from mossrose.core.clock import get_current_time
 from mossrose.entries.schemas import Entry, EntryWrite
+from mossrose.no_contact.schemas import NoContactPlan, NoContactPlanWrite
 from mossrose.sync.schemas import RecordWrite, SyncedRecord
 from mossrose.sync.service import put_record
 
@@ -33,6 +34,7 @@ def build_write_fields(item: dict[str, Any]) -> dict[str, Any]:
         "local_date": local_date,
         "created_at": timestamp,
         "buried_at": timestamp,
+        "start_date": local_date,
         "risk_flag": False,
         "base_revision": None,
         "device_id": DEMO_DEVICE_ID,
@@ -42,9 +44,11 @@ def build_write_fields(item: dict[str, Any]) -> dict[str, Any]:
 
 async def load_journal(session: AsyncSession, accounts: DemoAccounts) -> None:
     journal = tomllib.loads(JOURNAL_PATH.read_text(encoding="utf-8"))
+    user_id = accounts.subscriber.id
     for section, (schema, write_schema) in SCHEMAS_BY_SECTION.items():
         for item in journal[section]:
             write = write_schema.model_validate(build_write_fields(item))
-            await put_record(
-                session, schema, user_id=accounts.subscriber.id, record_id=uuid4(), write=write
-            )
+            await put_record(session, schema, user_id=user_id, record_id=uuid4(), write=write)
+    # An account has one plan, whose record_id is the user_id.
+    plan = NoContactPlanWrite.model_validate(build_write_fields(journal["no_contact_plan"]))
+    await put_record(session, NoContactPlan, user_id=user_id, record_id=user_id, write=plan)
