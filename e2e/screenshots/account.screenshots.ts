@@ -33,6 +33,15 @@ test('restore', async ({ page }) => {
   await captureScreen(page, 'sign-in-restoring');
 });
 
+test('expired session', async ({ page }) => {
+  await signIn(page, await createAccount());
+  await page.evaluate(() => devControls.expireToken());
+  await findText(page, 'Please sign in again.').waitFor();
+  await captureScreen(page, 'home-session-expired');
+  await pressControl(page, 'Sign in');
+  await captureScreen(page, 'sign-in-session-expired');
+});
+
 test('recovery key and sign-out', async ({ page }) => {
   const account = await createAccount({ displayName: 'Maya' });
   for (let index = 0; index < 3; index += 1) await seedEntry(account);

@@ -18,6 +18,10 @@ test('sign-in', async ({ page }) => {
   await updateDevSettings(page, { network: 'offline' });
   await pressControl(page, 'Sign in');
   await captureScreen(page, 'sign-in-failed');
+  await page.route('**/auth/session', () => undefined);
+  await updateDevSettings(page, { network: 'online' });
+  await pressControl(page, 'Try again');
+  await captureScreen(page, 'sign-in-pending');
 });
 
 test('onboarding', async ({ page }) => {

@@ -56,6 +56,7 @@ test('voice note', async ({ page }) => {
 
 test('transcript overflow', async ({ page }) => {
   await startEntry(page, 'I keep going over it. '.repeat(455).slice(0, 9995));
+  await captureScreen(page, 'editor-near-limit');
   await recordNote(page, 3);
   await page.getByText('What you said').scrollIntoViewIfNeeded();
   await captureScreen(page, 'editor-transcript-overflow');
