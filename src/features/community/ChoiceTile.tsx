@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { playSelectionHaptic } from '@/animations/haptics';
 import { PressableScale } from '@/components/PressableScale';
 import { ThemedText } from '@/components/ThemedText';
+import { useIsSingleColumn } from '@/hooks/useWindowLayout';
 import { applyOpacity, createThemedStyles, radii, spacing, TINT_OPACITY } from '@/theme';
 
 interface ChoiceTileProps {
@@ -14,6 +15,7 @@ interface ChoiceTileProps {
 /** A radio button for a phrase. A wrapping row fits two side by side. */
 export function ChoiceTile({ label, isSelected, onPress }: ChoiceTileProps): ReactNode {
   const styles = useStyles();
+  const flexBasis = useIsSingleColumn() ? '100%' : '40%';
 
   function selectTile(): void {
     playSelectionHaptic();
@@ -25,7 +27,7 @@ export function ChoiceTile({ label, isSelected, onPress }: ChoiceTileProps): Rea
       role="radio"
       aria-checked={isSelected}
       onPress={selectTile}
-      style={[styles.tile, isSelected && styles.selected]}
+      style={[styles.tile, { flexBasis }, isSelected && styles.selected]}
     >
       <ThemedText variant="quote" align="center" color={isSelected ? 'primary' : 'textPrimary'}>
         {label}
@@ -36,7 +38,6 @@ export function ChoiceTile({ label, isSelected, onPress }: ChoiceTileProps): Rea
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
-    flexBasis: '40%',
     flexGrow: 1,
     minHeight: 68,
     justifyContent: 'center',

@@ -12,7 +12,8 @@ import { spacing, useTheme } from '@/theme';
 
 import type { PagedQuery } from './pagedQuery';
 
-const MESSAGE_HEIGHT_RATIO = 0.62;
+/** The headers, the offline banner and the tab bar. A message is centered in the remainder. */
+const RESERVED_HEIGHT_PT = 320;
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -44,7 +45,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactNode {
   const { colors } = useTheme();
   const padding = useListPadding();
-  const messageHeight = useWindowDimensions().height * MESSAGE_HEIGHT_RATIO;
+  const messageHeight = useWindowDimensions().height - RESERVED_HEIGHT_PT;
   const isOnline = useIsOnline();
   const showErrorToast = useErrorToast();
   const [isRefreshing, setIsRefreshing] = useState(false);

@@ -62,8 +62,7 @@ export function StoryFeed(): ReactNode {
         emptyState={
           <MessageState
             title="It’s quiet here."
-            message="Your story could be the one that someone needs tonight."
-            action={{ label: 'Share the first story', icon: 'feather', onPress: openEditor }}
+            message="No one has shared yet. Yours can be the first story."
           />
         }
       />
@@ -86,14 +85,14 @@ const useStyles = createThemedStyles((colors) => ({
   prompt: {
     padding: spacing.xs,
     paddingLeft: spacing.md,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   pill: {
     position: 'absolute',
-    top: sizes.touchTarget + spacing.xxs,
+    top: sizes.touchTarget + spacing.sm,
     backgroundColor: colors.tabBar,
     alignSelf: 'center',
     borderRadius: radii.pill,
