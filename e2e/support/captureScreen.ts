@@ -10,6 +10,27 @@ const OUTPUT_DIRECTORY = 'screenshots';
 const TRANSITION_DURATION_MS = 500;
 const LAYOUT_DURATION_MS = 250;
 const GAP_PX = 12;
+const MIN_TOUCH_TARGET_PX = 44;
+const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab'];
+const ROLE_SELECTORS = CONTROL_ROLES.map((role) => `[role="${role}"]`).join();
+const CONTROL_SELECTOR = `#root :is(input, textarea, ${ROLE_SELECTORS}):not([aria-hidden="true"] *)`;
+
+async function expectTouchTargetSizes(page: Page, name: string) {
+  // Offset sizes ignore the transforms of press and entrance animations.
+  const controls = await page.evaluate(
+    (selector) =>
+      Array.from(document.querySelectorAll<HTMLElement>(selector), (element) => ({
+        label: element.ariaLabel ?? element.innerText,
+        width: element.offsetWidth,
+        height: element.offsetHeight,
+      })),
+    CONTROL_SELECTOR,
+  );
+  const undersizedControls = controls
+    .filter(({ width, height }) => width > 0 && Math.min(width, height) < MIN_TOUCH_TARGET_PX)
+    .map(({ label, width, height }) => `${label}: ${width}x${height}`);
+  expect.soft(undersizedControls, `undersized touch targets on ${name}`).toEqual([]);
+}
 
 async function expectAccessible(page: Page, name: string) {
   // Keyboard focus for scroll views is a browser concern; a phone scrolls them by gesture.
@@ -23,7 +44,7 @@ async function expectAccessible(page: Page, name: string) {
 
 /**
  * Writes screenshots/<name>.png, which shows the current screen in both themes and at both phone
- * sizes, and checks the screen with axe.
+ * sizes. Checks the size of every touch target, and checks the screen with axe.
  */
 export async function captureScreen(page: Page, name: string) {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
@@ -38,6 +59,7 @@ export async function captureScreen(page: Page, name: string) {
       tiles.push({ input: await page.screenshot(), left, top: 0 });
       left += viewport.width + GAP_PX;
     }
+    await expectTouchTargetSizes(page, `${name} at width ${viewport.width}`);
   }
 
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
