@@ -32,6 +32,7 @@ export function StoryForm(): ReactNode {
 
   return (
     <Screen
+      layout="form"
       header={<ScreenHeader title="Share a story" leading="close" />}
       contentStyle={{ gap: spacing.md }}
       footer={
