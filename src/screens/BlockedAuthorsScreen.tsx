@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { MessageState } from '@/components/MessageState';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { ThemedText } from '@/components/ThemedText';
 import { BlockedAuthorCard } from '@/features/community/BlockedAuthorCard';
 import { OnlineListScreen } from '@/features/community/OnlineListScreen';
 import { PagedList } from '@/features/community/PagedList';
@@ -13,6 +14,11 @@ export function BlockedAuthorsScreen(): ReactNode {
     <OnlineListScreen header={<ScreenHeader title="Blocked authors" />}>
       <PagedList
         query={query}
+        header={
+          <ThemedText color="textSecondary">
+            Their stories stay out of your feed, and they are never told.
+          </ThemedText>
+        }
         renderItem={(block) => <BlockedAuthorCard key={block.id} block={block} />}
         emptyState={
           <MessageState

@@ -2,9 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Flex';
-import { ThemedText } from '@/components/ThemedText';
+import { ButtonCard } from '@/components/ButtonCard';
 import { useApi } from '@/features/account/SessionContext';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import type { BlockedAuthor } from '@/services/api';
@@ -25,23 +23,18 @@ export function BlockedAuthorCard({ block }: { block: BlockedAuthor }): ReactNod
   });
 
   return (
-    <Card>
-      <Row gap="sm">
-        <Column fill>
-          <ThemedText variant="bodyStrong">{block.authorName ?? ANONYMOUS_NAME}</ThemedText>
-          <ThemedText variant="small" color="textSecondary">
-            Wrote “{block.storyTitle}”
-          </ThemedText>
-        </Column>
-        <Button
-          label="Unblock"
-          accessibilityLabel={`Unblock the author of ${block.storyTitle}`}
-          variant="secondary"
-          isCompact
-          isLoading={removal.isPending}
-          onPress={removal.mutate}
-        />
-      </Row>
-    </Card>
+    <ButtonCard
+      title={block.authorName ?? ANONYMOUS_NAME}
+      description={`Wrote “${block.storyTitle}”`}
+    >
+      <Button
+        label="Unblock"
+        accessibilityLabel={`Unblock the author of ${block.storyTitle}`}
+        variant="secondary"
+        isCompact
+        isLoading={removal.isPending}
+        onPress={removal.mutate}
+      />
+    </ButtonCard>
   );
 }

@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Flex';
-import { ThemedText } from '@/components/ThemedText';
+import { ButtonCard } from '@/components/ButtonCard';
 import { getCountryName } from '@/data/countries';
 import { useProfile } from '@/features/account/SessionContext';
 import { useErrorToast } from '@/hooks/useErrorToast';
@@ -23,27 +21,23 @@ export function OwnHeartCard({ hasHeart }: { hasHeart: boolean }): ReactNode {
   }
 
   return (
-    <Card isTinted={!hasHeart}>
-      <Row gap="sm">
-        <Column fill>
-          <ThemedText variant="bodyStrong">
-            {hasHeart ? 'Your heart is on the map' : 'Add your heart to the map'}
-          </ThemedText>
-          <ThemedText variant="small" color="textSecondary">
-            {!hasHeart && country
-              ? `Only your country is shown: ${getCountryName(country)}.`
-              : 'Only your country is shown.'}
-          </ThemedText>
-        </Column>
-        <Button
-          label={hasHeart ? 'Remove' : 'Add'}
-          accessibilityLabel={hasHeart ? 'Remove your heart' : 'Add your heart'}
-          variant={hasHeart ? 'secondary' : 'primary'}
-          isCompact
-          isLoading={mutation.isPending}
-          onPress={toggleHeart}
-        />
-      </Row>
-    </Card>
+    <ButtonCard
+      title={hasHeart ? 'Your heart is on the map' : 'Add your heart to the map'}
+      description={
+        !hasHeart && country
+          ? `Only your country is shown: ${getCountryName(country)}.`
+          : 'Only your country is shown.'
+      }
+      isTinted={!hasHeart}
+    >
+      <Button
+        label={hasHeart ? 'Remove' : 'Add'}
+        accessibilityLabel={hasHeart ? 'Remove your heart' : 'Add your heart'}
+        variant={hasHeart ? 'secondary' : 'primary'}
+        isCompact
+        isLoading={mutation.isPending}
+        onPress={toggleHeart}
+      />
+    </ButtonCard>
   );
 }

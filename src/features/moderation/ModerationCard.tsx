@@ -55,8 +55,8 @@ export function ModerationCard({ story }: { story: ModerationStory }): ReactNode
       </Column>
       <Row gap="xs" wrap>
         <Button
-          label="Restore"
-          icon="rotate-ccw"
+          label={story.state === 'visible' ? 'Keep' : 'Restore'}
+          icon={story.state === 'visible' ? 'check' : 'rotate-ccw'}
           variant="secondary"
           onPress={() => applyAction('restore')}
           {...decisionProps}
