@@ -18,7 +18,7 @@ export function NameStep({ header, onComplete }: StepProps): ReactNode {
     <OnboardingStep
       header={header}
       artwork={<RoseArt size={180} />}
-      title="What should we call you?"
+      title={'What should we\ncall you?'}
       message="Any name will do, or none. Others see it only if you choose to put it on a story."
       footer={<Button label="Continue" isLoading={submission.isRunning} onPress={submission.run} />}
     >
