@@ -36,6 +36,7 @@ export function WelcomeScreen(): ReactNode {
 
   return (
     <Screen
+      layout="form"
       contentStyle={styles.content}
       footer={
         <>

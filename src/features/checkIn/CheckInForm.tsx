@@ -72,6 +72,7 @@ export function CheckInForm({ onSaved }: { onSaved: () => void }): ReactNode {
 
   return (
     <Screen
+      layout="form"
       header={<ScreenHeader title="Check in" leading="close" />}
       contentStyle={{ gap: spacing.lg, paddingTop: spacing.md }}
       footer={
