@@ -37,7 +37,7 @@ test('flagged entry', async ({ page }) => {
 
 test('support before sign-in', async ({ page }) => {
   await openApp(page);
-  await pressControl(page, 'Get help');
+  await pressControl(page, 'Need help right now?');
   await pressControl(page, 'Is someone hurting you?');
   await findText(page, /English only/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'support-general');
