@@ -16,7 +16,7 @@ async def delete_account(user):
     return await user.client.delete("/me")
 
 
-async def test_new_credential_opens_the_account(client, user):
+async def test_new_credential_authenticates_the_same_user(client, user):
     credential = generate_credential()
     await replace_credential(user, credential)
 
@@ -33,10 +33,15 @@ async def test_old_credential_is_unknown(client, user):
     assert get_error(response) == (401, "unknown_credential")
 
 
-async def test_only_the_returned_token_is_valid(app, user):
+async def test_returned_token_is_valid(app, user):
     token = (await replace_credential(user)).json()["token"]
 
     assert (await create_client(app, token).get("/me")).status_code == 200
+
+
+async def test_old_token_is_revoked(user):
+    await replace_credential(user)
+
     assert get_error(await user.client.get("/me")) == (401, "invalid_token")
 
 

@@ -62,7 +62,7 @@ REFUSED_TEXTS_BY_CODE = {
     ],
 }
 
-ORDINARY_TEXTS = [
+ACCEPTED_TEXTS = [
     "We met on 12/03/2019 and it ended on 2026-11-04.",
     "On 04.11.2026 at 23:45 they left.",
     "2026-03-12 09:30",
@@ -99,17 +99,22 @@ ORDINARY_TEXTS = [
 ]
 
 
+def get_error_code(text):
+    try:
+        check_content(text, field_name="body")
+    except RefusedContentError as error:
+        return error.code
+    return None
+
+
 @pytest.mark.parametrize(
     ("expected_code", "text"),
     [(code, text) for code, texts in REFUSED_TEXTS_BY_CODE.items() for text in texts],
 )
 def test_text_is_refused_with_the_code_of_its_content(expected_code, text):
-    with pytest.raises(RefusedContentError) as refusal:
-        check_content(text, field_name="body")
-
-    assert refusal.value.code == expected_code
+    assert get_error_code(text) == expected_code
 
 
-@pytest.mark.parametrize("text", ORDINARY_TEXTS)
-def test_ordinary_text_is_accepted(text):
-    assert check_content(text, field_name="body") is None
+@pytest.mark.parametrize("text", ACCEPTED_TEXTS)
+def test_text_without_refused_content_is_accepted(text):
+    assert get_error_code(text) is None

@@ -66,9 +66,17 @@ async def test_repeated_deletion_publishes_nothing(websocket, author, story_id):
     assert (await receive_event(websocket))["type"] == "newStory"
 
 
-async def test_refused_and_repeated_posts_publish_nothing(websocket, author, story_id):
+async def test_refused_post_publishes_nothing(websocket, author):
     await post_story(author, body="example.com")
+
+    expected_id = await create_story(author)
+
+    assert (await receive_event(websocket))["story"]["id"] == expected_id
+
+
+async def test_repeated_post_publishes_nothing(websocket, author, story_id):
     await post_story(author, id=story_id)
+
     expected_id = await create_story(author)
 
     assert (await receive_event(websocket))["story"]["id"] == expected_id

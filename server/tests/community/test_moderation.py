@@ -149,7 +149,7 @@ async def test_action_is_recorded(resources, moderator, story_id, action):
 
 @pytest.mark.usefixtures("app", "environment")
 class TestCommands:
-    async def test_grant_moderator_opens_the_queue(self, user):
+    async def test_grant_moderator_allows_access_to_the_queue(self, user):
         await run_command("grant-moderator", str(user.id))
 
         assert (await user.client.get(QUEUE_PATH)).status_code == 200
@@ -157,7 +157,7 @@ class TestCommands:
     async def test_grant_moderator_fails_for_an_unknown_id(self):
         assert (await run_command("grant-moderator", str(uuid4()))).exit_code == 1
 
-    async def test_revoke_moderator_closes_the_queue(self, moderator):
+    async def test_revoke_moderator_denies_access_to_the_queue(self, moderator):
         await run_command("revoke-moderator", str(moderator.id))
 
         assert (await moderator.client.get(QUEUE_PATH)).status_code == 403

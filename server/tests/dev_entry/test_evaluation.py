@@ -11,11 +11,13 @@ from mossrose.core.schemas import Emotion
 from mossrose.reflections.enums import AnxietySignal, Defense, InnerStrength
 
 
-def test_at_least_60_entries_cover_every_label():
-    entries = load_entries(DEFAULT_ENTRIES_PATH)
+def test_data_set_has_at_least_60_entries():
+    assert len(load_entries(DEFAULT_ENTRIES_PATH)) >= 60
 
-    labels = {label for entry in entries for label in entry.labels}
-    assert len(entries) >= 60
+
+def test_data_set_covers_every_label():
+    labels = {label for entry in load_entries(DEFAULT_ENTRIES_PATH) for label in entry.labels}
+
     assert labels == {*Emotion, *Defense, *AnxietySignal, *InnerStrength}
 
 

@@ -49,7 +49,7 @@ async def test_message_is_encrypted_at_rest(user, resources):
 
 @pytest.mark.parametrize("message", [" \n", "a" * 2001, "a\0"], ids=["blank", "oversized", "nul"])
 async def test_invalid_message_is_rejected(user, message):
-    assert (await post_feedback(user, message)).status_code == 422
+    assert get_error(await post_feedback(user, message)) == (422, "invalid_request")
 
 
 @pytest.mark.settings(rate_limit_feedback_per_hour=1)

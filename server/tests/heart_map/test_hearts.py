@@ -38,7 +38,7 @@ async def test_country_code_is_normalized(user):
 
 @pytest.mark.parametrize("country", ["ZZ", "GBR", "", None])
 async def test_invalid_country_is_rejected(user, country):
-    assert (await put_heart(user, country)).status_code == 422
+    assert get_error(await put_heart(user, country)) == (422, "invalid_request")
 
 
 async def test_second_country_moves_the_heart(user):

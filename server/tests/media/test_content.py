@@ -41,13 +41,24 @@ INVALID_FILES = {
 }
 
 
-async def test_aac_voice_note_is_stored_with_its_measured_duration(user, entry):
-    media = await create_media(user, entry, encode_audio(), kind="voice", waveform=[0, 80])
+async def test_aac_voice_note_is_downloaded_unchanged(user, entry):
+    media = await create_media(user, entry, encode_audio(), kind="voice")
 
     response = await user.client.get(media["remoteUrl"])
 
-    assert (media["durationSec"], media["waveform"]) == (6, [0, 80])
     assert (response.content, response.headers["content-type"]) == (encode_audio(), "audio/mp4")
+
+
+async def test_voice_note_has_its_measured_duration(user, entry):
+    media = await create_media(user, entry, encode_audio(), kind="voice")
+
+    assert media["durationSec"] == 6
+
+
+async def test_voice_note_keeps_the_uploaded_waveform(user, entry):
+    media = await create_media(user, entry, encode_audio(), kind="voice", waveform=[0, 80])
+
+    assert media["waveform"] == [0, 80]
 
 
 async def test_rotated_photo_is_stored_upright(user, entry):

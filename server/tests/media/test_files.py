@@ -74,7 +74,7 @@ async def test_deleting_the_parent_removes_its_files(user, resources, settings, 
     assert list_stored_files(settings) == []
 
 
-async def test_sweep_removes_the_files_of_a_purged_user(user, entry, resources, settings):
+async def test_cleanup_removes_the_files_of_a_purged_user(user, entry, resources, settings):
     await create_media(user, entry)
     async with resources.session_factory.begin() as session:
         await session.exec(delete(User))
@@ -84,7 +84,7 @@ async def test_sweep_removes_the_files_of_a_purged_user(user, entry, resources, 
     assert list_stored_files(settings) == []
 
 
-async def test_sweep_keeps_an_upload_in_progress(user, entry, resources, run_after_write):
+async def test_cleanup_keeps_an_upload_in_progress(user, entry, resources, run_after_write):
     run_after_write(lambda: delete_orphaned_files(resources))
 
     media = await create_media(user, entry)
@@ -92,7 +92,7 @@ async def test_sweep_keeps_an_upload_in_progress(user, entry, resources, run_aft
     assert (await user.client.get(media["remoteUrl"])).is_success
 
 
-async def test_sweep_removes_the_file_of_an_unfinished_upload(
+async def test_cleanup_removes_the_file_of_an_unfinished_upload(
     user, entry, resources, settings, run_after_write, time_machine
 ):
     run_after_write(lambda: user.client.delete(f"/entries/{entry['id']}"))

@@ -10,8 +10,8 @@ async def test_exit_ends_a_task_that_discards_its_first_cancellation():
     async def discard_first_cancellation():
         tasks.append(asyncio.current_task())
         with suppress(asyncio.CancelledError):
-            await asyncio.sleep(60)
-        await asyncio.sleep(60)
+            await asyncio.Future()
+        await asyncio.Future()
 
     async with run_in_background(discard_first_cancellation()):
         await asyncio.sleep(0)

@@ -1,7 +1,5 @@
-import asyncio
 import json
 import socket
-import sys
 from contextlib import suppress
 from datetime import timedelta
 
@@ -22,6 +20,7 @@ from mossrose.realtime.publishing import (
 )
 from mossrose.realtime.schemas import MapCountEvent
 from tests.support.clients import update_user
+from tests.support.processes import run_api_process
 from tests.support.realtime import (
     open_authenticated_socket,
     open_socket,
@@ -32,6 +31,8 @@ from tests.support.realtime import (
 from tests.support.sockets import reserve_refusing_port
 from tests.support.stories import create_author, create_story
 
+MAP_EVENT = MapCountEvent(country="GB", count=1, total=1)
+
 
 @pytest.fixture
 async def port(app):
@@ -40,16 +41,12 @@ async def port(app):
 
 
 @pytest.fixture
-async def other_process_port(app, environment):
-    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
-        descriptor = listening_socket.fileno()
-        arguments = ["mossrose.app:create_production_app", "--factory", f"--fd={descriptor}"]
-        process = await asyncio.create_subprocess_exec(
-            sys.executable, "-m", "uvicorn", *arguments, pass_fds=[descriptor]
-        )
+def other_process_port(app, environment):
+    with (
+        socket.create_server(("127.0.0.1", 0)) as listening_socket,
+        run_api_process(listening_socket),
+    ):
         yield listening_socket.getsockname()[1]
-        process.terminate()
-        await process.wait()
 
 
 async def test_story_posted_through_one_process_reaches_a_socket_of_another(
@@ -103,7 +100,7 @@ async def test_revocation_message_closes_only_that_users_socket(port, resources,
         await publish_message(resources, TokenRevocation(revoked_user_id=user.id))
         assert await wait_for_close_code(revoked_socket) == CloseCode.UNAUTHENTICATED
 
-        await publish_event(resources, MapCountEvent(country="GB", count=1, total=1))
+        await publish_event(resources, MAP_EVENT)
         assert (await receive_event(other_socket))["type"] == "mapCount"
 
 
@@ -149,7 +146,7 @@ async def test_lost_redis_connection_makes_clients_reconnect(port, resources, us
         assert await wait_for_close_code(websocket) == CloseCode.SERVICE_UNAVAILABLE
 
     async with open_authenticated_socket(port, user.token) as websocket:
-        await publish_event(resources, MapCountEvent(country="GB", count=1, total=1))
+        await publish_event(resources, MAP_EVENT)
         assert (await receive_event(websocket))["type"] == "mapCount"
 
 

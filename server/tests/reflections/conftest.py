@@ -8,13 +8,13 @@ from tests.support.reflections import ENTRY_TEXT, ModelTransport, create_subscri
 
 
 @pytest.fixture
-def model():
+def model_transport():
     return ModelTransport()
 
 
 @pytest.fixture
-def adapters(adapters, settings, model):
-    return replace(adapters, language_model=create_model_client(settings, model))
+def adapters(adapters, settings, model_transport):
+    return replace(adapters, language_model=create_model_client(settings, model_transport))
 
 
 @pytest.fixture

@@ -15,9 +15,9 @@ async def get_used_count(resources):
         return await session.scalar(select(QuotaCounter.used_count))
 
 
-async def test_exactly_20_of_25_concurrent_requests_succeed(subscriber, entry, model):
+async def test_exactly_20_of_25_concurrent_requests_succeed(subscriber, entry, model_transport):
     # 20 calls can only meet here if none of them holds one of the pool's 4 connections.
-    model.before_reply = asyncio.Barrier(20).wait
+    model_transport.before_reply = asyncio.Barrier(20).wait
 
     responses = await asyncio.gather(*(post_reflection(subscriber, entry) for _ in range(25)))
 
@@ -48,8 +48,10 @@ async def test_repeated_id_returns_the_stored_reflection_at_no_cost(resources, s
     assert await get_used_count(resources) == 1
 
 
-async def test_concurrent_requests_with_one_id_cost_one(resources, subscriber, entry, model):
-    model.before_reply = asyncio.Barrier(2).wait
+async def test_concurrent_requests_with_one_id_cost_one(
+    resources, subscriber, entry, model_transport
+):
+    model_transport.before_reply = asyncio.Barrier(2).wait
     reflection_id = str(uuid4())
 
     first, second = await asyncio.gather(
@@ -60,8 +62,10 @@ async def test_concurrent_requests_with_one_id_cost_one(resources, subscriber, e
     assert await get_used_count(resources) == 1
 
 
-async def test_entry_deleted_during_the_request_costs_no_quota(resources, subscriber, entry, model):
-    model.before_reply = lambda: subscriber.client.delete(f"/entries/{entry['id']}")
+async def test_entry_deleted_during_the_request_costs_no_quota(
+    resources, subscriber, entry, model_transport
+):
+    model_transport.before_reply = lambda: subscriber.client.delete(f"/entries/{entry['id']}")
 
     response = await post_reflection(subscriber, entry)
 

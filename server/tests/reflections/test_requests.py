@@ -16,7 +16,7 @@ from tests.support.reflections import (
 )
 
 
-async def lapse_subscription(resources, user):
+async def expire_subscription(resources, user):
     await update_user(
         resources, user, subscription_expires_at=get_current_time() - timedelta(days=1)
     )
@@ -32,8 +32,8 @@ async def test_each_finding_has_a_quote_from_the_entry(subscriber):
     ]
 
 
-async def test_finding_with_an_invented_quote_is_dropped(subscriber, model):
-    model.set_reply(
+async def test_finding_whose_quote_is_not_in_the_entry_is_dropped(subscriber, model_transport):
+    model_transport.set_reply(
         defenses=[
             {"label": "numbing", "quote": "I drank until dawn"},
             {"label": "overthinking", "quote": "replayed our messages"},
@@ -45,9 +45,11 @@ async def test_finding_with_an_invented_quote_is_dropped(subscriber, model):
     assert reflection["defenses"] == ["overthinking"]
 
 
-async def test_repeated_label_keeps_its_first_quote(subscriber, model):
+async def test_repeated_label_keeps_its_first_quote(subscriber, model_transport):
     quotes = ["Replayed our messages", "all night"]
-    model.set_reply(defenses=[{"label": "overthinking", "quote": quote} for quote in quotes])
+    model_transport.set_reply(
+        defenses=[{"label": "overthinking", "quote": quote} for quote in quotes]
+    )
 
     reflection = await create_reflection(subscriber)
 
@@ -58,28 +60,28 @@ async def test_repeated_label_keeps_its_first_quote(subscriber, model):
     "fields",
     [{"defenses": [{"label": "projection", "quote": "all night"}]}, {"summary": " "}],
 )
-async def test_reply_outside_the_schema_is_unavailable(subscriber, entry, model, fields):
-    model.set_reply(**fields)
+async def test_reply_outside_the_schema_is_unavailable(subscriber, entry, model_transport, fields):
+    model_transport.set_reply(**fields)
 
     response = await post_reflection(subscriber, entry)
 
     assert get_error(response) == (503, "language_model_unavailable")
 
 
-async def test_model_request_holds_no_name_id_or_country(subscriber, entry, model):
+async def test_model_request_holds_no_name_id_or_country(subscriber, entry, model_transport):
     reflection = (await post_reflection(subscriber, entry)).json()
 
-    (request,) = model.requests
+    (request,) = model_transport.requests
     sent_text = f"{request.url} {request.headers.raw} {request.content.decode()}"
     identifiers = ["Marisol", "NZ", subscriber.id, subscriber.token, entry["id"], reflection["id"]]
     assert [value for value in identifiers if str(value) in sent_text] == []
-    assert model.get_user_fields() == {"text": ENTRY_TEXT}
+    assert model_transport.get_user_fields() == {"text": ENTRY_TEXT}
 
 
-async def test_transcript_inside_the_text_is_not_sent_twice(subscriber, entry, model):
+async def test_transcript_inside_the_text_is_not_sent_twice(subscriber, entry, model_transport):
     await post_reflection(subscriber, entry, transcript="my chest  was tight")
 
-    assert model.get_user_fields() == {"text": ENTRY_TEXT}
+    assert model_transport.get_user_fields() == {"text": ENTRY_TEXT}
 
 
 async def test_transcript_outside_the_text_can_be_quoted(subscriber, entry):
@@ -102,15 +104,15 @@ async def test_support_comes_first_on_a_flagged_entry(subscriber):
     assert reflection["nextStep"] == SUPPORT_NEXT_STEP
 
 
-async def test_free_user_gets_402(user, model):
+async def test_free_user_gets_402(user, model_transport):
     response = await post_reflection(user, await create_entry(user))
 
     assert get_error(response) == (402, "subscription_required")
-    assert model.requests == []
+    assert model_transport.requests == []
 
 
 async def test_lapsed_subscriber_gets_402(resources, subscriber, entry):
-    await lapse_subscription(resources, subscriber)
+    await expire_subscription(resources, subscriber)
 
     assert get_error(await post_reflection(subscriber, entry)) == (402, "subscription_required")
 
@@ -118,7 +120,7 @@ async def test_lapsed_subscriber_gets_402(resources, subscriber, entry):
 async def test_lapsed_subscriber_keeps_old_reflections(resources, subscriber):
     reflection = await create_reflection(subscriber)
 
-    await lapse_subscription(resources, subscriber)
+    await expire_subscription(resources, subscriber)
 
     assert await list_reflections(subscriber) == [reflection]
 
@@ -170,4 +172,5 @@ async def test_deletion_removes_the_reflection(subscriber, path):
 async def test_logs_hold_no_entry_text(subscriber, log_stream):
     await create_reflection(subscriber)
 
+    assert "/reflections" in log_stream.getvalue()
     assert "our messages" not in log_stream.getvalue()

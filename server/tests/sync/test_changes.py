@@ -8,10 +8,7 @@ from mossrose.core.schemas import MAX_SAFE_INTEGER
 from mossrose.entries.schemas import Entry, EntryWrite
 from mossrose.sync import service
 from mossrose.sync.epoch import start_new_epoch
-from tests.support.clients import (
-    get_error,
-    update_user,
-)
+from tests.support.clients import get_error, update_user
 from tests.support.commands import run_command
 from tests.support.records import (
     CONTENT_BY_PATH,
@@ -42,7 +39,14 @@ async def test_pages_list_every_record_type_in_write_order(user):
 
     item_types = [item["type"] for item in first_page["items"] + last_page["items"]]
     assert item_types == ["entry", "checkIn", "buriedItem", "noContactPlan"]
-    assert (first_page["hasMore"], last_page["hasMore"]) == (True, False)
+
+
+@pytest.mark.parametrize(("limit", "expected"), [(1, True), (2, False)])
+async def test_page_reports_whether_more_records_follow(user, limit, expected):
+    await create_entry(user)
+    await create_entry(user)
+
+    assert (await get_change_page(user, limit=limit))["hasMore"] is expected
 
 
 async def test_latest_revision_covers_later_pages(user):

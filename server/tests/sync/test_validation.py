@@ -66,11 +66,12 @@ async def test_invalid_content_is_rejected_with_its_cause(user, path, content, e
     assert await list_records(user) == []
 
 
-async def test_unknown_and_server_assigned_fields_are_ignored(user):
-    entry = await create_entry(user, syncState="pending", revision=99)
+async def test_unknown_field_is_ignored(user):
+    assert "syncState" not in await create_entry(user, syncState="pending")
 
-    assert "syncState" not in entry
-    assert entry["revision"] == 1
+
+async def test_client_cannot_set_the_revision(user):
+    assert (await create_entry(user, revision=99))["revision"] == 1
 
 
 async def test_duplicate_tags_are_stored_once(user):
