@@ -8,7 +8,12 @@ import typer
 
 from dev.database import drop_database, ensure_database, get_database_name
 from dev.demo.loader import load_demo_data
-from dev.environment import DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL, build_default_environment
+from dev.environment import (
+    DEFAULT_DATABASE_URL,
+    DEFAULT_REDIS_URL,
+    apply_environment_defaults,
+    build_default_environment,
+)
 from dev.preflight import check_port, check_postgresql, check_redis
 from dev.processes import run_processes
 from dev.stand_in_servers import STAND_IN_SERVERS
@@ -59,7 +64,7 @@ def run_dev_server(
     check_port(host, port)
 
     defaults = build_default_environment(database_url=database_url, redis_url=redis_url)
-    os.environ.update({name: os.environ.get(name) or value for name, value in defaults.items()})
+    apply_environment_defaults(defaults)
     stand_in_commands = configure_stand_in_servers(port)
 
     if reset:

@@ -2,7 +2,9 @@
 
 import base64
 import hashlib
+import os
 import tempfile
+from collections.abc import Mapping
 from pathlib import Path
 
 from dev.database import get_database_name
@@ -42,3 +44,8 @@ def build_default_environment(*, database_url: str, redis_url: str) -> dict[str,
         "LOG_FORMAT": "console",
         **rate_limits,
     }
+
+
+def apply_environment_defaults(defaults: Mapping[str, str]) -> None:
+    """Export each of `defaults` whose variable is unset or empty."""
+    os.environ.update({name: os.environ.get(name) or value for name, value in defaults.items()})

@@ -30,7 +30,7 @@ def format_sentence(words: str) -> str:
 
 
 def create_stand_in_app() -> FastAPI:
-    app = FastAPI()
+    app = FastAPI(openapi_url=None)
 
     # The route blocks the event loop, which gives each request exclusive use of the decoder.
     @app.post("/v1/audio/transcriptions")

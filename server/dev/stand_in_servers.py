@@ -12,7 +12,7 @@ class StandInServer:
     port_offset: int
     # Receives the server's origin plus `url_path`. If it is already set, no stand-in starts.
     url_variable: str
-    url_path: str = ""
+    url_path: str
 
 
 STAND_IN_SERVERS: list[StandInServer] = [

@@ -10,7 +10,12 @@ from typing import Annotated
 import httpx
 import typer
 
-from dev.environment import DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL, build_default_environment
+from dev.environment import (
+    DEFAULT_DATABASE_URL,
+    DEFAULT_REDIS_URL,
+    apply_environment_defaults,
+    build_default_environment,
+)
 from dev.evaluation.scoring import (
     DEFAULT_ENTRIES_PATH,
     LabelledEntry,
@@ -41,7 +46,7 @@ def create_client(*, uses_stand_in: bool) -> ChatCompletionsClient:
     defaults = build_default_environment(
         database_url=DEFAULT_DATABASE_URL, redis_url=DEFAULT_REDIS_URL
     ) | {"LANGUAGE_MODEL_URL": "http://stand-in.invalid/v1"}
-    os.environ.update({name: os.environ.get(name) or value for name, value in defaults.items()})
+    apply_environment_defaults(defaults)
     transport = httpx.ASGITransport(create_stand_in_app()) if uses_stand_in else None
     return ChatCompletionsClient(initialize_process(), transport=transport)
 

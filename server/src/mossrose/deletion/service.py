@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import Depends
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mossrose.accounts.models import User
 from mossrose.community.stories import hide_user_stories
@@ -9,15 +10,15 @@ from mossrose.core.clock import get_current_time
 from mossrose.core.dependencies import SessionDep
 from mossrose.deletion.tasks import purge_deleted_accounts
 from mossrose.heart_map.service import remove_heart
-from mossrose.jobs.dependencies import TaskDispatcherDep
-from mossrose.realtime.publishing import EventPublisherDep
+from mossrose.jobs.dependencies import TaskDispatcher, TaskDispatcherDep
+from mossrose.realtime.publishing import EventPublisher, EventPublisherDep
 
 
 @dataclass(frozen=True)
 class AccountDeleter:
-    session: SessionDep
-    dispatcher: TaskDispatcherDep
-    publisher: EventPublisherDep
+    session: AsyncSession
+    dispatcher: TaskDispatcher
+    publisher: EventPublisher
 
     async def delete_account(self, user: User) -> None:
         """Revoke all access and remove public content in the request's transaction.
@@ -34,4 +35,10 @@ class AccountDeleter:
         self.dispatcher.enqueue_task(purge_deleted_accounts)
 
 
-AccountDeleterDep = Annotated[AccountDeleter, Depends()]
+async def create_account_deleter(
+    session: SessionDep, dispatcher: TaskDispatcherDep, publisher: EventPublisherDep
+) -> AccountDeleter:
+    return AccountDeleter(session, dispatcher, publisher)
+
+
+AccountDeleterDep = Annotated[AccountDeleter, Depends(create_account_deleter)]

@@ -1,5 +1,4 @@
 import asyncio
-from typing import Literal
 
 from fastapi import APIRouter
 from redis import RedisError
@@ -7,13 +6,9 @@ from sqlmodel import select
 
 from mossrose.core.dependencies import RedisDep, SessionDep
 from mossrose.core.resources import REDIS_TIMEOUT_SEC
-from mossrose.core.schemas import ApiModel
+from mossrose.health.schemas import Health
 
 router = APIRouter(prefix="/health", tags=["health"])
-
-
-class Health(ApiModel):
-    status: Literal["ok", "degraded"]
 
 
 @router.get("/live")

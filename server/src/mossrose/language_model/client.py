@@ -33,7 +33,7 @@ class ChatCompletionsClient:
             headers={"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {},
             timeout=settings.language_model_timeout_sec,
             transport=transport,
-            # Journal text must not pass through a proxy that the environment happens to name.
+            # Journal text must not pass through a proxy from HTTP_PROXY or HTTPS_PROXY.
             trust_env=False,
         )
 

@@ -32,7 +32,9 @@ class QueuePosition(BaseModel):
     id: UUID
 
 
-async def build_items(session: AsyncSession, stories: Sequence[Story]) -> list[ModerationStory]:
+async def build_page_items(
+    session: AsyncSession, stories: Sequence[Story]
+) -> list[ModerationStory]:
     items_by_id = {
         story.id: ModerationStory.model_validate(story, from_attributes=True)
         for story in stories[:PAGE_SIZE]
@@ -67,7 +69,7 @@ async def get_queue_page(session: AsyncSession, *, cursor: str | None) -> Modera
     if len(stories) > PAGE_SIZE:
         last_story = stories[PAGE_SIZE - 1]
         next_cursor = encode_cursor(QueuePosition.model_validate(last_story, from_attributes=True))
-    return ModerationPage(items=await build_items(session, stories), next_cursor=next_cursor)
+    return ModerationPage(items=await build_page_items(session, stories), next_cursor=next_cursor)
 
 
 async def get_hidden_page(session: AsyncSession, *, cursor: str | None) -> ModerationPage:
@@ -80,5 +82,5 @@ async def get_hidden_page(session: AsyncSession, *, cursor: str | None) -> Moder
     )
     stories = (await session.exec(query, params=parse_cursor(cursor))).all()
     return ModerationPage(
-        items=await build_items(session, stories), next_cursor=build_next_cursor(stories)
+        items=await build_page_items(session, stories), next_cursor=build_next_cursor(stories)
     )

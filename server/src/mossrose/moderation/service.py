@@ -62,7 +62,7 @@ async def set_author_suspension(
         author.posting_suspended_at = None
 
 
-async def lift_all_suspensions(session: AsyncSession, user: User) -> None:
+async def lift_all_suspensions(session: AsyncSession, *, user: User) -> None:
     """Let `user` post again, also when they have deleted the story that a suspension is for."""
     user.posting_suspended_at = None
     result = await session.exec(

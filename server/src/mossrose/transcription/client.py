@@ -30,7 +30,7 @@ class SpeechServerClient:
             base_url=str(settings.speech_to_text_url or ""),
             timeout=settings.speech_to_text_timeout_sec,
             transport=transport,
-            # Recordings must not pass through a proxy that the environment happens to name.
+            # Recordings must not pass through a proxy from HTTP_PROXY or HTTPS_PROXY.
             trust_env=False,
         )
 

@@ -1,9 +1,6 @@
-from http import HTTPStatus
-
-from mossrose.core.errors import ApiError
+from mossrose.core.errors import ServiceUnavailableError
 
 
-class TranscriptionUnavailableError(ApiError):
-    status = HTTPStatus.SERVICE_UNAVAILABLE
+class TranscriptionUnavailableError(ServiceUnavailableError):
     code = "transcription_unavailable"
     message = "The speech server did not return a valid transcript."

@@ -28,7 +28,7 @@ def is_silent(samples: bytes) -> bool:
 
 
 def convert_to_wav(content: bytes) -> bytes | None:
-    """Return 16 kHz mono WAV, or None for silence, in which speech models invent words."""
+    """Return 16 kHz mono WAV, or None for silence, for which speech models hallucinate text."""
     samples = decode_audio(content).samples
     if is_silent(samples):
         return None

@@ -1,0 +1,7 @@
+from typing import Literal
+
+from mossrose.core.schemas import ApiModel
+
+
+class Health(ApiModel):
+    status: Literal["ok", "degraded"]
