@@ -15,7 +15,7 @@ import { WelcomeScene } from '@/features/tombstone/WelcomeScene';
 import { fontFamilies, spacing } from '@/theme';
 
 // The footer does not scroll, and must fit above the keyboard.
-const MAX_DISCLAIMER_FONT_SCALE = 1.3;
+const MAX_FOOTER_FONT_SCALE = 1.3;
 
 export function WelcomeScreen(): ReactNode {
   const navigation = useNavigation();
@@ -50,6 +50,7 @@ export function WelcomeScreen(): ReactNode {
             // The iOS number pad has no return key. This adds a Done button above it.
             returnKeyType="done"
             onSubmitEditing={() => void submitBirthYear()}
+            maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
             style={styles.year}
           />
           <Button label="Continue" onPress={() => void submitBirthYear()} />
@@ -58,7 +59,7 @@ export function WelcomeScreen(): ReactNode {
               variant="small"
               color="textTertiary"
               align="center"
-              maxFontSizeMultiplier={MAX_DISCLAIMER_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
             >
               For adults 18 and over. Mossrose is a place to reflect. It is not therapy and does not
               replace professional help.
