@@ -1,3 +1,4 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Entrance } from '@/animations/Entrance';
@@ -17,12 +18,17 @@ import { ConnectionBanner } from '@/features/sync/ConnectionBanner';
 import { useIsRestoring } from '@/features/sync/useIsRestoring';
 import { useRecords } from '@/features/sync/UserDataContext';
 import { StonePreviewCard } from '@/features/tombstone/StonePreviewCard';
+import { useIdleEffect } from '@/hooks/useIdleEffect';
 import { spacing } from '@/theme';
 
 export function HomeScreen(): ReactNode {
+  const navigation = useNavigation();
   const hasActivity = useActiveDates().length > 0;
   const hasEntries = useRecords('entry').size > 0;
   const isLoading = useIsRestoring();
+
+  // The Journal is the usual next screen, and a list's first layout takes several render passes.
+  useIdleEffect(() => navigation.dispatch(CommonActions.preload('Journal')));
 
   return (
     <Screen
