@@ -1,16 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import {
-  applyOpacity,
-  type ColorToken,
-  createThemedStyles,
-  radii,
-  sizes,
-  spacing,
-  TINT_OPACITY,
-  useTheme,
-} from '@/theme';
+import { type ColorToken, createThemedStyles, radii, sizes, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -89,7 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
   compact: { minHeight: sizes.touchTarget, minWidth: 76 },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surfaceStrong, borderWidth: 1, borderColor: colors.border },
-  danger: { backgroundColor: applyOpacity(colors.danger, TINT_OPACITY) },
+  danger: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.danger },
   text: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.xxs },
   label: { flexShrink: 1 },
 }));

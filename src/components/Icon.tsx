@@ -31,5 +31,7 @@ export function Icon({ name, size = 20, color = 'textPrimary', tint }: IconProps
     const CustomIcon = CUSTOM_ICONS[name];
     return <CustomIcon width={size} height={size} color={resolvedColor} aria-hidden />;
   }
-  return <Feather name={name} size={size} color={resolvedColor} aria-hidden />;
+  // A glyph's default line box is taller than a custom icon of the same size.
+  const style = { lineHeight: size };
+  return <Feather name={name} size={size} color={resolvedColor} style={style} aria-hidden />;
 }

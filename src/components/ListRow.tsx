@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type PressableProps, StyleSheet } from 'react-native';
 
 import { playSelectionHaptic } from '@/animations/haptics';
+import { useIsSingleColumn } from '@/hooks/useWindowLayout';
 import { type ColorToken, sizes, spacing } from '@/theme';
 
 import { Column } from './Flex';
@@ -62,9 +63,15 @@ interface LinkRowProps extends RowContent {
 
 export function LinkRow({ value, isDestructive, ...rowProps }: LinkRowProps): ReactNode {
   const color = isDestructive ? 'danger' : undefined;
+  const isValueBelowLabel = useIsSingleColumn() && !rowProps.description;
   return (
-    <BaseRow labelColor={color} iconColor={color} {...rowProps}>
-      {value && (
+    <BaseRow
+      labelColor={color}
+      iconColor={color}
+      description={isValueBelowLabel ? value : undefined}
+      {...rowProps}
+    >
+      {value && !isValueBelowLabel && (
         <ThemedText variant="small" color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </ThemedText>

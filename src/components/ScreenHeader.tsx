@@ -8,6 +8,9 @@ import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
 
+/** A header does not scroll, so its second line must stay one line. */
+export const MAX_HEADER_DETAIL_FONT_SCALE = 1.3;
+
 interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
@@ -43,7 +46,11 @@ export function ScreenHeader({
           </ThemedText>
         )}
         {subtitle && (
-          <ThemedText variant="caption" color="textSecondary">
+          <ThemedText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_HEADER_DETAIL_FONT_SCALE}
+          >
             {subtitle}
           </ThemedText>
         )}

@@ -8,6 +8,8 @@ import { Row } from './Flex';
 import { PressableScale } from './PressableScale';
 import { ThemedText } from './ThemedText';
 
+const MAX_FONT_SCALE = 1.5;
+
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   selectedValue: Value;
@@ -40,6 +42,7 @@ export function SegmentedControl<Value>({
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <ThemedText
                 variant="label"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 align="center"
                 color={isSelected ? 'sheet' : 'textPrimary'}
               >

@@ -45,7 +45,7 @@ export function HomeScreen(): ReactNode {
         <Entrance style={{ gap: spacing.sm }}>
           {hasActivity ? (
             <>
-              <StrengthCard />
+              <StrengthCard hasEntries={hasEntries} />
               <SaveKeyCard />
               {!hasEntries && <FirstEntryCard />}
               <StonePreviewCard />

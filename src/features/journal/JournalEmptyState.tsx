@@ -54,8 +54,8 @@ export function JournalEmptyState({
   }
   return (
     <MessageState
-      title="What do you need to put down?"
-      message="One sentence is enough, and only you will read it."
+      title={'What do you need\nto put down?'}
+      message={'One sentence is enough,\nand only you will read it.'}
       action={{
         label: hasBuriedEntries ? 'Write a new entry' : 'Write your first entry',
         icon: 'feather',

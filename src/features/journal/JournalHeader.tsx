@@ -61,5 +61,5 @@ export function JournalHeader({ query, onQueryChange }: JournalHeaderProps): Rea
   );
 }
 
-// With its two borders the field is as high as the title row, so the list does not move.
-const styles = StyleSheet.create({ input: { minHeight: sizes.touchTarget - 2 } });
+// The input overlaps its frame's borders, so the field is as high as the title row that it replaces.
+const styles = StyleSheet.create({ input: { minHeight: sizes.touchTarget, marginVertical: -1 } });

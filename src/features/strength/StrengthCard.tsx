@@ -20,7 +20,7 @@ const WEEK_DAY_COUNT = 7;
 // The graph's top follows the score, so that the first days show a visible rise.
 const MIN_GRAPH_CEILING = 12;
 
-export function StrengthCard(): ReactNode {
+export function StrengthCard({ hasEntries }: { hasEntries: boolean }): ReactNode {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const today = useToday();
@@ -71,14 +71,15 @@ export function StrengthCard(): ReactNode {
           icon={hasCheckedIn ? 'check' : 'heart'}
           variant={hasCheckedIn ? 'secondary' : 'primary'}
           onPress={() => navigation.navigate('CheckIn')}
-          style={styles.grow}
+          style={styles.action}
         />
         <Button
           label="Write"
           icon="feather"
-          variant={hasCheckedIn ? 'primary' : 'secondary'}
+          // Without entries, the card below this one has the primary action.
+          variant={hasCheckedIn && hasEntries ? 'primary' : 'secondary'}
           onPress={() => navigation.navigate('EntryEditor', {})}
-          style={styles.grow}
+          style={styles.action}
         />
       </Row>
     </Card>
@@ -87,5 +88,6 @@ export function StrengthCard(): ReactNode {
 
 const styles = StyleSheet.create({
   actions: { marginTop: spacing.xs },
+  action: { flexGrow: 1, minWidth: '40%', paddingHorizontal: spacing.xs },
   grow: { flexGrow: 1 },
 });

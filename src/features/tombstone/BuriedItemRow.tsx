@@ -8,6 +8,7 @@ import { PressableScale } from '@/components/PressableScale';
 import { RoseArt } from '@/components/RoseArt';
 import { ThemedText } from '@/components/ThemedText';
 import { SyncMarker } from '@/features/journal/SyncMarker';
+import { useIsSingleColumn } from '@/hooks/useWindowLayout';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { formatRelativeDate, type LocalDate } from '@/utils/dates';
 
@@ -32,7 +33,13 @@ function formatDetails({ data }: BuriedItemRecord, today: LocalDate): string {
 export function BuriedItemRow({ item, index, itemCount, today }: BuriedItemRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isSingleColumn = useIsSingleColumn();
   const isLast = index === itemCount - 1;
+  const details = (
+    <ThemedText variant="caption" color="textTertiary" style={!isSingleColumn && styles.details}>
+      {formatDetails(item, today)}
+    </ThemedText>
+  );
 
   return (
     <View style={[styles.slice, index === 0 && styles.firstSlice, isLast && styles.lastSlice]}>
@@ -47,11 +54,10 @@ export function BuriedItemRow({ item, index, itemCount, today }: BuriedItemRowPr
           <ThemedText variant="quote" numberOfLines={2} style={styles.label}>
             {collapseWhitespace(item.data.label)}
           </ThemedText>
+          {isSingleColumn && details}
           <SyncMarker syncState={item.syncState} />
         </Column>
-        <ThemedText variant="caption" color="textTertiary" align="right" style={styles.details}>
-          {formatDetails(item, today)}
-        </ThemedText>
+        {!isSingleColumn && details}
       </PressableScale>
       {!isLast && <Divider />}
     </View>
@@ -82,5 +88,5 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 14 },
   // Italic glyphs overhang their line box, which `numberOfLines` clips.
   label: { marginHorizontal: -spacing.xxs, paddingHorizontal: spacing.xxs },
-  details: { maxWidth: '34%' },
+  details: { maxWidth: '34%', textAlign: 'right' },
 }));

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -8,6 +7,7 @@ import { Column, Row } from '@/components/Flex';
 import { ThemedText } from '@/components/ThemedText';
 import { detectRisk } from '@/features/safety/detectRisk';
 import { useActiveDates, useStrength } from '@/features/strength/useStrength';
+import { useIsNarrowWindow } from '@/hooks/useWindowLayout';
 import { sizes, spacing, useTheme } from '@/theme';
 
 import { BurialCaption } from './BurialCaption';
@@ -19,9 +19,6 @@ import { StoneScene } from './scene/StoneScene';
 import { StageProgress } from './StageProgress';
 import { STAGE_NAMES } from './stages';
 import { useStageGrowth } from './useStageGrowth';
-
-/** Below this width the stage chip does not fit beside the full-size title. */
-const NARROW_WINDOW_WIDTH_PT = 340;
 
 interface StoneOverviewProps {
   items: BuriedItemRecord[];
@@ -42,7 +39,7 @@ function selectEngravedLabels(items: readonly BuriedItemRecord[]): string[] {
 export function StoneOverview({ items, burialItem, onBurialEnd }: StoneOverviewProps): ReactNode {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH_PT;
+  const isNarrow = useIsNarrowWindow();
   const isFocused = useIsFocused();
   const { tombstoneStage: stage } = useStrength();
   const activeDayCount = useActiveDates().length;
