@@ -81,6 +81,7 @@ test('camera', async ({ page }) => {
   await page.context().grantPermissions(['camera']);
   await startEntry(page, '');
   await pressControl(page, 'Take a photo');
+  await page.waitForFunction(() => document.querySelector('video')?.currentTime);
   await captureScreen(page, 'camera');
   await pressControl(page, 'Take the photo');
   await captureScreen(page, 'camera-review');

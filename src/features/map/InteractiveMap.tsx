@@ -96,11 +96,7 @@ export function InteractiveMap({
           />
         )}
       </View>
-      <MapToolbar
-        controls={controls}
-        hasCountries={countries.length > 0}
-        focusPoint={labelledMarker}
-      />
+      {countries.length > 0 && <MapToolbar controls={controls} focusPoint={labelledMarker} />}
     </View>
   );
 }

@@ -13,13 +13,12 @@ const ZOOM_STEP_FACTOR = 2;
 
 interface MapToolbarProps {
   controls: CameraControls;
-  hasCountries: boolean;
   /** Zooming centers this point while it is in view. */
   focusPoint: Point | undefined;
 }
 
 /** The alternatives to the map's gestures: a list of all countries, and zoom buttons. */
-export function MapToolbar({ controls, hasCountries, focusPoint }: MapToolbarProps): ReactNode {
+export function MapToolbar({ controls, focusPoint }: MapToolbarProps): ReactNode {
   const navigation = useNavigation();
   const { liveCamera, renderedCamera, animateCamera } = controls;
 
@@ -32,14 +31,12 @@ export function MapToolbar({ controls, hasCountries, focusPoint }: MapToolbarPro
   return (
     <Row gap="xs">
       <Column fill align="flex-start">
-        {hasCountries && (
-          <Button
-            label="All countries"
-            icon="list"
-            variant="text"
-            onPress={() => navigation.navigate('MapCountries')}
-          />
-        )}
+        <Button
+          label="All countries"
+          icon="list"
+          variant="text"
+          onPress={() => navigation.navigate('MapCountries')}
+        />
       </Column>
       <IconButton
         icon="minus"

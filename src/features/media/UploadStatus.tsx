@@ -48,8 +48,8 @@ export function UploadStatus({ parentId }: { parentId: string }): ReactNode {
   const isUploading = pending.some((record) => record.data.id === activeUpload?.id);
   const percent = Math.round((activeUpload?.progress ?? 0) * 100);
   return (
-    <Row gap="xs">
-      <Icon name="upload-cloud" size={14} color="textTertiary" />
+    <Row gap="xxs">
+      <Icon name="upload-cloud" size={13} color="textTertiary" />
       <ThemedText variant="caption" color="textTertiary" fill>
         {isUploading ? 'Backing up' : 'Waiting to back up'} {describeRecords(pending)}
       </ThemedText>

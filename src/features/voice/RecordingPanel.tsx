@@ -57,7 +57,7 @@ export function RecordingPanel({ recorder, isCompact }: RecordingPanelProps): Re
       <RoundCaptureButton accessibilityLabel="Stop recording" onPress={stopRecording}>
         <View style={styles.stopSymbol} />
       </RoundCaptureButton>
-      <ThemedText variant="caption" color={isEnding ? 'highlight' : 'textTertiary'}>
+      <ThemedText variant="caption" color={isEnding ? 'highlight' : 'textTertiary'} align="center">
         {isEnding
           ? `${formatCount(remainingSec, 'second')} left in this note.`
           : `Take your time. Up to ${MAX_DURATION_SEC / 60} minutes.`}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -12,7 +11,7 @@ import { useRecord, useUserData } from '@/features/sync/UserDataContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { type ColorToken, spacing } from '@/theme';
+import type { ColorToken } from '@/theme';
 
 interface StatusLineProps {
   icon: IconName;
@@ -24,8 +23,8 @@ interface StatusLineProps {
 function StatusLine({ icon, message, color = 'textTertiary', action }: StatusLineProps): ReactNode {
   useAnnouncement(message);
   return (
-    <Row gap="xs" style={styles.line}>
-      <Icon name={icon} size={14} color={color} />
+    <Row gap="xxs">
+      <Icon name={icon} size={13} color={color} />
       <ThemedText variant="caption" color={color} fill>
         {message}
       </ThemedText>
@@ -71,5 +70,3 @@ export function TranscriptionStatus({ noteId }: { noteId: string }): ReactNode {
   }
   return <StatusLine icon="feather" color="primary" message="Writing down your words…" />;
 }
-
-const styles = StyleSheet.create({ line: { paddingLeft: spacing.xs } });
