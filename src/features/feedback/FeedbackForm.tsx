@@ -39,6 +39,7 @@ export function FeedbackForm({ onSent }: { onSent: () => void }): ReactNode {
 
   return (
     <Screen
+      layout="form"
       header={
         <ScreenHeader title="Send feedback">
           <SupportButton />
