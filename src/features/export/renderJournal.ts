@@ -59,6 +59,11 @@ function renderWriting(writing: TranscribedText & { tags: string[] }): HtmlConte
   ];
 }
 
+function renderMood(moodValue: number): HtmlContent {
+  const mood = MOODS.find(({ value }) => value === moodValue);
+  return mood && renderLabels([`Mood: ${mood.label}`]);
+}
+
 function renderMedia(media: MediaReference, { missingMediaIds }: ExportData): HtmlContent {
   const isPhoto = media.kind === 'photo';
   if (missingMediaIds.includes(media.id)) {
@@ -111,7 +116,7 @@ function renderSections(data: ExportData): HtmlContent {
   );
   const checkIns = sortOldestFirst(records.checkIn).map((checkIn) =>
     renderCard(formatTimestamp(checkIn.createdAt, checkIn.localDate), [
-      renderText(MOODS.find(({ value }) => value === checkIn.mood)?.label),
+      renderMood(checkIn.mood),
       renderText(checkIn.note),
       renderLabels(checkIn.tags),
     ]),

@@ -7,7 +7,7 @@ import { storeUnsentMessage } from '@/features/noContact/unsentMessage';
 import { addAccountRoutes } from '@test/accounts';
 import { openMediaDevice, saveEntryWithMedia, syncDevice } from '@test/media';
 import type { TestDevice } from '@test/openDevice';
-import { buildEntry, writeFromOtherDevice } from '@test/records';
+import { buildCheckIn, buildEntry, writeFromOtherDevice } from '@test/records';
 
 import { type ExportData, getArchivePath } from '../exportData';
 import { writeExport } from '../writeExport';
@@ -42,6 +42,12 @@ it('escapes markup in the journal', async () => {
   await device.records.saveRecord(buildEntry({ text: '<script>alert(1)</script>' }));
 
   expect((await exportDevice()).journal).toContain('&#60;script&#62;alert(1)&#60;/script&#62;');
+});
+
+it('labels the mood of a check-in in the journal', async () => {
+  await device.records.saveRecord(buildCheckIn({ mood: 1 }));
+
+  expect((await exportDevice()).journal).toContain('Mood: Shattered');
 });
 
 it('includes what only this phone has', async () => {
