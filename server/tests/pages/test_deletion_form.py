@@ -30,6 +30,13 @@ async def test_unknown_key_shows_the_form_with_an_error(client, recovery_key):
     assert "No account has that key." in response.text
 
 
+async def test_form_keeps_a_mistyped_key_as_escaped_text(client):
+    response = await submit_form(client, '7k3m "q9td"')
+
+    assert 'value="7k3m &#34;q9td&#34;"' in response.text
+    assert response.headers["cache-control"] == "no-store"
+
+
 @pytest.mark.settings(rate_limit_recovery_attempts_per_hour=1)
 async def test_attempts_are_rate_limited(client, user):
     await submit_form(client, generate_credential())

@@ -11,7 +11,7 @@
   <p>Accounts have no email address, so your recovery key shows which one is yours. A phone that still has the app keeps its own copy until you sign out there.</p>
   <form id="request" class="card" method="post" action="#request">
     <label for="recovery-key">Recovery key</label>
-    <input id="recovery-key" name="recovery_key" type="text" required autocomplete="off" autocapitalize="characters" spellcheck="false" />
+    <input id="recovery-key" name="recovery_key" type="text" value="{{ recovery_key | default('') }}" required autocomplete="off" autocapitalize="characters" spellcheck="false" />
     <label><input name="is_confirmed" type="checkbox" required /> I understand that this can’t be undone.</label>
     {% if error_message is defined %}<p class="error" role="alert">{{ error_message }}</p>{% endif %}
     <button>Delete for good</button>
