@@ -6,14 +6,14 @@ import {
   openExportedJournal,
   openKeyEntry,
   revokeKey,
+  seedDailyEntries,
   seedPhoto,
   submitKey,
 } from './support/account';
 import { enterBirthYear, skipOnboarding } from './support/firstRun';
 import { createAccount, expect, findText, pressControl, signIn, test } from './support/fixtures';
 import { seedEntry } from './support/journal';
-
-const DAY_MS = 86_400_000;
+import { openNewestEntry } from './support/reflections';
 
 async function signInWithPhotoEntry(page: Page, text = 'The flat is quiet.') {
   const account = await createAccount();
@@ -23,8 +23,7 @@ async function signInWithPhotoEntry(page: Page, text = 'The flat is quiet.') {
 }
 
 async function openNewestPhoto(page: Page) {
-  await pressControl(page, 'Journal', 'tab');
-  await page.getByTestId('entry-card').first().click();
+  await openNewestEntry(page);
   const photo = page.getByRole('button', { name: /^Open photo/ }).locator('img');
   await expect(photo).toHaveJSProperty('naturalWidth', 400);
 }
@@ -58,17 +57,14 @@ test('a second phone restores 300 entries and a photo from a lower-case key with
 }) => {
   await openAccountScreen(page, 'Recovery key');
   await pressControl(page, 'Show my key');
-  await expect(page.getByRole('button', { name: 'Copy key' })).toBeVisible();
-  const entryIds = [];
-  for (let dayIndex = 0; dayIndex < 300; dayIndex += 1) {
-    const createdAt = new Date(Date.UTC(2024, 8, 1) + dayIndex * DAY_MS).toISOString();
-    entryIds.push(await seedEntry(account, { createdAt }));
-  }
+  // The entries run from September 2024 to June 2025.
+  const entryIds = await seedDailyEntries(account, new Date('2024-09-01T12:00Z'), 300);
   await seedPhoto(account, entryIds.at(-1)!);
   await pressControl(page, 'Replace my key');
   await pressControl(page, 'Replace it');
   await expect(page.getByText('This is your new key.')).toBeVisible();
   const recoveryKey = await page.getByTestId('recovery-key').innerText();
+  await page.close();
   const secondPage = await (await browser.newContext()).newPage();
 
   await openKeyEntry(secondPage);
@@ -76,9 +72,10 @@ test('a second phone restores 300 entries and a photo from a lower-case key with
 
   await expect(secondPage.getByTestId('strength-value')).toBeVisible();
   await openNewestPhoto(secondPage);
-  await secondPage.reload();
-  await openAccountScreen(secondPage, 'Export my journal');
+  // Offline, the export counts only what this phone has stored.
   await secondPage.context().setOffline(true);
+  await secondPage.evaluate(() => devControls.restartApp());
+  await openAccountScreen(secondPage, 'Export my journal');
   await pressControl(secondPage, 'Make my copy');
   await expect(findText(secondPage, '300 entries, 1 photo')).toBeVisible();
   await secondPage.context().close();

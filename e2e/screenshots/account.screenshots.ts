@@ -3,6 +3,7 @@ import {
   openExportedJournal,
   openKeyEntry,
   revokeKey,
+  seedDailyEntries,
   seedPhoto,
   submitKey,
 } from '../support/account';
@@ -20,7 +21,7 @@ import { seedEntry, startEntry, writeEntry } from '../support/journal';
 
 test('restore', async ({ page }) => {
   const account = await createAccount();
-  for (let index = 0; index < 300; index += 1) await seedEntry(account);
+  await seedDailyEntries(account, new Date('2024-09-01T12:00Z'), 300);
   await openKeyEntry(page);
   await captureScreen(page, 'sign-in-key-entry');
   await submitKey(page, '7K3M Q9TD 4XW2H B6RN 0ZC8 5PJVE');

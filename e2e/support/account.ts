@@ -4,11 +4,15 @@ import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import type { Page } from '@playwright/test';
+import { addDays } from 'date-fns/addDays';
 import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 
 import { enterBirthYear } from './firstRun';
 import { openApp, pressControl, test, type TestAccount } from './fixtures';
+import { seedEntry } from './journal';
+
+const SEED_BATCH_SIZE = 4;
 
 export async function openAccountScreen(page: Page, rowLabel: string) {
   await pressControl(page, 'Settings');
@@ -24,6 +28,20 @@ export async function openKeyEntry(page: Page) {
 export async function submitKey(page: Page, recoveryKey: string) {
   await page.getByRole('textbox', { name: 'Recovery key' }).fill(recoveryKey);
   await pressControl(page, 'Open my journal');
+}
+
+/** Returns the ids, oldest first. Small batches leave database connections for parallel tests. */
+export async function seedDailyEntries(account: TestAccount, startDate: Date, entryCount: number) {
+  const timestamps = Array.from({ length: entryCount }, (_, dayIndex) =>
+    addDays(startDate, dayIndex).toISOString(),
+  );
+  const entryIds: string[] = [];
+  while (timestamps.length > 0) {
+    const batch = timestamps.splice(0, SEED_BATCH_SIZE);
+    const requests = batch.map((createdAt) => seedEntry(account, { createdAt }));
+    entryIds.push(...(await Promise.all(requests)));
+  }
+  return entryIds;
 }
 
 /** Uploads a photo as another phone would. */
