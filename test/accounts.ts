@@ -22,13 +22,4 @@ export function addAccountRoutes(api: ApiStandIn) {
   return account;
 }
 
-/** The next request to `route` takes effect, then `afterCommit` runs and the response is lost. */
-export function dropNextResponse(api: ApiStandIn, route: string, afterCommit?: () => void) {
-  const handler = api.routes[route]!;
-  api.routes[route] = (request) => {
-    api.routes[route] = handler;
-    handler(request);
-    afterCommit?.();
-    throw new Error('Connection reset');
-  };
-}
+export { dropNextResponse } from './routeFailures';

@@ -6,6 +6,8 @@ import type { ReflectionRequest } from '@/services/api';
 import { type ApiStandIn, StandInError } from './api';
 import { writeFromOtherDevice } from './records';
 
+export const REFLECTION_ROUTE = 'POST /reflections';
+
 export function buildReflection(
   entry: RecordData<'entry'>,
   fields: Partial<RecordData<'reflection'>> = {},
@@ -42,6 +44,6 @@ export function addReflectionRoute(api: ApiStandIn) {
   }
 
   const route = jest.fn(createReflection);
-  api.routes['POST /reflections'] = route;
+  api.routes[REFLECTION_ROUTE] = route;
   return { route, createReflection };
 }

@@ -82,6 +82,10 @@ export class ApiStandIn {
     return this.requests.filter((request) => request.route === route);
   }
 
+  listRequestBodies(route: string): unknown[] {
+    return this.listRequests(route).map(({ body }) => body);
+  }
+
   readonly httpAdapter: AxiosAdapter = async (config) => {
     const response = { statusText: '', headers: {}, config };
     try {

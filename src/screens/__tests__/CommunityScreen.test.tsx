@@ -5,6 +5,7 @@ import { StandInError } from '@test/api';
 import { changeAppState } from '@test/appState';
 import { buildStory, emitEvent, flushQueries, openCommunity } from '@test/community';
 import { pressControl } from '@test/renderApp';
+import { failRoute } from '@test/routeFailures';
 
 const STORY = buildStory({ roseCount: 4 });
 const NEW_STORY = buildStory({ title: 'A later story', createdAt: '2027-01-02T12:00:00Z' });
@@ -64,7 +65,7 @@ test('a rose blooms before the response, and its own event does not count it twi
 
 test('a failed rose rolls back', async () => {
   const app = await openCommunity([STORY]);
-  app.api.routes[ROSE_ROUTE] = () => Promise.reject(new StandInError(500, 'internal_error'));
+  failRoute(app.api, ROSE_ROUTE, new StandInError(500, 'internal_error'));
 
   await pressControl('Give a rose, 4 roses');
   await screen.findByText(/Something went wrong/);

@@ -7,6 +7,7 @@ import { changeAppState } from '@test/appState';
 import { getLatestRecorder } from '@test/fakes/expoAudio';
 import { addMediaRoutes, SPOKEN_WORDS } from '@test/media';
 import { enterText, openScreen, pressControl, renderApp, restartApp } from '@test/renderApp';
+import { failRoute } from '@test/routeFailures';
 
 async function openEditor({ hasAiConsent = true } = {}) {
   const app = await renderApp({
@@ -141,7 +142,7 @@ it('stores a recording on retry after the disk was full', async () => {
 
 it('transcribes a note on retry after a failure', async () => {
   const { api } = await openEditor();
-  api.routes['POST /transcribe'] = () => Promise.reject(new StandInError(422, 'invalid_media'));
+  failRoute(api, 'POST /transcribe', new StandInError(422, 'invalid_media'));
   await recordNote();
   addMediaRoutes(api);
 

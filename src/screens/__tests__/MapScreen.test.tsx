@@ -4,6 +4,7 @@ import type { HeartMap, HeartRequest, Profile } from '@/services/api';
 import { StandInError } from '@test/api';
 import { emitEvent, flushQueries } from '@test/community';
 import { enterText, pressControl, renderApp, restartApp, type TestApp } from '@test/renderApp';
+import { failRoute } from '@test/routeFailures';
 
 const PUT_ROUTE = 'PUT /map/heart';
 
@@ -61,7 +62,7 @@ test('removing the heart shows the count without it', async () => {
 
 test('a failed removal is reported and keeps the heart', async () => {
   const { api } = await openMap('GB', 'GB');
-  api.routes['DELETE /map/heart'] = () => Promise.reject(new StandInError(500, 'internal_error'));
+  failRoute(api, 'DELETE /map/heart', new StandInError(500, 'internal_error'));
 
   await pressControl('Remove your heart');
 
@@ -128,7 +129,7 @@ describe('Onboarding', () => {
     await setOnline(app, true);
     await restartApp(app);
 
-    expect(app.api.listRequests(PUT_ROUTE).map(({ body }) => body)).toEqual([{ country: 'IN' }]);
+    expect(app.api.listRequestBodies(PUT_ROUTE)).toEqual([{ country: 'IN' }]);
   });
 
   test.each([[['Undo your choice', 'Continue']], [['Continue', 'Back', 'Skip']]])(

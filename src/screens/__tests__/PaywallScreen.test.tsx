@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { BillingError } from '@/services/billing';
 import { changeAppState } from '@test/appState';
 import { openScreen, pressControl, renderApp, restartApp, type TestApp } from '@test/renderApp';
+import { failRoute } from '@test/routeFailures';
 import { addSubscriptionRoute, SUBSCRIPTION_ROUTE } from '@test/subscription';
 
 const SUBSCRIBED_TITLE = 'Plus is yours.';
@@ -47,7 +48,7 @@ test('the price loads on a retry after the store was unavailable', async () => {
 
 test('a purchase that the server missed is confirmed without a second payment', async () => {
   const { api, services } = await openPaywall();
-  api.routes[SUBSCRIPTION_ROUTE] = () => Promise.reject(new Error('Connection reset.'));
+  failRoute(api, SUBSCRIPTION_ROUTE);
   await pressControl('Subscribe');
   addSubscriptionRoute(api);
 

@@ -6,16 +6,13 @@ import type { Profile } from '@/services/api';
 import { colorsByScheme } from '@/theme/colors';
 import { StandInError } from '@test/api';
 import { enterText, openScreen, pressControl, renderApp, restartApp } from '@test/renderApp';
+import { failRoute } from '@test/routeFailures';
 
 async function openSettingsRow(name: string | RegExp, profile: Partial<Profile> = {}) {
   const app = await renderApp({ profile });
   await openScreen('Settings');
   await pressControl(name);
   return app;
-}
-
-function failRequest() {
-  throw new Error('The connection was lost.');
 }
 
 it('keeps the chosen appearance after a restart', async () => {
@@ -30,7 +27,7 @@ it('keeps the chosen appearance after a restart', async () => {
 
 it('withdraws AI consent while the server is unreachable', async () => {
   const { api } = await renderApp({ profile: { hasAiConsent: true } });
-  api.routes['PATCH /me'] = failRequest;
+  failRoute(api, 'PATCH /me');
   await openScreen('Settings');
 
   await pressControl(/Let AI help/, 'switch');
@@ -93,9 +90,7 @@ describe('name and country', () => {
   it('does not save a name that the content check refuses', async () => {
     const { api } = await openSettingsRow(/Name and country/);
     const [code, message] = Object.entries(CONTENT_ERROR_MESSAGES)[0]!;
-    api.routes['POST /me/display-name-checks'] = () => {
-      throw new StandInError(422, code);
-    };
+    failRoute(api, 'POST /me/display-name-checks', new StandInError(422, code));
     await enterText('Your name', 'A refused name');
 
     await pressControl('Save');
@@ -115,13 +110,14 @@ describe('name and country', () => {
 });
 
 describe('feedback', () => {
-  async function sendFeedback(message: string, handleRequest: () => unknown = () => null) {
+  async function sendFeedback(message: string, { shouldFail = false } = {}) {
     const { api } = await openSettingsRow('Send feedback');
-    api.routes['POST /feedback'] = handleRequest;
+    api.routes['POST /feedback'] = () => null;
+    if (shouldFail) failRoute(api, 'POST /feedback');
     await pressControl('A problem', 'radio');
     await enterText('Your message', message);
     await pressControl('Send');
-    return api.listRequests('POST /feedback').map(({ body }) => body);
+    return api.listRequestBodies('POST /feedback');
   }
 
   it('sends the topic and the trimmed message', async () => {
@@ -140,14 +136,14 @@ describe('feedback', () => {
   });
 
   it('keeps the message when the request fails', async () => {
-    await sendFeedback('The map is slow.', failRequest);
+    await sendFeedback('The map is slow.', { shouldFail: true });
 
     expect(screen.getByText(/couldn’t reach Mossrose/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Your message')).toHaveDisplayValue('The map is slow.');
   });
 
   it('offers support for a risk phrase even when the request fails', async () => {
-    await sendFeedback('I want to kill myself.', failRequest);
+    await sendFeedback('I want to kill myself.', { shouldFail: true });
 
     expect(navigationRef.getCurrentRoute()?.name).toBe('Support');
   });

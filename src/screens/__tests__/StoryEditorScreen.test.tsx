@@ -4,6 +4,7 @@ import type { StoryRequest } from '@/services/api';
 import { StandInError } from '@test/api';
 import { buildStory, flushQueries, openCommunity } from '@test/community';
 import { enterText, pressControl, renderApp, restartApp, type TestApp } from '@test/renderApp';
+import { failRoute } from '@test/routeFailures';
 
 const BODY = 'I measured one cup.';
 const RISK_TEXT = 'I want to kill myself.';
@@ -13,7 +14,7 @@ function acceptPosts({ api }: TestApp) {
 }
 
 function failPosts({ api }: TestApp, error: Error) {
-  api.routes['POST /stories'] = () => Promise.reject(error);
+  failRoute(api, 'POST /stories', error);
 }
 
 function listPosts({ api }: TestApp) {
@@ -145,8 +146,7 @@ test.each([
 
 test('a refused display name is explained during onboarding', async () => {
   const { api } = await renderApp({ profile: { hasCompletedOnboarding: false } });
-  api.routes['POST /me/display-name-checks'] = () =>
-    Promise.reject(new StandInError(422, 'contains_email_address'));
+  failRoute(api, 'POST /me/display-name-checks', new StandInError(422, 'contains_email_address'));
 
   await enterText('Your name', 'jo@example.com');
   await pressControl('Continue');

@@ -5,11 +5,12 @@ import { splitCredential } from '@/features/account/credential';
 import { readCredential } from '@/features/account/credentialStorage';
 import { SessionManager } from '@/features/account/SessionManager';
 import { storeUnsentMessage } from '@/features/noContact/unsentMessage';
-import { addAccountRoutes, dropNextResponse } from '@test/accounts';
+import { addAccountRoutes } from '@test/accounts';
 import { saveEntryWithMedia } from '@test/media';
 import { openDevice } from '@test/openDevice';
 import { buildEntry } from '@test/records';
 import { openScreen, pressControl, renderApp, restartApp } from '@test/renderApp';
+import { dropNextResponse } from '@test/routeFailures';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));
 

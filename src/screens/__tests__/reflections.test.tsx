@@ -6,8 +6,9 @@ import type { Profile } from '@/services/api';
 import { StandInError } from '@test/api';
 import { changeAppState } from '@test/appState';
 import { buildCheckIn, buildEntry } from '@test/records';
-import { addReflectionRoute, buildReflection } from '@test/reflections';
+import { addReflectionRoute, buildReflection, REFLECTION_ROUTE } from '@test/reflections';
 import { openScreen, pressControl, renderApp } from '@test/renderApp';
+import { failNextRequest } from '@test/routeFailures';
 
 const SUBSCRIBER = {
   isSubscriber: true,
@@ -33,13 +34,7 @@ async function openEntry({ profile, changes, hasReflection = false }: EntryOptio
   const { route } = addReflectionRoute(app.api);
   await openScreen('EntryDetail', { entryId: entry.data.id });
 
-  function failNextRequest(status: number, code: string) {
-    route.mockImplementationOnce(() => {
-      throw new StandInError(status, code);
-    });
-  }
-
-  return { ...app, route, failNextRequest };
+  return { ...app, route };
 }
 
 async function reopenEntry() {
@@ -49,8 +44,8 @@ async function reopenEntry() {
 
 describe('requesting a reflection', () => {
   it('shows the reflection after a failure and a retry', async () => {
-    const { failNextRequest } = await openEntry();
-    failNextRequest(503, 'language_model_unavailable');
+    const { api } = await openEntry();
+    failNextRequest(api, REFLECTION_ROUTE, new StandInError(503, 'language_model_unavailable'));
     await pressControl('Reflect on this entry');
     await screen.findByText('Reflection unavailable, try again');
 
@@ -60,8 +55,8 @@ describe('requesting a reflection', () => {
   });
 
   it('explains the daily limit', async () => {
-    const { failNextRequest } = await openEntry();
-    failNextRequest(429, 'daily_limit_reached');
+    const { api } = await openEntry();
+    failNextRequest(api, REFLECTION_ROUTE, new StandInError(429, 'daily_limit_reached'));
 
     await pressControl('Reflect on this entry');
 
@@ -69,8 +64,8 @@ describe('requesting a reflection', () => {
   });
 
   it('can be requested again the day after the daily limit', async () => {
-    const { services, failNextRequest } = await openEntry();
-    failNextRequest(429, 'daily_limit_reached');
+    const { api, services } = await openEntry();
+    failNextRequest(api, REFLECTION_ROUTE, new StandInError(429, 'daily_limit_reached'));
     await pressControl('Reflect on this entry');
     await screen.findByText('That’s all the reflections for today.');
     services.clock.now = new Date(2027, 0, 9, 8);
@@ -82,7 +77,7 @@ describe('requesting a reflection', () => {
 
   it('still shows a running request after the entry is reopened', async () => {
     const { api } = await openEntry();
-    api.routes['POST /reflections'] = () => new Promise(() => undefined);
+    api.routes[REFLECTION_ROUTE] = () => new Promise(() => undefined);
     await pressControl('Reflect on this entry');
 
     await reopenEntry();
@@ -91,8 +86,8 @@ describe('requesting a reflection', () => {
   });
 
   it('still shows a failure after the entry is reopened', async () => {
-    const { failNextRequest } = await openEntry();
-    failNextRequest(503, 'language_model_unavailable');
+    const { api } = await openEntry();
+    failNextRequest(api, REFLECTION_ROUTE, new StandInError(503, 'language_model_unavailable'));
     await pressControl('Reflect on this entry');
 
     await reopenEntry();
@@ -101,9 +96,9 @@ describe('requesting a reflection', () => {
   });
 
   it('shows the locked card after a 402', async () => {
-    const { api, failNextRequest } = await openEntry();
+    const { api } = await openEntry();
     Object.assign(api.profile, LAPSED);
-    failNextRequest(402, 'subscription_required');
+    failNextRequest(api, REFLECTION_ROUTE, new StandInError(402, 'subscription_required'));
 
     await pressControl('Reflect on this entry');
 

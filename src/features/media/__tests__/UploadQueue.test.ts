@@ -1,18 +1,12 @@
 import { StandInError } from '@test/api';
 import { openMediaDevice, restartDevice, saveEntryWithMedia, syncDevice } from '@test/media';
 import type { TestDevice } from '@test/openDevice';
+import { failNextRequest, failRoute } from '@test/routeFailures';
 
 const ALL_RETRIES_MS = 120_000;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
-
-/** Makes `route` throw the result of `createError`. Returns the function that restores it. */
-function failRoute({ api }: TestDevice, route: string, createError: () => Error) {
-  const handler = api.routes[route]!;
-  api.routes[route] = () => Promise.reject(createError());
-  return () => (api.routes[route] = handler);
-}
 
 function listUploadStates({ records }: TestDevice) {
   return records.listRecords('media').map((record) => record.syncState);
@@ -20,7 +14,7 @@ function listUploadStates({ records }: TestDevice) {
 
 it('marks an upload as failed after five retries', async () => {
   const device = await openMediaDevice();
-  failRoute(device, 'POST /media', () => new StandInError(503, 'media_storage_unavailable'));
+  failRoute(device.api, 'POST /media', new StandInError(503, 'media_storage_unavailable'));
 
   await saveEntryWithMedia(device, 'photo');
   await jest.advanceTimersByTimeAsync(ALL_RETRIES_MS);
@@ -31,7 +25,7 @@ it('marks an upload as failed after five retries', async () => {
 
 it('doubles the delay between retries', async () => {
   const device = await openMediaDevice();
-  failRoute(device, 'POST /media', () => new Error('Connection reset.'));
+  failRoute(device.api, 'POST /media');
 
   await saveEntryWithMedia(device, 'photo');
   await jest.advanceTimersByTimeAsync(1000 + 2000 + 3999);
@@ -41,7 +35,7 @@ it('doubles the delay between retries', async () => {
 
 it('completes a failed upload when the user retries', async () => {
   const device = await openMediaDevice();
-  const restoreRoute = failRoute(device, 'POST /media', () => new Error('Connection reset.'));
+  const restoreRoute = failRoute(device.api, 'POST /media');
   const { entryId } = await saveEntryWithMedia(device, 'photo');
   await jest.advanceTimersByTimeAsync(ALL_RETRIES_MS);
   restoreRoute();
@@ -54,7 +48,7 @@ it('completes a failed upload when the user retries', async () => {
 
 it('does not retry a file that the server refuses', async () => {
   const device = await openMediaDevice();
-  failRoute(device, 'POST /media', () => new StandInError(409, 'storage_quota_exceeded'));
+  failRoute(device.api, 'POST /media', new StandInError(409, 'storage_quota_exceeded'));
 
   await saveEntryWithMedia(device, 'photo');
   await jest.advanceTimersByTimeAsync(ALL_RETRIES_MS);
@@ -67,10 +61,10 @@ it('does not retry a file that the server refuses', async () => {
 
 it('uses no retry when the network drops during an upload', async () => {
   const device = await openMediaDevice();
-  failRoute(device, 'POST /media', () => {
+  device.api.routes['POST /media'] = () => {
     device.services.connectivity.setOnline(false);
-    return new Error('The device is offline.');
-  });
+    throw new Error('The device is offline.');
+  };
   await saveEntryWithMedia(device, 'photo');
 
   for (let dropCount = 0; dropCount < 10; dropCount += 1) await syncDevice(device);
@@ -81,7 +75,7 @@ it('uses no retry when the network drops during an upload', async () => {
 
 it('sends nothing until the entry has synced', async () => {
   const device = await openMediaDevice();
-  failRoute(device, 'PUT /entries/:id', () => new Error('Connection reset.'));
+  failRoute(device.api, 'PUT /entries/:id');
 
   await saveEntryWithMedia(device, 'photo');
   await jest.advanceTimersByTimeAsync(ALL_RETRIES_MS);
@@ -120,10 +114,7 @@ it('uploads again after the server is restored from a backup', async () => {
   const device = await openMediaDevice();
   await saveEntryWithMedia(device, 'photo');
   await syncDevice(device);
-  const restoreRoute = failRoute(device, 'GET /changes', () => {
-    restoreRoute();
-    return new StandInError(409, 'sync_epoch_changed');
-  });
+  failNextRequest(device.api, 'GET /changes', new StandInError(409, 'sync_epoch_changed'));
   jest.spyOn(device.api.records, 'listChanges').mockReturnValue([]);
 
   await syncDevice(device);

@@ -18,7 +18,7 @@ async function prepareDevice(fields: Partial<RecordData<'entry'>> = {}) {
     ...addReflectionRoute(device.api),
     entryId: entry.data.id,
     sendRequest: () => requestReflection(device, device.apiClient, entry.data.id),
-    listBodies: () => device.api.listRequests('POST /reflections').map(({ body }) => body),
+    listBodies: () => device.api.listRequestBodies('POST /reflections'),
   };
 }
 

@@ -3,6 +3,7 @@ import { openUserData } from '@/features/sync/openUserData';
 import { BillingError } from '@/services/billing';
 import { ApiStandIn, StandInError } from '@test/api';
 import { createTestServices } from '@test/createTestServices';
+import { failRoute } from '@test/routeFailures';
 import {
   ACTIVE_PROFILE,
   addSubscriptionRoute,
@@ -118,7 +119,7 @@ describe('runCheckout', () => {
     [503, 'store_unavailable', 'unconfirmed'],
   ])('the response %i %s becomes %s', async (status, code, expectedFailure) => {
     const device = await openSubscriberDevice(null);
-    device.api.routes[SUBSCRIPTION_ROUTE] = () => Promise.reject(new StandInError(status, code));
+    failRoute(device.api, SUBSCRIPTION_ROUTE, new StandInError(status, code));
 
     expect(await runCheckout(device, 'subscribe')).toBe(expectedFailure);
   });
