@@ -1,10 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useStore } from 'zustand';
 
-import { defineCollection } from '@/features/sync/LocalDataStore';
-import { useUserData } from '@/features/sync/UserDataContext';
+import { defineCollection, type LocalDataStore } from '@/features/sync/LocalDataStore';
+import { useCollection, useUserData } from '@/features/sync/UserDataContext';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import type { StoryRequest } from '@/services/api';
 import { cleanText } from '@/utils/text';
@@ -29,9 +28,19 @@ export function createEmptyDraft(): StoryDraft {
   return { id: randomUUID(), title: '', body: '', showName: false };
 }
 
+/** Removes the stored draft, unless its text was edited after `sharedDraft` was sent. */
+export async function removeSharedDraft(
+  localData: LocalDataStore,
+  sharedDraft: StoryDraft,
+): Promise<void> {
+  const storedDraft = localData.getItems(STORY_DRAFTS).get(DRAFT_KEY);
+  if (storedDraft?.title === sharedDraft.title && storedDraft.body === sharedDraft.body) {
+    await localData.removeItem(STORY_DRAFTS, DRAFT_KEY);
+  }
+}
+
 export function useHasStoryDraft(): boolean {
-  const { localData } = useUserData();
-  return useStore(localData.state, () => localData.getItems(STORY_DRAFTS).has(DRAFT_KEY));
+  return useCollection(STORY_DRAFTS).has(DRAFT_KEY);
 }
 
 /** The story form. It opens with the stored draft, and stores each change. */

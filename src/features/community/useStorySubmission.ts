@@ -9,12 +9,14 @@ import { useToast } from '@/contexts/ToastContext';
 import { useSession } from '@/features/account/SessionContext';
 import type { SessionManager } from '@/features/account/SessionManager';
 import { useRiskCheck } from '@/features/safety/useRiskCheck';
+import { useUserData } from '@/features/sync/UserDataContext';
 import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
 import { type FeedStory, hasErrorCode, type StoryRequest } from '@/services/api';
+import { ignoreError } from '@/utils/ignoreError';
 import { cleanText } from '@/utils/text';
 
 import { insertFeedStory } from './feedCache';
-import { createEmptyDraft, type StoryDraft } from './useStoryDraft';
+import { createEmptyDraft, removeSharedDraft, type StoryDraft } from './useStoryDraft';
 
 async function postStory(session: SessionManager, draft: StoryDraft): Promise<FeedStory> {
   const previewedName = session.state.getState().profile?.displayName;
@@ -35,6 +37,7 @@ async function postStory(session: SessionManager, draft: StoryDraft): Promise<Fe
 export function useStorySubmission(form: UseFormReturn<StoryDraft>): AsyncAction<[]> {
   const navigation = useNavigation();
   const session = useSession();
+  const { localData } = useUserData();
   const queryClient = useQueryClient();
   const showToast = useToast();
   const checkRisk = useRiskCheck();
@@ -54,6 +57,8 @@ export function useStorySubmission(form: UseFormReturn<StoryDraft>): AsyncAction
       throw error;
     });
     form.reset(createEmptyDraft());
+    // A closed form no longer stores its reset. After a failed write, the draft's id prevents a repost.
+    removeSharedDraft(localData, draft).catch(ignoreError);
     insertFeedStory(queryClient, story);
     void queryClient.invalidateQueries({ queryKey: ['/me/stories'] });
     playLightHaptic();

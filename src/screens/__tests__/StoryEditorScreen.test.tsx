@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { StoryRequest } from '@/services/api';
 import { StandInError } from '@test/api';
 import { buildStory, flushQueries, openCommunity } from '@test/community';
 import { enterText, pressControl, renderApp, restartApp, type TestApp } from '@test/renderApp';
-import { failRoute } from '@test/routeFailures';
+import { failRoute, interceptNextResponse } from '@test/routeFailures';
 
 const BODY = 'I measured one cup.';
 const RISK_TEXT = 'I want to kill myself.';
@@ -85,6 +85,26 @@ test('a shared story is in the feed and leaves no draft', async () => {
   await submitStory();
 
   expect(screen.getByText(BODY)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Share a story')).toBeOnTheScreen();
+});
+
+test('a story whose editor closed before the response leaves no draft', async () => {
+  const { api } = await writeStory();
+  let sendResponse: () => void;
+  interceptNextResponse(
+    api,
+    'POST /stories',
+    () => new Promise<void>((resolve) => (sendResponse = resolve)),
+  );
+  await submitStory();
+  await pressControl('Close');
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Title', { includeHiddenElements: true })).toBeNull(),
+  );
+
+  await act(async () => sendResponse());
+  await flushQueries();
+
   expect(screen.getByLabelText('Share a story')).toBeOnTheScreen();
 });
 
