@@ -1,5 +1,5 @@
 import { useApi } from '@/features/account/SessionContext';
-import { ApiError, type DisplayNameCheckRequest } from '@/services/api';
+import { type DisplayNameCheckRequest, getErrorCode } from '@/services/api';
 import { cleanText } from '@/utils/text';
 
 import { CONTENT_ERROR_MESSAGES } from './storyErrors';
@@ -19,8 +19,7 @@ export function useDisplayNameValidator(): (displayName: string) => Promise<true
       await api.post('/me/display-name-checks', request, { timeout: CHECK_TIMEOUT_MS });
       return true;
     } catch (error) {
-      const code = error instanceof ApiError ? error.code : null;
-      return CONTENT_ERROR_MESSAGES[code ?? ''] ?? true;
+      return CONTENT_ERROR_MESSAGES[getErrorCode(error) ?? ''] ?? true;
     }
   };
 }

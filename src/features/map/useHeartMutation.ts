@@ -7,14 +7,17 @@ import type { HeartMap, HeartRequest } from '@/services/api';
 import { HEART_MAP_QUERY_KEY } from './useHeartMap';
 
 /** Whether the user added their heart in Onboarding and the server has not confirmed it. */
-export const PENDING_HEART: Preference<boolean> = { name: 'isHeartPending', defaultValue: false };
+export const IS_HEART_PENDING: Preference<boolean> = {
+  name: 'isHeartPending',
+  defaultValue: false,
+};
 
 /** Puts the user's heart in the given country, or removes it for `null`. */
 export function useHeartMutation(): UseMutationResult<HeartMap, Error, string | null> {
   const session = useSession();
   const profileCountry = useProfile().country;
   const queryClient = useQueryClient();
-  const [isHeartPending, setIsHeartPending] = usePreference(PENDING_HEART);
+  const [isHeartPending, setIsHeartPending] = usePreference(IS_HEART_PENDING);
 
   async function sendHeart(country: string | null): Promise<HeartMap> {
     if (country === null) return (await session.api.delete<HeartMap>('/map/heart')).data;

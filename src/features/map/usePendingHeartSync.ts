@@ -5,14 +5,14 @@ import { usePreference } from '@/features/sync/preferences';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { ignoreError } from '@/utils/ignoreError';
 
-import { PENDING_HEART, useHeartMutation } from './useHeartMutation';
+import { IS_HEART_PENDING, useHeartMutation } from './useHeartMutation';
 
 const RETRY_INTERVAL_MS = 30_000;
 
 /** Sends the heart chosen in Onboarding. It waits for the last step, so the choice can be undone. */
 export function usePendingHeartSync(): void {
   const { country, hasCompletedOnboarding } = useProfile();
-  const [isHeartPending, setIsHeartPending] = usePreference(PENDING_HEART);
+  const [isHeartPending, setIsHeartPending] = usePreference(IS_HEART_PENDING);
   const isOnline = useIsOnline();
   const hasValidToken = useAuthStatus() === 'valid';
   const mutation = useHeartMutation();

@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import { getParentId, type LocalRecord, toSyncedRecord } from '@/features/sync/records';
 import type { RecordStore } from '@/features/sync/RecordStore';
-import { ApiError, type Media } from '@/services/api';
+import { getErrorCode, type Media } from '@/services/api';
 import type { Connectivity } from '@/services/connectivity';
 
 import { type MediaRecord, selectMedia } from './attachments';
@@ -76,11 +76,10 @@ export class UploadQueue extends RetryQueue<MediaRecord> {
   }
 
   protected markFailed({ data }: MediaRecord, error: unknown): Promise<void> {
-    const rejectionCode = error instanceof ApiError ? error.code : null;
     return this.replaceRecord(data.id, (current) => ({
       ...current,
       syncState: 'rejected',
-      rejectionCode,
+      rejectionCode: getErrorCode(error),
     }));
   }
 

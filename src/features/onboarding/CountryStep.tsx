@@ -6,7 +6,7 @@ import { CountrySearch } from '@/components/CountrySearch';
 import { Row } from '@/components/Flex';
 import { useProfile } from '@/features/account/SessionContext';
 import { MAP_PRIVACY_MESSAGE } from '@/features/map/labels';
-import { PENDING_HEART } from '@/features/map/useHeartMutation';
+import { IS_HEART_PENDING } from '@/features/map/useHeartMutation';
 import { WorldPreview } from '@/features/map/WorldImage';
 import { usePreference } from '@/features/sync/preferences';
 import { useErrorToast } from '@/hooks/useErrorToast';
@@ -15,7 +15,7 @@ import { OnboardingStep, type StepProps } from './OnboardingStep';
 
 export function CountryStep({ header, onComplete }: StepProps): ReactNode {
   const [country, setCountry] = useState(useProfile().country);
-  const [, setIsHeartPending] = usePreference(PENDING_HEART);
+  const [, setIsHeartPending] = usePreference(IS_HEART_PENDING);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const showErrorToast = useErrorToast();
 

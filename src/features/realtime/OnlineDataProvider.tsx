@@ -38,7 +38,7 @@ export function OnlineDataProvider({ children }: { children: ReactNode }): React
   const session = useSession();
   const isOnline = useIsOnline();
   const hasValidToken = useAuthStatus() === 'valid';
-  const [isForeground, setIsForeground] = useState(true);
+  const [isInForeground, setIsInForeground] = useState(true);
   const [queryClient] = useState(createQueryClient);
   const [realtimeClient] = useState(
     () =>
@@ -51,13 +51,13 @@ export function OnlineDataProvider({ children }: { children: ReactNode }): React
       }),
   );
 
-  useAppStateChange((status) => setIsForeground(status !== 'background'));
+  useAppStateChange((status) => setIsInForeground(status !== 'background'));
 
   useEffect(() => {
     onlineManager.setOnline(isOnline);
-    focusManager.setFocused(isForeground);
-    realtimeClient.setEnabled(isOnline && isForeground && hasValidToken);
-  }, [realtimeClient, isOnline, isForeground, hasValidToken]);
+    focusManager.setFocused(isInForeground);
+    realtimeClient.setEnabled(isOnline && isInForeground && hasValidToken);
+  }, [realtimeClient, isOnline, isInForeground, hasValidToken]);
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -6,6 +6,7 @@ import type { MediaFiles } from '@/features/media/MediaFiles';
 import { RetryQueue } from '@/features/media/RetryQueue';
 import type { LocalDataStore } from '@/features/sync/LocalDataStore';
 import type { RecordStore } from '@/features/sync/RecordStore';
+import type { Transcription } from '@/services/api';
 import type { Connectivity } from '@/services/connectivity';
 
 import { applyTranscript, hasTranscript, joinTranscripts } from './transcripts';
@@ -103,7 +104,7 @@ export class TranscriptionQueue extends RetryQueue<PendingNote> {
   private async recognizeSpeech(note: Attachment): Promise<string> {
     const speech =
       this.speechById.get(note.id) ??
-      (await this.mediaFiles.postFile<{ transcript: string }>('/transcribe', note)).transcript;
+      (await this.mediaFiles.postFile<Transcription>('/transcribe', note)).transcript;
     this.speechById.set(note.id, speech);
     return speech;
   }

@@ -24,8 +24,13 @@ export class ApiError extends Error {
   }
 }
 
+/** The API's code for `error`, or `null` when the API did not send it. */
+export function getErrorCode(error: unknown): string | null {
+  return error instanceof ApiError ? error.code : null;
+}
+
 export function hasErrorCode(error: unknown, code: string): error is ApiError & { code: string } {
-  return error instanceof ApiError && error.code === code;
+  return getErrorCode(error) === code;
 }
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];

@@ -2,7 +2,7 @@ import { ApiError } from './ApiError';
 
 export const SIGN_IN_RETRY_MESSAGE = 'Please sign in again. Your words are safe on this phone.';
 
-export const STORAGE_FAILURE_MESSAGE =
+const STORAGE_FAILURE_MESSAGE =
   'This phone couldn’t save that. Free up some space, then try again.';
 
 /**
