@@ -17,6 +17,7 @@ import { DEV_SETTING_OPTIONS, type DevSettingName } from './devSettingOptions';
 import { devSettings } from './devSettings';
 import testLogins from '../server/dev/test_logins.json';
 
+// `Object.keys` widens the keys to `string`.
 const SETTING_NAMES = Object.keys(DEV_SETTING_OPTIONS) as DevSettingName[];
 
 function SettingChoices({ name }: { name: DevSettingName }): ReactNode {

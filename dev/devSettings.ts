@@ -4,6 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { DEV_SETTING_OPTIONS, type DevSettings } from './devSettingOptions';
 
+// `Object.fromEntries` loses the link between each key and its value's type.
 const defaultSettings = Object.fromEntries(
   Object.entries(DEV_SETTING_OPTIONS).map(([name, options]) => [name, options[0]]),
 ) as DevSettings;

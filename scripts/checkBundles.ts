@@ -27,6 +27,7 @@ execFileSync(
   { stdio: 'inherit', env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env } },
 );
 
+// Expo writes this file and the source maps below, and exports no types for them.
 const { fileMetadata } = readJson('metadata.json') as ExportMetadata;
 for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
   const { sources } = readJson(`${bundle}.map`) as { sources: string[] };

@@ -44,6 +44,7 @@ async function generateApi(): Promise<void> {
   });
   copyFileSync(LEGAL_TEXTS_PATH, `${OUTPUT_DIRECTORY}/legal.gen.json`);
 
+  // `createClient` has already parsed this file as an OpenAPI document.
   const { components } = JSON.parse(readFileSync(SCHEMA_PATH, 'utf8')) as {
     components: { schemas: Record<string, Schema> };
   };

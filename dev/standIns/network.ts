@@ -6,7 +6,7 @@ import { devSettings } from '../devSettings';
 
 type Network = Pick<Services, 'connectivity' | 'httpAdapter'>;
 
-function isSwitchedOn(): boolean {
+function isNetworkEnabled(): boolean {
   return devSettings.getState().network === 'online';
 }
 
@@ -14,13 +14,13 @@ function isSwitchedOn(): boolean {
 export function addOfflineSwitch({ connectivity, httpAdapter }: Network): Network {
   return {
     httpAdapter: (config) =>
-      isSwitchedOn()
+      isNetworkEnabled()
         ? httpAdapter(config)
         : Promise.reject(
             new AxiosError('The dev menu is offline.', AxiosError.ERR_NETWORK, config),
           ),
     connectivity: {
-      isOnline: () => isSwitchedOn() && connectivity.isOnline(),
+      isOnline: () => isNetworkEnabled() && connectivity.isOnline(),
       subscribe(listener) {
         const unsubscribeFromDevice = connectivity.subscribe(listener);
         const unsubscribeFromSettings = devSettings.subscribe(listener);

@@ -44,6 +44,7 @@ function parseRequest(config: InternalAxiosRequestConfig<unknown>): StandInReque
     route: `${method.toUpperCase()} ${url.replace(UUID_PATTERN, ':id')}`,
     id: UUID_PATTERN.exec(url)?.[0] ?? '',
     body: typeof data === 'string' ? JSON.parse(data) : data,
+    // Axios types `params` as `any`.
     params: (config.params ?? {}) as StandInRequest['params'],
   };
 }
@@ -71,6 +72,7 @@ export class ApiStandIn {
     };
     for (const type of API_ENUMS.RecordType) {
       const { path } = RECORD_ROUTES[type];
+      // The stand-in trusts the app to send the sync fields.
       this.routes[`PUT ${path}/:id`] = ({ id, body }) =>
         this.records.putRecord(type, id, body as RecordWrite);
       this.routes[`DELETE ${path}/:id`] = ({ id, params }) =>
