@@ -39,6 +39,8 @@ export function ProfileScreen({ route }: ProfileScreenProps): ReactNode {
 
   const submission = useAsyncAction(
     handleSubmit(async () => {
+      // The user may have discarded the form while the server checked the name.
+      if (!navigation.isFocused()) return;
       await session.updateProfile(getUnsavedChanges());
       navigation.goBack();
     }),

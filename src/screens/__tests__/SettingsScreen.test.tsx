@@ -1,11 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { CONTENT_ERROR_MESSAGES } from '@/features/community/storyErrors';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { Profile } from '@/services/api';
 import { colorsByScheme } from '@/theme/colors';
 import { StandInError } from '@test/api';
-import { enterText, openScreen, pressControl, renderApp, restartApp } from '@test/renderApp';
+import {
+  enterText,
+  flushUpdates,
+  openScreen,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '@test/renderApp';
 import { failRoute } from '@test/routeFailures';
 
 async function openSettingsRow(name: string | RegExp, profile: Partial<Profile> = {}) {
@@ -96,6 +103,22 @@ describe('name and country', () => {
     await pressControl('Save');
 
     expect(screen.getByText(message!)).toBeOnTheScreen();
+    expect(api.profile.displayName).toBeNull();
+  });
+
+  it('does not save a name that was discarded during the content check', async () => {
+    const { api } = await openSettingsRow(/Name and country/);
+    let sendResponse: (body: null) => void;
+    api.routes['POST /me/display-name-checks'] = () =>
+      new Promise((resolve) => (sendResponse = resolve));
+    await enterText('Your name', 'Maya');
+    await pressControl('Save');
+    await pressControl('Back');
+    await pressControl('Discard');
+
+    await act(async () => sendResponse(null));
+    await flushUpdates();
+
     expect(api.profile.displayName).toBeNull();
   });
 
