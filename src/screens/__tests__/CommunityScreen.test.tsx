@@ -13,7 +13,7 @@ const ROSE_ROUTE = 'PUT /stories/:id/rose';
 
 afterEach(() => jest.restoreAllMocks());
 
-test('a new story waits behind the pill until it is pressed', async () => {
+it('withholds a new story until the pill is pressed', async () => {
   const app = await openCommunity([STORY]);
 
   await emitEvent(app, { type: 'newStory', story: NEW_STORY });
@@ -23,7 +23,7 @@ test('a new story waits behind the pill until it is pressed', async () => {
   expect(screen.getByText(NEW_STORY.title)).toBeOnTheScreen();
 });
 
-test('a new story appears at once in an empty feed', async () => {
+it('shows a new story at once in an empty feed', async () => {
   const app = await openCommunity([]);
 
   await emitEvent(app, { type: 'newStory', story: NEW_STORY });
@@ -31,7 +31,7 @@ test('a new story appears at once in an empty feed', async () => {
   expect(screen.getByText(NEW_STORY.title)).toBeOnTheScreen();
 });
 
-test('a hidden story leaves the feed', async () => {
+it('removes a hidden story from the feed', async () => {
   const app = await openCommunity([STORY]);
 
   await emitEvent(app, { type: 'storyHidden', storyId: STORY.id });
@@ -39,7 +39,7 @@ test('a hidden story leaves the feed', async () => {
   expect(screen.queryByText(STORY.title)).toBeNull();
 });
 
-test('a rose event re-renders one card', async () => {
+it('re-renders one card for a rose event', async () => {
   const renderCard = jest.spyOn(storyCardModule, 'StoryCard');
   const app = await openCommunity([NEW_STORY, STORY, buildStory()]);
   renderCard.mockClear();
@@ -49,7 +49,7 @@ test('a rose event re-renders one card', async () => {
   expect(renderCard.mock.calls.map(([{ story }]) => story.id)).toEqual([STORY.id]);
 });
 
-test('a rose blooms before the response, and its own event does not count it twice', async () => {
+it('counts an optimistic rose once when its own event arrives', async () => {
   const app = await openCommunity([STORY]);
   let resolveResponse: (body: unknown) => void = jest.fn();
   app.api.routes[ROSE_ROUTE] = () => new Promise((resolve) => (resolveResponse = resolve));
@@ -63,7 +63,7 @@ test('a rose blooms before the response, and its own event does not count it twi
   await flushQueries();
 });
 
-test('a failed rose rolls back', async () => {
+it('rolls back a failed rose', async () => {
   const app = await openCommunity([STORY]);
   failRoute(app.api, ROSE_ROUTE, new StandInError(500, 'internal_error'));
 
@@ -74,7 +74,7 @@ test('a failed rose rolls back', async () => {
   expect(screen.getByLabelText('Give a rose, 4 roses')).toBeOnTheScreen();
 });
 
-test('sent care shows on the card', async () => {
+it('shows sent care on the card', async () => {
   const app = await openCommunity([STORY]);
   app.api.routes['POST /stories/:id/care-messages'] = () => null;
 
@@ -86,7 +86,7 @@ test('sent care shows on the card', async () => {
   expect(screen.getByText('“That took courage”')).toBeOnTheScreen();
 });
 
-test('an author deletes their own story from the feed', async () => {
+it('lets an author delete their own story from the feed', async () => {
   const { api } = await openCommunity([buildStory({ isOwn: true })]);
   api.routes['DELETE /stories/:id'] = () => null;
 
@@ -97,7 +97,7 @@ test('an author deletes their own story from the feed', async () => {
   expect(await screen.findByText('It’s quiet here.')).toBeOnTheScreen();
 });
 
-test('a reconnect refetches, and missed stories wait behind the pill', async () => {
+it('counts missed stories in the pill after a reconnect', async () => {
   const stories = [STORY];
   const app = await openCommunity(stories);
 
@@ -107,7 +107,7 @@ test('a reconnect refetches, and missed stories wait behind the pill', async () 
   expect(await screen.findByLabelText('1 new story')).toBeOnTheScreen();
 });
 
-test('a reconnect refetches the first page up to its previous end', async () => {
+it('refetches the first page up to its previous end after a reconnect', async () => {
   const app = await openCommunity([STORY]);
   app.api.routes['GET /stories'] = ({ params }) =>
     params.cursor ? { items: [], nextCursor: null } : { items: [STORY], nextCursor: 'end' };
@@ -119,7 +119,7 @@ test('a reconnect refetches the first page up to its previous end', async () => 
   expect(sentParams).toContainEqual({ until: 'end' });
 });
 
-test('the socket closes in the background and reconnects on foreground', async () => {
+it('keeps the socket open only in the foreground', async () => {
   const { services } = await openCommunity([STORY]);
 
   await changeAppState('background');

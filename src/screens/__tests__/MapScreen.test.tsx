@@ -43,7 +43,7 @@ async function setOnline({ services }: TestApp, isOnline: boolean) {
   await flushQueries();
 }
 
-test('adding a heart uses the country of the profile', async () => {
+it('adds a heart in the country of the profile', async () => {
   await openMap('GB');
 
   await pressControl('Add your heart');
@@ -52,7 +52,7 @@ test('adding a heart uses the country of the profile', async () => {
   expect(screen.getByLabelText('United Kingdom, 21 hearts')).toBeOnTheScreen();
 });
 
-test('removing the heart shows the count without it', async () => {
+it('shows the count without a removed heart', async () => {
   await openMap('GB', 'GB');
 
   await pressControl('Remove your heart');
@@ -60,7 +60,7 @@ test('removing the heart shows the count without it', async () => {
   expect(await screen.findByLabelText('The map holds 100 hearts today.')).toBeOnTheScreen();
 });
 
-test('a failed removal is reported and keeps the heart', async () => {
+it('reports a failed removal and keeps the heart', async () => {
   const { api } = await openMap('GB', 'GB');
   failRoute(api, 'DELETE /map/heart', new StandInError(500, 'internal_error'));
 
@@ -70,7 +70,7 @@ test('a failed removal is reported and keeps the heart', async () => {
   expect(screen.getByText('Your heart is on the map')).toBeOnTheScreen();
 });
 
-test('a count event updates the total and the list', async () => {
+it('updates the total and the list on a count event', async () => {
   const app = await openMap('GB', 'GB');
 
   await emitEvent(app, { type: 'mapCount', country: 'IS', count: 60, total: 161 });
@@ -79,7 +79,7 @@ test('a count event updates the total and the list', async () => {
   expect(screen.getByLabelText('Iceland, 60 hearts')).toBeOnTheScreen();
 });
 
-test('a country leaves the map with its last heart', async () => {
+it('removes a country with its last heart', async () => {
   const app = await openMap(null);
 
   await emitEvent(app, { type: 'mapCount', country: 'MT', count: 0, total: 99 });
@@ -87,7 +87,7 @@ test('a country leaves the map with its last heart', async () => {
   expect(screen.getByLabelText('World map with hearts in 3 countries')).toBeOnTheScreen();
 });
 
-test('the heart disappears when a removed profile country reaches the server', async () => {
+it('removes the heart when a removed profile country reaches the server', async () => {
   const app = await openMap(null, 'GB');
   app.api.routes['GET /map'] = () => buildHeartMap(null);
 
@@ -96,7 +96,7 @@ test('the heart disappears when a removed profile country reaches the server', a
   expect(await screen.findByText('Add your heart to the map')).toBeOnTheScreen();
 });
 
-test('a country found in the list is labelled on the map', async () => {
+it('labels a country on the map after it is found in the list', async () => {
   await openMap(null);
   await pressControl('All countries');
   await enterText('Find a country', ' MALT');
@@ -119,7 +119,7 @@ describe('Onboarding', () => {
     await flushQueries();
   }
 
-  test('a heart chosen offline is sent once, across restarts', async () => {
+  it('sends a heart chosen offline once, across restarts', async () => {
     const app = await chooseCountry();
     await setOnline(app, false);
     await pressControl('Continue');
@@ -132,8 +132,8 @@ describe('Onboarding', () => {
     expect(app.api.listRequestBodies(PUT_ROUTE)).toEqual([{ country: 'IN' }]);
   });
 
-  test.each([[['Undo your choice', 'Continue']], [['Continue', 'Back', 'Skip']]])(
-    'pressing %j adds no heart',
+  it.each([[['Undo your choice', 'Continue']], [['Continue', 'Back', 'Skip']]])(
+    'adds no heart after %j',
     async (buttonNames) => {
       const { api } = await chooseCountry();
 

@@ -20,7 +20,7 @@ async function openPaywall(prepare?: (app: TestApp) => unknown) {
   return app;
 }
 
-test('subscribing shows the renewal date', async () => {
+it('shows the renewal date after subscribing', async () => {
   await openPaywall();
 
   await pressControl('Subscribe');
@@ -28,7 +28,7 @@ test('subscribing shows the renewal date', async () => {
   expect(await screen.findByText(/Renews on 2 February/)).toBeOnTheScreen();
 });
 
-test('a subscription that the user cancelled does not claim to renew', async () => {
+it('does not claim that a cancelled subscription renews', async () => {
   await openPaywall(({ services }) => {
     services.billing.entitlement = { ...PURCHASE, willRenew: false };
   });
@@ -36,7 +36,7 @@ test('a subscription that the user cancelled does not claim to renew', async () 
   expect(await screen.findByText(/Yours until 2 February/)).toBeOnTheScreen();
 });
 
-test('the price loads on a retry after the store was unavailable', async () => {
+it('loads the price on a retry after the store was unavailable', async () => {
   await openPaywall(({ services }) =>
     services.billing.getPrice.mockRejectedValueOnce(new BillingError('unavailable')),
   );
@@ -46,7 +46,7 @@ test('the price loads on a retry after the store was unavailable', async () => {
   expect(screen.getByText('£4.99 a month')).toBeOnTheScreen();
 });
 
-test('a purchase that the server missed is confirmed without a second payment', async () => {
+it('confirms a purchase that the server missed without a second payment', async () => {
   const { api, services } = await openPaywall();
   failRoute(api, SUBSCRIPTION_ROUTE);
   await pressControl('Subscribe');
@@ -58,7 +58,7 @@ test('a purchase that the server missed is confirmed without a second payment', 
   expect(services.billing.subscribe).toHaveBeenCalledTimes(1);
 });
 
-test('a pending purchase takes effect on the first foreground after its approval', async () => {
+it('applies a pending purchase on the first foreground after its approval', async () => {
   const { services } = await openPaywall();
   services.billing.subscribe.mockRejectedValue(new BillingError('pending'));
   await pressControl('Subscribe');
@@ -69,7 +69,7 @@ test('a pending purchase takes effect on the first foreground after its approval
   expect(await screen.findByText(SUBSCRIBED_TITLE)).toBeOnTheScreen();
 });
 
-test('leaving the Paywall checks the entitlement', async () => {
+it('checks the entitlement when it closes', async () => {
   const { api, services } = await openPaywall();
   services.billing.entitlement = PURCHASE;
 
@@ -78,7 +78,7 @@ test('leaving the Paywall checks the entitlement', async () => {
   await waitFor(() => expect(api.profile.isSubscriber).toBe(true));
 });
 
-test('the last known entitlement holds after an offline launch', async () => {
+it('keeps the last known entitlement after an offline launch', async () => {
   const app = await openPaywall();
   await pressControl('Subscribe');
 

@@ -42,7 +42,7 @@ async function resumeAfterRestart(app: TestApp) {
   await pressControl('Continue your story');
 }
 
-test('the form opens only after the rules are accepted', async () => {
+it('opens the form only after the rules are accepted', async () => {
   await openCommunity([]);
 
   await pressControl('Share a story');
@@ -52,7 +52,7 @@ test('the form opens only after the rules are accepted', async () => {
   expect(screen.getByLabelText('Title')).toBeOnTheScreen();
 });
 
-test('a story is anonymous by default', async () => {
+it('posts anonymously by default', async () => {
   const app = await writeStory();
 
   await submitStory();
@@ -60,7 +60,7 @@ test('a story is anonymous by default', async () => {
   expect(listPosts(app)).toMatchObject([{ title: 'Coffee', body: BODY, showName: false }]);
 });
 
-test('a story has the name when its author chooses to show it', async () => {
+it('posts with the name when the author chooses to show it', async () => {
   const app = await writeStory();
   await pressControl(/Show my name/, 'switch');
 
@@ -69,7 +69,7 @@ test('a story has the name when its author chooses to show it', async () => {
   expect(listPosts(app)).toMatchObject([{ showName: true }]);
 });
 
-test('a story is anonymous when the server has another name than the form showed', async () => {
+it('posts anonymously when the server has another name than the form showed', async () => {
   const app = await writeStory();
   app.api.profile.displayName = 'Joanna Smith';
   await pressControl(/Show my name/, 'switch');
@@ -79,7 +79,7 @@ test('a story is anonymous when the server has another name than the form showed
   expect(listPosts(app)).toMatchObject([{ showName: false }]);
 });
 
-test('a shared story is in the feed and leaves no draft', async () => {
+it('moves a shared story from the draft to the feed', async () => {
   await writeStory();
 
   await submitStory();
@@ -88,7 +88,7 @@ test('a shared story is in the feed and leaves no draft', async () => {
   expect(screen.getByLabelText('Share a story')).toBeOnTheScreen();
 });
 
-test('a story whose editor closed before the response leaves no draft', async () => {
+it('leaves no draft when the editor closed before the response', async () => {
   const { api } = await writeStory();
   let sendResponse: () => void;
   interceptNextResponse(
@@ -108,7 +108,7 @@ test('a story whose editor closed before the response leaves no draft', async ()
   expect(screen.getByLabelText('Share a story')).toBeOnTheScreen();
 });
 
-test('a story being written survives a restart', async () => {
+it('keeps a draft across a restart', async () => {
   const app = await writeStory();
 
   await resumeAfterRestart(app);
@@ -116,7 +116,7 @@ test('a story being written survives a restart', async () => {
   expect(screen.getByDisplayValue(BODY)).toBeOnTheScreen();
 });
 
-test('a retry after a restart repeats the same request', async () => {
+it('repeats the same request on a retry after a restart', async () => {
   const app = await writeStory();
   failPosts(app, new Error('The response was lost.'));
   await submitStory();
@@ -128,7 +128,7 @@ test('a retry after a restart repeats the same request', async () => {
   expect(listPosts(app)).toEqual([firstPost, firstPost]);
 });
 
-test('text that differs from an already posted version gets a new id', async () => {
+it('uses a new id for text that differs from an already posted version', async () => {
   const app = await writeStory();
   failPosts(app, new StandInError(409, 'story_already_posted'));
 
@@ -138,11 +138,11 @@ test('text that differs from an already posted version gets a new id', async () 
   expect(new Set(listPosts(app).map(({ id }) => id)).size).toBe(2);
 });
 
-test.each([
+it.each([
   [422, 'contains_link', /has a link in it/],
   [429, 'daily_limit_reached', /three stories today/],
   [403, 'posting_suspended', /paused sharing/],
-])('a %d %s is explained and keeps the text', async (status, code, expectedMessage) => {
+])('explains a %d %s and keeps the text', async (status, code, expectedMessage) => {
   failPosts(await writeStory(), new StandInError(status, code));
 
   await submitStory();
@@ -151,11 +151,11 @@ test.each([
   expect(screen.getByDisplayValue(BODY)).toBeOnTheScreen();
 });
 
-test.each([
+it.each([
   ['shared', null],
   ['refused', new StandInError(422, 'contains_link')],
   ['not delivered', new Error('The network failed.')],
-])('a story that suggests danger opens the Support sheet when it is %s', async (_, error) => {
+])('opens the Support sheet for a risk phrase when the story is %s', async (_, error) => {
   const app = await writeStory(RISK_TEXT);
   if (error) failPosts(app, error);
 
@@ -164,7 +164,7 @@ test.each([
   expect(await screen.findByText('Find more help')).toBeOnTheScreen();
 });
 
-test('a refused display name is explained during onboarding', async () => {
+it('explains a refused display name during onboarding', async () => {
   const { api } = await renderApp({ profile: { hasCompletedOnboarding: false } });
   failRoute(api, 'POST /me/display-name-checks', new StandInError(422, 'contains_email_address'));
 

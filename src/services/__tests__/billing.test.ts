@@ -10,8 +10,8 @@ function mockNativeModule(nativeModule: object) {
 
 afterEach(() => jest.useRealTimers());
 
-test.each(['getPrice', 'subscribe', 'restore', 'getEntitlement'] as const)(
-  '%s passes the product id to the native module',
+it.each(['getPrice', 'subscribe', 'restore', 'getEntitlement'] as const)(
+  'passes the product id to the native %s',
   async (method) => {
     const nativeMethod = jest.fn(async () => null);
     mockNativeModule({ [method]: nativeMethod });
@@ -22,19 +22,19 @@ test.each(['getPrice', 'subscribe', 'restore', 'getEntitlement'] as const)(
   },
 );
 
-test.each([
+it.each([
   ['cancelled', 'cancelled'],
   ['pending', 'pending'],
   ['refused', 'refused'],
   ['ERR_UNEXPECTED', 'unavailable'],
-])('the native error code %s becomes %s', async (nativeCode, expectedCode) => {
+])('maps the native error code %s to %s', async (nativeCode, expectedCode) => {
   const nativeError = Object.assign(new Error('Rejected.'), { code: nativeCode });
   mockNativeModule({ subscribe: () => Promise.reject(nativeError) });
 
   await expect(deviceBilling.subscribe()).rejects.toMatchObject({ code: expectedCode });
 });
 
-test('the store is unavailable in a runtime without the native module', async () => {
+it('reports the store as unavailable in a runtime without the native module', async () => {
   jest.mocked(requireNativeModule).mockImplementation(() => {
     throw new Error('Cannot find native module.');
   });
@@ -42,7 +42,7 @@ test('the store is unavailable in a runtime without the native module', async ()
   await expect(deviceBilling.getPrice()).rejects.toMatchObject({ code: 'unavailable' });
 });
 
-test('a price query that never settles times out', async () => {
+it('times out a price query that never settles', async () => {
   jest.useFakeTimers();
   mockNativeModule({ getPrice: () => new Promise(jest.fn()) });
 

@@ -2,22 +2,22 @@ import { formatAge, formatCareSummary } from '../labels';
 
 const NOW = new Date(2027, 0, 8, 21);
 
-test.each([
+it.each([
   [-5, 'Just now'],
   [12, '12 min ago'],
   [70, '1 hour ago'],
   [25 * 60, 'Yesterday'],
   [6 * 24 * 60, '2 January'],
-])('an age of %d minutes reads "%s"', (ageMinutes, expected) => {
+])('formats an age of %d minutes as "%s"', (ageMinutes, expected) => {
   const createdAt = new Date(NOW.getTime() - ageMinutes * 60_000).toISOString();
 
   expect(formatAge(createdAt, NOW)).toBe(expected);
 });
 
-test.each([
+it.each([
   [1, '“That took courage”'],
   [2, '“That took courage” and 1 more note of care'],
   [12, '“That took courage” and 11 more notes of care'],
-])('the summary of %d care messages reads %s', (careCount, expected) => {
+])('summarizes %d care messages as %s', (careCount, expected) => {
   expect(formatCareSummary({ careCount, topCarePhraseId: 2 })).toBe(expected);
 });

@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { removeCachedItem } from '../pagedQuery';
 
-test('a response that was in flight does not restore a removed item', async () => {
+it('keeps an item removed when a response was in flight', async () => {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   const response = queryClient.infiniteQuery({
     queryKey: ['/stories'],

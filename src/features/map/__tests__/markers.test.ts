@@ -8,26 +8,26 @@ const MARKERS = buildMarkers([
   { country: 'BE', count: 40 },
 ]);
 
-test.each(['DE', 'LU', 'BE'])('a tap on %s selects it among overlapping neighbors', (country) => {
+it.each(['DE', 'LU', 'BE'])('selects %s among overlapping neighbors', (country) => {
   const marker = findNearestMarker(MARKERS, getCountryPosition(country)!, MAX_DISTANCE);
 
   expect(marker?.country).toBe(country);
 });
 
-test('a tap beside the markers selects the nearest', () => {
+it('selects the nearest marker for a tap beside them', () => {
   expect(findNearestMarker(MARKERS, getCountryPosition('PL')!, MAX_DISTANCE)?.country).toBe('DE');
 });
 
-test('a tap far from every marker selects none', () => {
+it('selects no marker for a tap far from all of them', () => {
   expect(findNearestMarker(MARKERS, getCountryPosition('BR')!, MAX_DISTANCE)).toBeUndefined();
 });
 
-test('a country with more hearts has a larger marker', () => {
+it('gives a country with more hearts a larger marker', () => {
   const sortedMarkers = [...MARKERS].sort((first, second) => first.radius - second.radius);
 
   expect(sortedMarkers.map(({ country }) => country)).toEqual(['LU', 'BE', 'DE']);
 });
 
-test('an unknown country code has no marker', () => {
+it('builds no marker for an unknown country code', () => {
   expect(buildMarkers([{ country: 'ZZ', count: 3 }])).toEqual([]);
 });

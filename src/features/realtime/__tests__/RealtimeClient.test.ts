@@ -52,7 +52,7 @@ beforeEach(() => {
 
 afterEach(() => jest.clearAllTimers());
 
-test('the token is in the first message and not in the URL', () => {
+it('sends the token in the first message and not in the URL', () => {
   startClient();
 
   getLatestSocket().onopen?.();
@@ -61,7 +61,7 @@ test('the token is in the first message and not in the URL', () => {
   expect(getLatestSocket().send.mock.calls).toEqual([['{"token":"token"}']]);
 });
 
-test('the reconnect delay doubles from 1 to 30 seconds', () => {
+it('doubles the reconnect delay from 1 to 30 seconds', () => {
   startClient();
 
   const delaysMs = Array.from({ length: 7 }, measureReconnectDelayMs);
@@ -69,7 +69,7 @@ test('the reconnect delay doubles from 1 to 30 seconds', () => {
   expect(delaysMs).toEqual([1000, 2000, 4000, 8000, 16_000, 30_000, 30_000]);
 });
 
-test('a ready event resets the reconnect delay', () => {
+it('resets the reconnect delay on a ready event', () => {
   startClient();
   measureReconnectDelayMs();
 
@@ -78,7 +78,7 @@ test('a ready event resets the reconnect delay', () => {
   expect(measureReconnectDelayMs()).toBe(1000);
 });
 
-test('a socket that receives nothing for a minute is down', () => {
+it('is down after a minute without a message', () => {
   const { client } = startClient();
   receiveEvent('ready');
 
@@ -87,7 +87,7 @@ test('a socket that receives nothing for a minute is down', () => {
   expect(client.status.getState()).toBe('down');
 });
 
-test('a heartbeat keeps the socket connected', () => {
+it('stays connected after a heartbeat', () => {
   const { client } = startClient();
   receiveEvent('ready');
 
@@ -98,7 +98,7 @@ test('a heartbeat keeps the socket connected', () => {
   expect(client.status.getState()).toBe('connected');
 });
 
-test('close code 4401 reports the token as rejected', () => {
+it('reports the token as rejected on close code 4401', () => {
   const { onTokenRejected } = startClient();
 
   getLatestSocket().onclose?.({ code: 4401 });
@@ -106,7 +106,7 @@ test('close code 4401 reports the token as rejected', () => {
   expect(onTokenRejected).toHaveBeenCalledTimes(1);
 });
 
-test('the socket closes and stays closed after the last listener leaves', () => {
+it('closes the socket without reconnecting after the last listener unsubscribes', () => {
   const { unsubscribe } = startClient();
 
   unsubscribe();
