@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import type { SessionManager } from '@/features/account/SessionManager';
 import type { LocalDataStore } from '@/features/sync/LocalDataStore';
 import { type Preference, setPreference } from '@/features/sync/preferences';
-import { ApiError, type Profile, type SubscriptionUpdate } from '@/services/api';
+import { hasErrorCode, type Profile, type SubscriptionUpdate } from '@/services/api';
 import type { Billing, Entitlement } from '@/services/billing';
 import { ignoreError } from '@/utils/ignoreError';
 
@@ -50,7 +50,7 @@ export async function sendWithProofRetry<Result>(
   try {
     return await sendRequest();
   } catch (error) {
-    if (!(error instanceof ApiError && error.status === 402)) throw error;
+    if (!hasErrorCode(error, 'subscription_required')) throw error;
     // If the store or the profile cannot be read, the 402 is the error that the caller needs.
     if (await refreshEntitlement(dependencies).catch(ignoreError)) return sendRequest();
     await dependencies.session.refreshProfile().catch(ignoreError);

@@ -39,13 +39,13 @@ async function openSubscriberDevice(proof: string | null) {
 }
 
 describe('sendWithProofRetry', () => {
-  test('a renewal lets the repeated request succeed', async () => {
+  it('repeats the request after a renewal', async () => {
     const { sendPaidRequest } = await openSubscriberDevice('active');
 
     await expect(sendPaidRequest()).resolves.toMatchObject({ data: 'reflection' });
   });
 
-  test('the request is repeated only once', async () => {
+  it('repeats the request only once', async () => {
     const { api, sendPaidRequest } = await openSubscriberDevice('active');
     api.routes[SUBSCRIPTION_ROUTE] = () => ACTIVE_PROFILE;
 
@@ -54,7 +54,7 @@ describe('sendWithProofRetry', () => {
     expect(api.listRequests(PAID_ROUTE)).toHaveLength(2);
   });
 
-  test.each(['expired', null])('with the proof %s, the profile becomes lapsed', async (proof) => {
+  it.each(['expired', null])('marks the profile as lapsed with the proof %s', async (proof) => {
     const { session, sendPaidRequest } = await openSubscriberDevice(proof);
 
     await expect(sendPaidRequest()).rejects.toMatchObject({ status: 402 });
@@ -62,14 +62,14 @@ describe('sendWithProofRetry', () => {
     expect(session.state.getState().profile).toMatchObject(LAPSED_PROFILE);
   });
 
-  test('a store failure is reported as the 402', async () => {
+  it('reports a store failure as the 402', async () => {
     const { billing, sendPaidRequest } = await openSubscriberDevice('active');
     billing.getEntitlement.mockRejectedValue(new BillingError('unavailable'));
 
     await expect(sendPaidRequest()).rejects.toMatchObject({ status: 402 });
   });
 
-  test('another error does not query the store', async () => {
+  it('does not query the store after another error', async () => {
     const { api, billing, sendPaidRequest } = await openSubscriberDevice('active');
     api.isTokenExpired = true;
 
@@ -79,7 +79,7 @@ describe('sendWithProofRetry', () => {
   });
 });
 
-test('a phone without a purchase sends no proof', async () => {
+it('sends no proof from a phone without a purchase', async () => {
   const device = await openSubscriberDevice(null);
 
   await refreshEntitlement(device);
@@ -88,11 +88,11 @@ test('a phone without a purchase sends no proof', async () => {
 });
 
 describe('runCheckout', () => {
-  test.each([
+  it.each([
     ['restore', true],
     ['subscribe', false],
     ['getEntitlement', false],
-  ] as const)('%s sends isRestore %s', async (method, isRestore) => {
+  ] as const)('maps the method %s to isRestore %s', async (method, isRestore) => {
     const device = await openSubscriberDevice('active');
 
     await runCheckout(device, method);
@@ -100,24 +100,27 @@ describe('runCheckout', () => {
     expect(device.api.listRequests(SUBSCRIPTION_ROUTE)).toMatchObject([{ body: { isRestore } }]);
   });
 
-  test.each(['expired', null])('restoring the proof %s finds no subscription', async (proof) => {
-    const device = await openSubscriberDevice(proof);
+  it.each(['expired', null])(
+    'finds no subscription when it restores the proof %s',
+    async (proof) => {
+      const device = await openSubscriberDevice(proof);
 
-    expect(await runCheckout(device, 'restore')).toBe('noSubscription');
-  });
+      expect(await runCheckout(device, 'restore')).toBe('noSubscription');
+    },
+  );
 
-  test('a store failure while confirming leaves the purchase unconfirmed', async () => {
+  it('leaves the purchase unconfirmed after a store failure while confirming', async () => {
     const device = await openSubscriberDevice('active');
     device.billing.getEntitlement.mockRejectedValue(new BillingError('timeout'));
 
     expect(await runCheckout(device, 'getEntitlement')).toBe('unconfirmed');
   });
 
-  test.each([
+  it.each([
     [409, 'purchase_in_use', 'purchaseInUse'],
     [422, 'invalid_proof', 'invalidProof'],
     [503, 'store_unavailable', 'unconfirmed'],
-  ])('the response %i %s becomes %s', async (status, code, expectedFailure) => {
+  ])('maps the response %i %s to %s', async (status, code, expectedFailure) => {
     const device = await openSubscriberDevice(null);
     failRoute(device.api, SUBSCRIPTION_ROUTE, new StandInError(status, code));
 
