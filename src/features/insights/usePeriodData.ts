@@ -1,5 +1,5 @@
 import { useJournalEntries } from '@/features/journal/useJournalEntries';
-import { useReflectionsByEntryId } from '@/features/reflections/useReflection';
+import { useReflectionsByEntryId } from '@/features/reflections/useReflectionsByEntryId';
 import { useRecords } from '@/features/sync/UserDataContext';
 import { useToday } from '@/hooks/useClock';
 

@@ -8,7 +8,8 @@ import { LockedReflectionCard } from './LockedReflectionCard';
 import { type QuoteSelection, ReflectionCard } from './ReflectionCard';
 import { ReflectionRequestCard } from './ReflectionRequestCard';
 import { getSourceText } from './reflectionSource';
-import { useReflectionsByEntryId, useSourceDigest } from './useReflection';
+import { useReflectionsByEntryId } from './useReflectionsByEntryId';
+import { useSourceDigest } from './useSourceDigest';
 
 interface ReflectionSectionProps extends QuoteSelection {
   entry: RecordData<'entry'>;

@@ -1,14 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { RecordData } from '@/features/sync/records';
-import { useRecords } from '@/features/sync/UserDataContext';
-
-import { indexReflections } from './indexReflections';
 import { computeSourceDigest } from './reflectionSource';
-
-export function useReflectionsByEntryId(): ReadonlyMap<string, RecordData<'reflection'>> {
-  return indexReflections(useRecords('reflection').values());
-}
 
 /** The digest of `sourceText`, or `null` while it is being computed. */
 export function useSourceDigest(sourceText: string): string | null {
