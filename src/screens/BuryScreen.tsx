@@ -32,7 +32,9 @@ export function BuryScreen({ route }: StaticScreenProps<{ entryId?: string }>): 
   const checkRisk = useRiskCheck();
   const [itemId] = useState(() => randomUUID());
   const [photo, setPhoto] = useState<Attachment | null>(null);
-  const suggestedLabel = suggestLabel(useRecords('entry').get(entryId ?? '')?.data.text ?? '');
+  const entry = useRecords('entry').get(entryId ?? '')?.data;
+  // The text of a flagged entry would read as the user's own epitaph.
+  const suggestedLabel = entry && !entry.riskFlag ? suggestLabel(entry.text) : '';
   const { control, handleSubmit } = useForm({ defaultValues: { label: suggestedLabel } });
   const typedLabel = useWatch({ control, name: 'label' });
 
