@@ -19,6 +19,9 @@ from mossrose.settings import ConfigurationError
 
 # A client sends only its token.
 MAX_SOCKET_MESSAGE_SIZE_BYTES = 4096
+# A spawned worker imports the application before it answers uvicorn's first health check. On a
+# loaded host that exceeds the default of 5 seconds, and uvicorn then restarts it indefinitely.
+WORKER_HEALTH_CHECK_TIMEOUT_SEC = 90
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 for module in import_feature_modules("commands"):
@@ -35,6 +38,7 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None
         host=host,
         port=port,
         workers=workers,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SEC,
         forwarded_allow_ips=settings.forwarded_allow_ips,
         log_config=None,
         access_log=False,
