@@ -119,11 +119,18 @@ it('refetches the first page up to its previous end after a reconnect', async ()
   expect(sentParams).toContainEqual({ until: 'end' });
 });
 
-it('keeps the socket open only in the foreground', async () => {
+it('closes the socket in the background', async () => {
   const { services } = await openCommunity([STORY]);
 
   await changeAppState('background');
+
   expect(services.sockets.connectionCount).toBe(0);
+});
+
+it('reconnects on return to the foreground', async () => {
+  const { services } = await openCommunity([STORY]);
+  await changeAppState('background');
+
   await changeAppState('active');
   await flushQueries();
 
