@@ -24,7 +24,7 @@ export function InsightCards({ dayCount }: { dayCount: number }): ReactNode {
     return (
       <MessageState
         title="Patterns take a few days."
-        message={`There is nothing from the last ${dayCount} days, and one check-in is enough to begin.`}
+        message={`Nothing from the last ${dayCount} days yet. One check-in is enough to begin.`}
         action={{ label: 'Check in', icon: 'heart', onPress: () => navigation.navigate('CheckIn') }}
       />
     );

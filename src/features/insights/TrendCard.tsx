@@ -40,7 +40,7 @@ export function TrendCard({
     return (
       <InsightCard
         title={title}
-        headline="Too early to see a trend."
+        headline={dateCount > 0 ? 'A line is taking shape.' : 'Nothing to draw yet.'}
         description={`It takes ${MIN_TREND_DAY_COUNT} days with ${sampleName}. This period has ${dateCount || 'none'} so far.`}
       >
         <StepProgress

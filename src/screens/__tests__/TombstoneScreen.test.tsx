@@ -206,6 +206,17 @@ describe('an item whose entry has not been downloaded', () => {
   });
 });
 
+describe('a flagged entry', () => {
+  it('is not suggested as a label', async () => {
+    const entry = buildEntry({ text: 'I want to die.', riskFlag: true });
+    await renderApp({ records: [entry] });
+
+    await openScreen('Bury', { entryId: entry.data.id });
+
+    expect(screen.getByLabelText('Words for the stone')).toHaveDisplayValue('');
+  });
+});
+
 describe('a photo', () => {
   async function choosePhoto() {
     const app = await openTombstone();
