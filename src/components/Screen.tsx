@@ -1,5 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  type ScrollViewProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,6 +43,11 @@ export function Screen({
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const padding = [styles.content, { paddingBottom: footer ? spacing.xxs : bottomInset }];
+  const scrollProps: ScrollViewProps = {
+    keyboardShouldPersistTaps: 'handled',
+    showsVerticalScrollIndicator: false,
+    contentContainerStyle: [styles.scrollContent, padding, contentStyle],
+  };
 
   return (
     <View style={styles.fill}>
@@ -46,15 +58,13 @@ export function Screen({
         style={[styles.fill, { paddingTop: topInset }]}
       >
         {header && <View style={styles.header}>{header}</View>}
-        {layout === 'scroll' || layout === 'form' ? (
-          <FormScrollView
-            footerHeight={footerHeight}
-            showsVerticalScrollIndicator={false}
-            contentContainerStyle={[styles.scrollContent, padding, contentStyle]}
-          >
+        {layout === 'scroll' && <ScrollView {...scrollProps}>{children}</ScrollView>}
+        {layout === 'form' && (
+          <FormScrollView footerHeight={footerHeight} {...scrollProps}>
             {children}
           </FormScrollView>
-        ) : (
+        )}
+        {(layout === 'fixed' || layout === 'list') && (
           <View style={[styles.fill, layout === 'fixed' && padding, contentStyle]}>{children}</View>
         )}
         {footer && (
