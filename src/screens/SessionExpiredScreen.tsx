@@ -24,6 +24,7 @@ export function SessionExpiredScreen(): ReactNode {
     return (
       <Screen
         header={<ScreenHeader />}
+        contentStyle={{ justifyContent: 'center' }}
         footer={
           <>
             <Button
@@ -55,6 +56,7 @@ export function SessionExpiredScreen(): ReactNode {
   return (
     <Screen
       header={<ScreenHeader />}
+      contentStyle={{ justifyContent: 'center' }}
       footer={
         <>
           <ErrorBanner error={renewal.error} />
