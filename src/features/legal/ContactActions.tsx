@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { ThemedText } from '@/components/ThemedText';
 import { useToast } from '@/contexts/ToastContext';
 
@@ -25,11 +24,9 @@ export function ContactActions({ email }: { email: string }): ReactNode {
 
   return (
     <>
-      <Card>
-        <ThemedText variant="bodyStrong" align="center" selectable>
-          {email}
-        </ThemedText>
-      </Card>
+      <ThemedText variant="bodyStrong" align="center" selectable>
+        {email}
+      </ThemedText>
       <Button label="Write an email" icon="mail" onPress={openMailApp} />
       <Button label="Copy the address" icon="copy" variant="secondary" onPress={copyAddress} />
     </>

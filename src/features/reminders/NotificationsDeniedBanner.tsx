@@ -9,7 +9,7 @@ export function NotificationsDeniedBanner(): ReactNode {
     <Banner
       icon="bell-off"
       message="Notifications aren’t allowed, so reminders are off."
-      action={{ label: 'Open settings', onPress: () => void openSystemSettings() }}
+      action={{ label: 'Open Settings', onPress: () => void openSystemSettings() }}
     />
   );
 }
