@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import type { CheckoutFailure } from './runCheckout';
 
 const NOTICES: Record<CheckoutFailure | 'offline', ComponentProps<typeof Banner>> = {
-  offline: { icon: 'wifi-off', message: 'You’re offline. The store needs a connection.' },
+  offline: { icon: 'cloud-off', message: 'You’re offline. The store needs a connection.' },
   unavailable: { icon: 'cloud-off', message: 'We couldn’t reach the store just now.' },
   timeout: { icon: 'clock', message: 'The store took too long to answer. Please try again.' },
   cancelled: { icon: 'info', message: 'Cancelled. You haven’t been charged.' },
