@@ -5,12 +5,11 @@ from fastapi import APIRouter, Depends
 from mossrose.accounts.dependencies import (
     AiConsentingUser,
     CurrentUser,
-    DetachedUser,
     limit_user_rate,
 )
 from mossrose.core.dependencies import ResourcesDep, SessionDep
 from mossrose.core.rate_limits import RateLimit
-from mossrose.reflections.errors import SubscriptionRequiredError
+from mossrose.reflections.dependencies import require_subscription
 from mossrose.reflections.reports import save_report
 from mossrose.reflections.schemas import Reflection, ReflectionReportRequest, ReflectionRequest
 from mossrose.reflections.service import generate_reflection
@@ -18,11 +17,6 @@ from mossrose.sync.dependencies import MarkerDate, RecordId
 from mossrose.sync.service import delete_record
 
 router = APIRouter(prefix="/reflections", tags=["reflections"])
-
-
-async def require_subscription(user: DetachedUser) -> None:
-    if not user.is_subscriber:
-        raise SubscriptionRequiredError
 
 
 @router.post("", dependencies=[Depends(require_subscription), limit_user_rate(RateLimit.AI_CALLS)])

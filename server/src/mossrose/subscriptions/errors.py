@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from mossrose.core.errors import ApiError
+from mossrose.core.errors import ApiError, ServiceUnavailableError
 
 
 class InvalidProofError(ApiError):
@@ -15,7 +15,6 @@ class PurchaseInUseError(ApiError):
     message = "The purchase is bound to another account. Only a request with isRestore moves it."
 
 
-class StoreUnavailableError(ApiError):
-    status = HTTPStatus.SERVICE_UNAVAILABLE
+class StoreUnavailableError(ServiceUnavailableError):
     code = "store_unavailable"
     message = "The store could not be queried. The account's entitlement is unchanged."

@@ -12,7 +12,7 @@ from mossrose.subscriptions.models import StorePurchase
 from mossrose.subscriptions.service import refresh_purchase
 from mossrose.subscriptions.verification import Store
 
-MAX_STATEMENT_AGE = timedelta(days=1)
+MAX_VERIFICATION_AGE = timedelta(days=1)
 MAX_PURCHASES_PER_RUN = 1000
 
 logger = structlog.get_logger()
@@ -27,7 +27,7 @@ async def refresh_play_purchases(resources: Resources) -> None:
         query = select(StorePurchase).where(
             StorePurchase.store == Store.PLAY_STORE,
             StorePurchase.expires_at > StorePurchase.issued_at,
-            StorePurchase.issued_at < get_current_time() - MAX_STATEMENT_AGE,
+            StorePurchase.issued_at < get_current_time() - MAX_VERIFICATION_AGE,
         )
         query = query.order_by(col(StorePurchase.issued_at)).limit(MAX_PURCHASES_PER_RUN)
         purchases = (await session.exec(query)).all()

@@ -20,7 +20,7 @@ class VerifiedPurchase:
     purchase_id: str
     # The end of the entitlement, which a revocation moves into the past.
     expires_at: datetime
-    # When the transaction was made, and when the store issued this statement about it.
+    # When the transaction was made, and when the store issued this data about it.
     purchased_at: datetime
     issued_at: datetime
 
