@@ -8,7 +8,8 @@ import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
 
-/** A header does not scroll, so its second line must stay one line. */
+// A header does not scroll, so each wrapped line would take height from the content.
+const MAX_TITLE_FONT_SCALE = 1.4;
 export const MAX_HEADER_DETAIL_FONT_SCALE = 1.3;
 
 interface ScreenHeaderProps {
@@ -41,7 +42,11 @@ export function ScreenHeader({
       )}
       <Column fill>
         {title && (
-          <ThemedText role="heading" variant={leading === 'none' ? 'title' : 'heading'}>
+          <ThemedText
+            role="heading"
+            variant={leading === 'none' ? 'title' : 'heading'}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </ThemedText>
         )}

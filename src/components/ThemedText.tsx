@@ -9,6 +9,9 @@ const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   title: 1.4,
   subtitle: 1.4,
   heading: 1.7,
+  // Most buttons are in a fixed header or footer, where a second line takes the content's height.
+  button: 1.5,
+  compactButton: 1.5,
 };
 
 interface ThemedTextProps extends TextProps {

@@ -10,6 +10,9 @@ import { SUPPORT_MESSAGES, type SupportTopic } from './supportContent';
 
 // In a shorter window, or with larger text, the rose would push the call button out of view.
 const MIN_HEIGHT_FOR_ROSE_PT = 640;
+// Above these scales the title and message would do the same.
+const MAX_TITLE_FONT_SCALE = 1.15;
+const MAX_MESSAGE_FONT_SCALE = 1.5;
 
 export function SupportHeader({ topic }: { topic: SupportTopic }): ReactNode {
   const { height, fontScale } = useWindowDimensions();
@@ -23,10 +26,16 @@ export function SupportHeader({ topic }: { topic: SupportTopic }): ReactNode {
           <RoseArt size={104} />
         </View>
       )}
-      <ThemedText role="heading" variant="subtitle" align="center" style={styles.title}>
+      <ThemedText
+        role="heading"
+        variant="subtitle"
+        align="center"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </ThemedText>
-      <ThemedText color="textSecondary" align="center">
+      <ThemedText color="textSecondary" align="center" maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}>
         {message}
       </ThemedText>
     </>
