@@ -36,6 +36,6 @@ export function ListGroup({ title, children }: ListGroupProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: spacing.xs, marginLeft: spacing.xxs },
+  title: { marginTop: spacing.xs },
   card: { gap: 0, paddingVertical: 0 },
 });
