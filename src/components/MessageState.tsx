@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
   },
-  action: { marginTop: spacing.sm, paddingHorizontal: spacing.lg },
+  action: { minWidth: '50%', marginTop: spacing.sm, paddingHorizontal: spacing.lg },
 });
