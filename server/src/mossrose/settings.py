@@ -36,6 +36,7 @@ class Settings(BaseSettings):
     database_timeout_sec: PositiveInt = 30
     redis_url: RedisDsn = Field(repr=False)
     redis_namespace: str = "mossrose"
+    redis_timeout_sec: PositiveFloat = 0.5
 
     jwt_secret: SecretStr
     encryption_keys: SecretStr

@@ -3,7 +3,6 @@ import json
 import pytest
 
 from tests.support.realtime import open_authenticated_socket, receive_event, serve_app
-from tests.support.sockets import reserve_refusing_port, reserve_unresponsive_port
 from tests.support.stories import (
     add_reports,
     block_author,
@@ -92,10 +91,9 @@ async def test_blocked_stories_do_not_reach_the_blocker(websocket, author, user,
 
 
 class TestRedisOutage:
-    @pytest.fixture(params=[reserve_refusing_port, reserve_unresponsive_port])
-    def settings_overrides(self, request):
-        with request.param() as port:
-            yield {"redis_url": f"redis://127.0.0.1:{port}"}
+    @pytest.fixture
+    def settings_overrides(self, redis_outage_overrides):
+        return redis_outage_overrides
 
     async def test_writes_succeed(self, author, story_id):
         await give_rose(author, story_id)

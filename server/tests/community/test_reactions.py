@@ -11,7 +11,7 @@ from tests.support.stories import (
     list_ids,
     list_items,
     report_story,
-    send_care,
+    send_care_message,
 )
 
 
@@ -39,7 +39,7 @@ async def test_50_concurrent_roses_from_50_users_count_50(app, story_id):
 
 async def test_feed_shows_each_reader_only_their_own_reactions(user, other_user, story_id):
     await give_rose(user, story_id)
-    await send_care(user, story_id, 4)
+    await send_care_message(user, story_id, 4)
 
     stories = await list_items(user) + await list_items(other_user)
 
@@ -48,8 +48,8 @@ async def test_feed_shows_each_reader_only_their_own_reactions(user, other_user,
 
 
 async def test_second_care_message_is_ignored(user, story_id):
-    await send_care(user, story_id, 2)
-    await send_care(user, story_id, 3)
+    await send_care_message(user, story_id, 2)
+    await send_care_message(user, story_id, 3)
 
     [story] = await list_items(user)
 
@@ -57,24 +57,24 @@ async def test_second_care_message_is_ignored(user, story_id):
 
 
 async def test_unknown_care_phrase_is_rejected(user, story_id):
-    assert get_error(await send_care(user, story_id, 13)) == (422, "invalid_request")
+    assert get_error(await send_care_message(user, story_id, 13)) == (422, "invalid_request")
 
 
 async def test_author_sees_the_care_received_by_frequency(app, author, story_id):
     for sender, phrase_id in zip(await create_users(app, 3), [1, 5, 5], strict=True):
-        await send_care(sender, story_id, phrase_id)
+        await send_care_message(sender, story_id, phrase_id)
 
     [story] = await list_items(author, "/me/stories")
 
     assert story["carePhraseCounts"] == [{"phraseId": 5, "count": 2}, {"phraseId": 1, "count": 1}]
 
 
-@pytest.mark.parametrize("send_request", [send_care, report_story, block_author])
+@pytest.mark.parametrize("send_request", [send_care_message, report_story, block_author])
 async def test_action_on_own_story_is_refused(author, story_id, send_request):
     assert get_error(await send_request(author, story_id)) == (403, "own_story")
 
 
-@pytest.mark.parametrize("send_request", [give_rose, send_care])
+@pytest.mark.parametrize("send_request", [give_rose, send_care_message])
 async def test_removed_story_accepts_no_reaction(app, user, story_id, send_request):
     await add_reports(app, story_id)
 

@@ -1,20 +1,13 @@
-from sqlmodel import delete
-
-from mossrose.accounts.models import User
 from mossrose.community.stories import hide_user_stories
+from tests.support.clients import purge_users
 from tests.support.stories import (
     add_reports,
     create_story,
     give_rose,
     list_ids,
     list_items,
-    send_care,
+    send_care_message,
 )
-
-
-async def purge_users(resources, *users):
-    async with resources.session_factory.begin() as session:
-        await session.exec(delete(User).where(User.id.in_([user.id for user in users])))
 
 
 async def test_hidden_user_stories_are_in_no_list(app, resources, author, moderator, story_id):
@@ -31,7 +24,7 @@ async def test_hidden_user_stories_are_in_no_list(app, resources, author, modera
 async def test_counts_exclude_a_purged_user(resources, user, other_user, story_id):
     for reader in (user, other_user):
         await give_rose(reader, story_id)
-        await send_care(reader, story_id)
+        await send_care_message(reader, story_id)
 
     await purge_users(resources, other_user)
 

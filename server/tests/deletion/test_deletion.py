@@ -8,7 +8,6 @@ from tests.support.accounts import create_active_user, list_user_tables
 from tests.support.clients import get_error, post_session
 from tests.support.media import create_media, list_stored_files
 from tests.support.records import create_entry
-from tests.support.sockets import reserve_refusing_port
 from tests.support.stories import create_author, give_rose, list_ids, list_items
 from tests.support.task_queue import run_enqueued_tasks
 
@@ -113,9 +112,8 @@ async def test_repeated_request_reports_the_deletion(user, resources, is_purged)
 
 class TestRedisOutage:
     @pytest.fixture
-    def settings_overrides(self):
-        with reserve_refusing_port() as port:
-            yield {"redis_url": f"redis://127.0.0.1:{port}"}
+    def settings_overrides(self, redis_outage_overrides):
+        return redis_outage_overrides
 
     @pytest.fixture
     def adapters(self, adapters, settings):

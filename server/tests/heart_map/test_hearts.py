@@ -8,7 +8,6 @@ from mossrose.core.clock import get_current_time
 from mossrose.heart_map import service
 from tests.support.clients import create_signed_in_user, get_error, update_user
 from tests.support.realtime import open_authenticated_socket, receive_event, serve_app
-from tests.support.sockets import reserve_refusing_port
 
 
 async def put_heart(user, country):
@@ -164,9 +163,8 @@ class TestEvents:
 
 class TestRedisOutage:
     @pytest.fixture
-    def settings_overrides(self):
-        with reserve_refusing_port() as port:
-            yield {"redis_url": f"redis://127.0.0.1:{port}"}
+    def settings_overrides(self, redis_outage_overrides):
+        return redis_outage_overrides
 
     async def test_heart_is_added(self, user):
         await put_heart(user, "GB")

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.clients import get_error
+from tests.support.clients import count_checked_out_connections, get_error
 from tests.support.media import (
     create_media,
     create_silent_wav,
@@ -112,7 +112,7 @@ async def test_no_database_connection_is_held_while_the_file_is_written(
     connection_counts = []
 
     async def count_connections(*_arguments):
-        connection_counts.append(resources.session_factory.kw["bind"].pool.checkedout())
+        connection_counts.append(count_checked_out_connections(resources))
 
     monkeypatch.setattr(resources.adapters.media_storage, "write_file", count_connections)
 

@@ -28,7 +28,6 @@ from tests.support.realtime import (
     serve_app,
     wait_for_close_code,
 )
-from tests.support.sockets import reserve_refusing_port
 from tests.support.stories import create_author, create_story
 
 MAP_EVENT = MapCountEvent(country="GB", count=1, total=1)
@@ -152,9 +151,8 @@ async def test_lost_redis_connection_makes_clients_reconnect(port, resources, us
 
 class TestRedisOutage:
     @pytest.fixture
-    def settings_overrides(self):
-        with reserve_refusing_port() as redis_port:
-            yield {"redis_url": f"redis://127.0.0.1:{redis_port}"}
+    def settings_overrides(self, redis_outage_overrides):
+        return redis_outage_overrides
 
     async def test_socket_closes_instead_of_becoming_ready(self, port, user, monkeypatch):
         monkeypatch.setattr(connection, "SUBSCRIPTION_TIMEOUT_SEC", 0)

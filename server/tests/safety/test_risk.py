@@ -5,7 +5,12 @@ from httpx import ASGITransport
 
 from dev.language_model.app import create_stand_in_app
 from mossrose.safety.schemas import MAX_RISK_TEXT_LENGTH
-from tests.support.clients import create_client, create_signed_in_user, get_error
+from tests.support.clients import (
+    count_checked_out_connections,
+    create_client,
+    create_signed_in_user,
+    get_error,
+)
 from tests.support.language_model import create_model_client
 
 
@@ -86,12 +91,11 @@ async def test_requests_are_rate_limited(user):
 
 
 async def test_no_database_connection_is_held_during_the_model_call(user, resources, stand_in_app):
-    pool = resources.session_factory.kw["bind"].pool
     connection_counts = []
 
     @stand_in_app.middleware("http")
     async def count_connections(request, call_next):
-        connection_counts.append(pool.checkedout())
+        connection_counts.append(count_checked_out_connections(resources))
         return await call_next(request)
 
     await post_risk(user)

@@ -1,11 +1,9 @@
 import asyncio
 
 import pytest
-from sqlmodel import delete
 
-from mossrose.accounts.models import User
 from tests.support.app_store import get_time, get_time_ms
-from tests.support.clients import get_error, update_user
+from tests.support.clients import get_error, purge_users, update_user
 from tests.support.subscriptions import get_entitlement, put_apple_proof
 
 
@@ -40,8 +38,7 @@ async def test_deleted_account_does_not_hold_its_purchase(user, other_user, boun
 
 
 async def test_purged_account_does_not_hold_its_purchase(user, other_user, bound_proof, resources):
-    async with resources.session_factory.begin() as session:
-        await session.exec(delete(User).where(User.id == other_user.id))
+    await purge_users(resources, other_user)
 
     await put_apple_proof(user, bound_proof)
 

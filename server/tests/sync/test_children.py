@@ -9,7 +9,6 @@ from mossrose.sync.children import create_child_record, list_child_records
 from mossrose.sync.errors import RecordDeletedError
 from tests.support.records import (
     CONTENT_BY_PATH,
-    create_entry,
     edit_entry,
     get_change_page,
     list_records,
@@ -28,11 +27,6 @@ async def create_child(resources, user, entry, record_id):
             parent_id=UUID(entry["id"]),
             content=BuriedItemContent.model_validate(CONTENT_BY_PATH["/buried-items"]),
         )
-
-
-@pytest.fixture
-async def entry(user):
-    return await create_entry(user)
 
 
 @pytest.fixture
