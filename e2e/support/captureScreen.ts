@@ -53,6 +53,8 @@ export async function captureScreen(page: Page, name: string) {
   // The last tile's size and theme are the defaults, so the test continues as it began.
   for (const viewport of [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
     await page.setViewportSize(viewport);
+    // A virtualized list resizes its rows one render after it has measured its own new width.
+    await page.waitForTimeout(LAYOUT_DURATION_MS);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(LAYOUT_DURATION_MS);
