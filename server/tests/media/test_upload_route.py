@@ -74,3 +74,22 @@ async def test_stalled_upload_times_out_and_frees_its_slot(user, monkeypatch):
 
     assert get_error(response) == (408, "upload_timeout")
     assert upload_route.uploading_user_ids == []
+
+
+@pytest.fixture
+def exhausted_semaphore(monkeypatch):
+    monkeypatch.setattr(upload_route, "large_upload_semaphore", asyncio.Semaphore(0))
+
+
+async def test_queued_large_upload_is_not_read(user, exhausted_semaphore, monkeypatch):
+    monkeypatch.setattr(upload_route, "UPLOAD_TIMEOUT_SEC", 0.1)
+    body = StalledBody()
+
+    response = await post_streamed_file(user.client, "/media", body)
+
+    assert get_error(response) == (408, "upload_timeout")
+    assert not body.read_started.is_set()
+
+
+async def test_small_upload_does_not_wait_for_large_uploads(user, entry, exhausted_semaphore):
+    assert (await post_media(user, entry)).status_code == 200

@@ -22,7 +22,9 @@ def decode_upright_image(content: bytes) -> Image.Image:
             # Only the header has been read so far.
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise InvalidMediaError(PIXEL_LIMIT_MESSAGE)
-            return ImageOps.exif_transpose(image).convert("RGB")
+            # Each copy of the image would take four bytes per pixel.
+            ImageOps.exif_transpose(image, in_place=True)
+            return image if image.mode == "RGB" else image.convert("RGB")
     except Image.DecompressionBombError as error:
         raise InvalidMediaError(PIXEL_LIMIT_MESSAGE) from error
 

@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import Callable, Coroutine, Iterator
-from contextlib import contextmanager
+from contextlib import AbstractAsyncContextManager, contextmanager, nullcontext
 from typing import Any
 from uuid import UUID
 
@@ -21,6 +21,9 @@ MAX_UPLOAD_BODY_SIZE_BYTES = MAX_FILE_SIZE_BYTES + 16 * 1024
 # Per process. They bound the memory that request bodies hold.
 MAX_CONCURRENT_UPLOAD_COUNT = 64
 MAX_CONCURRENT_UPLOAD_COUNT_PER_USER = 8
+MAX_CONCURRENT_LARGE_UPLOAD_COUNT = 2
+# Above the size of the app's own photos and voice notes, which therefore never wait.
+LARGE_UPLOAD_SIZE_BYTES = 3 * 1024 * 1024
 RETRY_AFTER_SEC = 1
 # Frees the slot of a connection that stalled. The app gives up after the same time.
 UPLOAD_TIMEOUT_SEC = 240
@@ -30,6 +33,7 @@ MultiPartParser.spool_max_size = MAX_UPLOAD_BODY_SIZE_BYTES
 
 # One item per upload in progress.
 uploading_user_ids: list[UUID] = []
+large_upload_semaphore = asyncio.Semaphore(MAX_CONCURRENT_LARGE_UPLOAD_COUNT)
 
 
 @contextmanager
@@ -46,6 +50,12 @@ def reserve_upload_slot(user_id: UUID) -> Iterator[None]:
         uploading_user_ids.remove(user_id)
 
 
+def queue_large_upload(request: Request) -> AbstractAsyncContextManager[None]:
+    """Make a body of large or undeclared size wait unread, where it takes no memory."""
+    size_bytes = int(request.headers.get("content-length", MAX_UPLOAD_BODY_SIZE_BYTES))
+    return large_upload_semaphore if size_bytes >= LARGE_UPLOAD_SIZE_BYTES else nullcontext()
+
+
 class UploadRoute(APIRoute):
     """Authenticates before the body is read. FastAPI runs dependencies only after parsing it."""
 
@@ -57,7 +67,7 @@ class UploadRoute(APIRoute):
             user = await get_detached_user(token, await get_resources(request))
             try:
                 with reserve_upload_slot(user.id):
-                    async with asyncio.timeout(UPLOAD_TIMEOUT_SEC):
+                    async with asyncio.timeout(UPLOAD_TIMEOUT_SEC), queue_large_upload(request):
                         return await handle_request(request)
             except TimeoutError as error:
                 raise UploadTimeoutError from error
