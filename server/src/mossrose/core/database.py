@@ -1,11 +1,10 @@
 """The PostgreSQL engine and the base of all tables."""
 
-import asyncio
 from enum import StrEnum
-from typing import Any
 
-import psycopg
-from sqlalchemy import URL, Enum, MetaData, make_url
+import asyncpg
+from sqlalchemy import URL, Enum, ExceptionContext, MetaData, event, make_url
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import SQLModel
 
@@ -48,45 +47,44 @@ def create_enum_type(enum_class: type[StrEnum]) -> Enum:
 
 
 def build_driver_url(database_url: str) -> URL:
-    """Select psycopg 3, whichever PostgreSQL scheme `database_url` has."""
+    """Select psycopg 3, the synchronous driver of migrations, whatever the URL's scheme is."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-class TimeLimitedConnection(psycopg.AsyncConnection):
-    """Closes when PostgreSQL stops responding, which would otherwise exhaust the pool for good.
-
-    libpq has no response timeout, and `statement_timeout` cannot end a wait on a dead connection.
-    """
-
-    response_timeout_sec: int
-
-    async def wait(self, *args: Any, **kwargs: Any) -> Any:  # noqa: ANN401 - passed through
-        try:
-            async with asyncio.timeout(self.response_timeout_sec):
-                return await super().wait(*args, **kwargs)
-        except TimeoutError as error:
-            await self.close()
-            raise psycopg.OperationalError("No response within DATABASE_TIMEOUT_SEC.") from error
-
-
-async def connect_to_database(settings: Settings) -> TimeLimitedConnection:
+async def connect_to_database(settings: Settings) -> asyncpg.Connection:
     url = make_url(str(settings.database_url)).set(drivername="postgresql")
-    connection = await TimeLimitedConnection.connect(
-        url.render_as_string(hide_password=False),
-        connect_timeout=CONNECT_TIMEOUT_SEC,
-        # The transaction of a lost connection would keep its user's row locked against all writes.
-        options=f"-c idle_in_transaction_session_timeout={settings.database_timeout_sec}s",
-    )
-    connection.response_timeout_sec = settings.database_timeout_sec
-    return connection
+    timeout_sec = settings.database_timeout_sec
+    try:
+        return await asyncpg.connect(
+            url.render_as_string(hide_password=False),
+            timeout=CONNECT_TIMEOUT_SEC,
+            # Connections that stop responding would otherwise exhaust the pool for good.
+            command_timeout=timeout_sec,
+            # The transaction of a lost connection would keep its user's row locked.
+            server_settings={"idle_in_transaction_session_timeout": f"{timeout_sec}s"},
+        )
+    except (OSError, asyncpg.PostgresError) as error:
+        raise OperationalError(None, None, error) from error
+
+
+def convert_connection_error(context: ExceptionContext) -> OperationalError | None:
+    """Report a timeout or lost connection as `OperationalError`, which asyncpg does not."""
+    error = context.original_exception
+    context.is_disconnect |= isinstance(error, OSError)
+    # A cancellation also counts as a disconnect, and must propagate unchanged.
+    if context.is_disconnect and isinstance(error, Exception):
+        return OperationalError(None, None, error)
+    return None
 
 
 def create_database_engine(settings: Settings) -> AsyncEngine:
-    return create_async_engine(
-        "postgresql+psycopg://",
+    engine = create_async_engine(
+        "postgresql+asyncpg://",
         async_creator=lambda: connect_to_database(settings),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SEC,
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "handle_error", convert_connection_error, retval=True)
+    return engine
