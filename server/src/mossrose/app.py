@@ -1,5 +1,6 @@
 """The ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -18,6 +19,8 @@ from mossrose.core.schemas import ErrorResponse
 from mossrose.core.startup import initialize_process
 from mossrose.realtime.openapi import realtime_webhooks
 from mossrose.settings import Settings
+
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
@@ -53,4 +56,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 def create_production_app() -> FastAPI:
     """The factory that each uvicorn worker process calls."""
     settings = initialize_process()
-    return create_app(settings, create_adapters(settings))
+    app = create_app(settings, create_adapters(settings))
+    # Later collections skip the imported modules, and most request objects are freed before one.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app

@@ -7,6 +7,7 @@ from sqlalchemy import text
 from mossrose.core.schemas import MAX_SAFE_INTEGER
 from mossrose.entries.schemas import Entry, EntryWrite
 from mossrose.sync import service
+from mossrose.sync.change_schemas import ChangePage
 from mossrose.sync.epoch import start_new_epoch
 from tests.support.clients import get_error, update_user
 from tests.support.commands import run_command
@@ -47,6 +48,16 @@ async def test_page_reports_whether_more_records_follow(user, limit, expected):
     await create_entry(user)
 
     assert (await get_change_page(user, limit=limit))["hasMore"] is expected
+
+
+async def test_page_of_stored_documents_equals_its_validated_form(user):
+    for path in CONTENT_BY_PATH:
+        await create_record(user, path)
+    await user.client.delete(f"/entries/{uuid4()}")
+
+    page = await get_change_page(user)
+
+    assert page == ChangePage.model_validate(page).model_dump(mode="json")
 
 
 async def test_latest_revision_covers_later_pages(user):

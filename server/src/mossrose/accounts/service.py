@@ -1,3 +1,4 @@
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, select, update
@@ -16,6 +17,8 @@ from mossrose.core.clock import get_local_date
 from mossrose.settings import Settings
 
 MIN_AGE_YEARS = 18
+# Built once, because every request runs it and `session.get` builds a statement per call.
+USER_QUERY = select(User).where(col(User.id) == bindparam("user_id"))
 
 
 async def ensure_account(
@@ -53,7 +56,7 @@ async def replace_credential(session: AsyncSession, *, user: User, credential: s
 
 async def authenticate_token(session: AsyncSession, *, settings: Settings, token: str) -> User:
     claims = decode_token(settings, token)
-    user = await session.get(User, claims.user_id)
+    user = await session.scalar(USER_QUERY, {"user_id": claims.user_id})
     if user is None or user.deleted_at is not None or user.token_version != claims.token_version:
         raise InvalidTokenError
     return user

@@ -33,8 +33,10 @@ async def get_redis(resources: ResourcesDep) -> Redis:
     return resources.redis
 
 
-async def open_session(resources: ResourcesDep) -> AsyncIterator[AsyncSession]:
+async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     """Wrap the route in one transaction, which rolls back if the route raises."""
+    # A direct call, because FastAPI resolves a sub-dependency again for each of its dependents.
+    resources = await get_resources(connection)
     async with resources.session_factory() as session:
         yield session
         await session.commit()

@@ -10,7 +10,7 @@ from mossrose.sync.models import RecordRow
 from mossrose.sync.registry import RECORD_TYPE_BY_SCHEMA
 from mossrose.sync.schemas import RecordT, SyncedRecord
 from mossrose.sync.service import find_record, get_record
-from mossrose.sync.storage import allocate_revision, parse_row, save_row
+from mossrose.sync.storage import allocate_revision, insert_row, parse_row
 
 
 async def create_child_record(
@@ -38,8 +38,9 @@ async def create_child_record(
     sync_fields = SyncedRecord(id=record_id, local_date=parent.local_date, revision=revision)
     record = schema.model_validate(content.model_dump() | sync_fields.model_dump())
     record_type = RECORD_TYPE_BY_SCHEMA[schema]
-    row = RecordRow(id=record_id, user_id=user_id, record_type=record_type, parent_id=parent_id)
-    await save_row(session, row=row, record=record)
+    await insert_row(
+        session, user_id=user_id, record_type=record_type, record=record, parent_id=parent_id
+    )
     return record, True
 
 

@@ -16,6 +16,10 @@ class DeviceWrite(TypedDict):
     revision: int
 
 
+# The last accepted write of each device, by device id.
+DeviceWrites = dict[str, DeviceWrite]
+
+
 class RecordRow(TableModel, table=True):
     """One synced record of any type, or its deletion marker.
 
@@ -35,7 +39,7 @@ class RecordRow(TableModel, table=True):
     record_type: RecordType = Field(sa_type=create_enum_type(RecordType))
     revision: int = Field(default=0, sa_type=BigInteger)
     is_deleted: bool = False
-    # The last accepted write of each device, by device id.
-    device_writes: dict[str, DeviceWrite] = Field(default_factory=dict, sa_type=JSONB)
-    # The record as the API returns it; a `DeletionMarker` if `is_deleted`.
+    device_writes: DeviceWrites = Field(default_factory=dict, sa_type=JSONB)
+    # The record, or a `DeletionMarker` if `is_deleted`. `GET /changes` returns it as stored, so a
+    # field that a schema gains later is absent from older documents.
     document: dict[str, Any] = Field(default_factory=dict, sa_type=EncryptedJson, repr=False)

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from mossrose.accounts.dependencies import CurrentUser
 from mossrose.core.dependencies import SessionDep
@@ -14,12 +14,13 @@ MAX_PAGE_SIZE = 200
 router = APIRouter(tags=["sync"])
 
 
-@router.get("/changes")
+@router.get("/changes", response_model=ChangePage)
 async def list_changes(
     user: CurrentUser,
     session: SessionDep,
     cursor: CursorParameter = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
-) -> ChangePage:
+) -> Response:
     """List the caller's records and deletion markers after `cursor`, in revision order."""
-    return await changes.list_changes(session, user=user, cursor=cursor, limit=limit)
+    page = await changes.list_changes(session, user=user, cursor=cursor, limit=limit)
+    return Response(page, media_type="application/json")

@@ -16,8 +16,9 @@ from mossrose.sync.storage import (
     allocate_revision,
     enforce_record_quota,
     find_row,
+    insert_row,
     parse_row,
-    save_row,
+    update_row,
 )
 
 # Fields that keep the value of the first write.
@@ -72,7 +73,6 @@ async def put_record(
     row = await find_row(session, user_id=user_id, record_type=record_type, record_id=record_id)
     if row is None:
         await enforce_record_quota(session, user_id=user_id, revision=revision)
-        row = RecordRow(id=record_id, user_id=user_id, record_type=record_type)
     else:
         current = parse_row(row, schema)
         if is_already_applied(row, write):
@@ -85,9 +85,13 @@ async def put_record(
     record = schema.model_validate(
         fields | {"id": record_id, "revision": revision, "updatedAt": get_current_time()}
     )
-    device_write = DeviceWrite(edit_version=write.edit_version, revision=revision)
-    row.device_writes = {**row.device_writes, str(write.device_id): device_write}
-    await save_row(session, row=row, record=record)
+    writes = {str(write.device_id): DeviceWrite(edit_version=write.edit_version, revision=revision)}
+    if row is None:
+        await insert_row(
+            session, user_id=user_id, record_type=record_type, record=record, device_writes=writes
+        )
+    else:
+        await update_row(session, record=record, device_writes=row.device_writes | writes)
     return record
 
 
@@ -119,5 +123,4 @@ async def delete_record(
         deleted_at=get_current_time(),
         revision=revision,
     )
-    marker_row = RecordRow(id=record_id, user_id=user_id, record_type=record_type, is_deleted=True)
-    await save_row(session, row=marker_row, record=marker)
+    await insert_row(session, user_id=user_id, record_type=record_type, record=marker)
