@@ -14,7 +14,7 @@ const OPTIONS: AppearancePreference[] = ['system', 'light', 'dark'];
 
 export function AppearanceScreen(): ReactNode {
   const navigation = useNavigation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const [appearance, setAppearance] = usePreference(APPEARANCE);
 
   return (
@@ -25,7 +25,7 @@ export function AppearanceScreen(): ReactNode {
             key={option}
             appearance={option}
             isSelected={option === appearance}
-            onPress={() => void setAppearance(option).catch(showError)}
+            onPress={() => void setAppearance(option).catch(showErrorToast)}
           />
         ))}
       </Row>

@@ -49,7 +49,7 @@ export function useRecoveryKey(): RecoveryKeyActions {
   const session = useSession();
   const confirm = useConfirm();
   const showToast = useToast();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const reauthenticate = useReauthentication();
   const [recoveryKey, setRecoveryKey] = useState<RecoveryKey | null>(null);
 
@@ -76,7 +76,7 @@ export function useRecoveryKey(): RecoveryKeyActions {
     await session
       .replaceCredential()
       .finally(showKey)
-      .then(() => showToast('This is your new key. Save it now.'), showError);
+      .then(() => showToast('This is your new key. Save it now.'), showErrorToast);
   });
 
   return { recoveryKey, reveal, replacement };

@@ -23,7 +23,7 @@ export function AppLockRow(): ReactNode {
   const { screenLock } = useServices();
   const appLock = useAppLock();
   const showToast = useToast();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const isEnabled = useIsAppLockEnabled();
   const isInForeground = useStore(appLock.state, (state) => state.isInForeground);
   const [method, setMethod] = useState<UnlockMethod>('passcode');
@@ -35,7 +35,7 @@ export function AppLockRow(): ReactNode {
   }, [isInForeground, screenLock]);
 
   function changeLock(isOn: boolean): void {
-    if (hasPasscode) appLock.setEnabled(isOn).catch(showError);
+    if (hasPasscode) appLock.setEnabled(isOn).catch(showErrorToast);
     else showToast('Set a passcode in your phone’s settings first.', 'danger');
   }
 

@@ -8,14 +8,14 @@ import { HAS_NEUTRAL_WORDING, NEUTRAL_REMINDER_TEXT } from './scheduleReminders'
 
 export function NeutralWordingRow(): ReactNode {
   const [hasNeutralWording, setHasNeutralWording] = usePreference(HAS_NEUTRAL_WORDING);
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   return (
     <SwitchRow
       icon="eye-off"
       label="Neutral wording"
       description={`Only “${NEUTRAL_REMINDER_TEXT}”`}
       isOn={hasNeutralWording}
-      onChange={(isOn) => void setHasNeutralWording(isOn).catch(showError)}
+      onChange={(isOn) => void setHasNeutralWording(isOn).catch(showErrorToast)}
     />
   );
 }

@@ -14,7 +14,7 @@ import { useReminderPermission } from './useReminderPermission';
 export function ReminderSettings(): ReactNode {
   const session = useSession();
   const profile = useProfile();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { status, requestPermission } = useReminderPermission();
   const reminderTime = profile.reminderTime ?? DEFAULT_REMINDER_TIME;
   const isOn = profile.remindersOn && status === 'granted';
@@ -31,12 +31,14 @@ export function ReminderSettings(): ReactNode {
           icon="bell"
           label="A hopeful note each day"
           isOn={isOn}
-          onChange={(shouldRemind) => void changeReminders(shouldRemind).catch(showError)}
+          onChange={(shouldRemind) => void changeReminders(shouldRemind).catch(showErrorToast)}
         />
         {isOn && (
           <ReminderTimeRow
             time={reminderTime}
-            onChange={(time) => void session.updateProfile({ reminderTime: time }).catch(showError)}
+            onChange={(time) =>
+              void session.updateProfile({ reminderTime: time }).catch(showErrorToast)
+            }
           />
         )}
         {isOn && <NeutralWordingRow />}

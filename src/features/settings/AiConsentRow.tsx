@@ -6,14 +6,16 @@ import { useErrorToast } from '@/hooks/useErrorToast';
 
 export function AiConsentRow(): ReactNode {
   const { hasAiConsent, requestAiConsent, withdrawAiConsent } = useAiConsent();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   return (
     <SwitchRow
       icon="reflection"
       label="Let AI help"
       description="Transcripts, reflections and noticing danger"
       isOn={hasAiConsent}
-      onChange={(isOn) => void (isOn ? requestAiConsent() : withdrawAiConsent()).catch(showError)}
+      onChange={(isOn) =>
+        void (isOn ? requestAiConsent() : withdrawAiConsent()).catch(showErrorToast)
+      }
     />
   );
 }
