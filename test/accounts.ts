@@ -21,5 +21,3 @@ export function addAccountRoutes(api: ApiStandIn) {
   api.routes['GET /me/export'] = () => ({ profile: api.profile, stories: [], activity: {} });
   return account;
 }
-
-export { dropNextResponse } from './routeFailures';

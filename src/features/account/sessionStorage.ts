@@ -22,6 +22,7 @@ export type ProfileChanges = Partial<Pick<Profile, keyof ProfileUpdate>>;
 export async function readAccount({ storage }: Services): Promise<StoredAccount | null> {
   const json = await storage.getItem(ACCOUNT_KEY);
   try {
+    // Only `writeAccount` writes this key.
     return json === null ? null : (JSON.parse(json) as StoredAccount);
   } catch {
     // Signing in again replaces a corrupt account, and finds the user's records under their id.

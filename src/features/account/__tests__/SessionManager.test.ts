@@ -1,5 +1,6 @@
 import { ApiStandIn, StandInError } from '@test/api';
 import { createTestServices } from '@test/createTestServices';
+import { failNextRequest, failRoute } from '@test/routeFailures';
 
 import { SessionManager } from '../SessionManager';
 
@@ -19,9 +20,7 @@ async function openSignedInSession() {
 
 it('retries a failed sign-in with the same credential', async () => {
   const { api, session } = await openSession();
-  api.routes[CREATE_SESSION] = jest.fn(api.routes[CREATE_SESSION]).mockImplementationOnce(() => {
-    throw new Error('Connection reset');
-  });
+  failNextRequest(api, CREATE_SESSION);
   await expect(session.signIn(1996)).rejects.toThrow();
 
   await session.signIn(1996);
@@ -77,7 +76,7 @@ it('renews a token older than a week, without a birth year', async () => {
 
 it('reports a credential that the server no longer knows', async () => {
   const { api, session } = await openSignedInSession();
-  api.routes[CREATE_SESSION] = () => Promise.reject(new StandInError(401, 'unknown_credential'));
+  failRoute(api, CREATE_SESSION, new StandInError(401, 'unknown_credential'));
 
   await session.renewToken();
 
@@ -107,9 +106,7 @@ it('sends an offline profile change after a restart', async () => {
 
 it('keeps the other profile changes when the server refuses one', async () => {
   const { api, session } = await openSignedInSession();
-  api.routes['PATCH /me'] = jest.fn(api.routes['PATCH /me']).mockImplementationOnce(() => {
-    throw new StandInError(422, 'invalid_request');
-  });
+  failNextRequest(api, 'PATCH /me', new StandInError(422, 'invalid_request'));
 
   await session.updateProfile({ displayName: 'refused', country: 'GB' });
   await session.refreshProfile();

@@ -1,7 +1,8 @@
 import type { SessionRequest } from '@/services/api';
-import { addAccountRoutes, dropNextResponse } from '@test/accounts';
+import { addAccountRoutes } from '@test/accounts';
 import { ApiStandIn } from '@test/api';
 import { createTestServices, type TestServices } from '@test/createTestServices';
+import { dropNextResponse } from '@test/routeFailures';
 
 import { readCredential } from '../credentialStorage';
 import { SessionManager } from '../SessionManager';

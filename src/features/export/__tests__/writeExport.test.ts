@@ -8,6 +8,7 @@ import { addAccountRoutes } from '@test/accounts';
 import { openMediaDevice, saveEntryWithMedia, syncDevice } from '@test/media';
 import type { TestDevice } from '@test/openDevice';
 import { buildCheckIn, buildEntry, writeFromOtherDevice } from '@test/records';
+import { failRoute } from '@test/routeFailures';
 
 import { type ExportData, getArchivePath } from '../exportData';
 import { writeExport } from '../writeExport';
@@ -88,7 +89,7 @@ it('lists what is missing offline in both text files', async () => {
 });
 
 it('reports a failed pull', async () => {
-  device.api.routes['GET /changes'] = () => Promise.reject(new Error('Connection reset'));
+  failRoute(device.api, 'GET /changes');
 
   expect((await exportDevice()).data.omissions).toEqual([expect.stringContaining('backup')]);
 });
