@@ -10,15 +10,15 @@ import { accountRoutes, signedOutRoutes } from './routes/accountRoutes';
 import { calendarRoutes } from './routes/calendarRoutes';
 import { communityRoutes } from './routes/communityRoutes';
 import { journalRoutes } from './routes/journalRoutes';
+import { legalRoutes } from './routes/legalRoutes';
 import { mapRoutes } from './routes/mapRoutes';
 import { mediaRoutes } from './routes/mediaRoutes';
-import { legalRoutes } from './routes/legalRoutes';
 import { noContactRoutes } from './routes/noContactRoutes';
-import { settingsRoutes } from './routes/settingsRoutes';
 import { reflectionRoutes } from './routes/reflectionRoutes';
+import { safetyRoutes } from './routes/safetyRoutes';
+import { settingsRoutes } from './routes/settingsRoutes';
 import { subscriptionRoutes } from './routes/subscriptionRoutes';
 import { tombstoneRoutes } from './routes/tombstoneRoutes';
-import { safetyRoutes } from './routes/safetyRoutes';
 
 function useIsSignedOut(): boolean {
   return use(ProfileContext) === null;
