@@ -16,7 +16,7 @@ export function BlockedAuthorsScreen(): ReactNode {
         query={query}
         header={
           <ThemedText color="textSecondary">
-            Their stories stay out of your feed, and they are never told.
+            A blocked author stays out of your feed, and is never told.
           </ThemedText>
         }
         renderItem={(block) => <BlockedAuthorCard key={block.id} block={block} />}

@@ -60,10 +60,7 @@ export function StoryFeed(): ReactNode {
         onRefreshed={revealNewStories}
         header={<SharePrompt onPress={openEditor} />}
         emptyState={
-          <MessageState
-            title="It’s quiet here."
-            message="No one has shared yet. Yours can be the first story."
-          />
+          <MessageState title="It’s quiet here." message="Yours can be the first story." />
         }
       />
       {newStoryCount > 0 && (
