@@ -41,3 +41,21 @@ export function writeFromOtherDevice(api: ApiStandIn, { type, data }: SeedRecord
   const syncFields = { baseRevision: Infinity, deviceId: randomUUID(), editVersion: 1 };
   api.records.putRecord(type, data.id, { ...data, ...syncFields });
 }
+
+export function buildBuriedItem(fields: Partial<RecordData<'buriedItem'>> = {}) {
+  const data: RecordData<'buriedItem'> = {
+    id: randomUUID(),
+    label: 'the last voicemail',
+    entryId: null,
+    photoMediaId: null,
+    localDate: '2027-01-08',
+    buriedAt: '2027-01-08T08:00:00Z',
+    ...fields,
+  };
+  return { type: 'buriedItem', data } as const;
+}
+
+/** `record` as the store holds it after a sync. */
+export function toLocalRecord<Content extends SeedRecord>(record: Content) {
+  return { ...record, syncState: 'synced', revision: 1, editVersion: 0 } as const;
+}

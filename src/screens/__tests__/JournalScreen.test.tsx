@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBuriedItem } from '@test/buriedItems';
-import { buildCheckIn, buildEntry, type SeedRecord } from '@test/records';
+import { buildBuriedItem, buildCheckIn, buildEntry, type SeedRecord } from '@test/records';
 import { enterText, pressControl, renderApp } from '@test/renderApp';
 
 const CAFE_ENTRY = buildEntry({

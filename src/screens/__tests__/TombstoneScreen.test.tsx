@@ -1,8 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Reanimated from 'react-native-reanimated';
 
-import { buildBuriedItem } from '@test/buriedItems';
-import { buildCheckIn, buildEntry, type SeedRecord, writeFromOtherDevice } from '@test/records';
+import {
+  buildBuriedItem,
+  buildCheckIn,
+  buildEntry,
+  type SeedRecord,
+  writeFromOtherDevice,
+} from '@test/records';
 import {
   enterText,
   flushUpdates,

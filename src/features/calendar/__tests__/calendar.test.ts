@@ -1,5 +1,4 @@
-import { buildCheckIn, buildEntry } from '@test/records';
-import { toLocalRecord } from '@test/toLocalRecord';
+import { buildCheckIn, buildEntry, toLocalRecord } from '@test/records';
 
 import { computeMeanMood, groupRecordsByDate } from '../calendarDays';
 import { listWeeks, shiftMonth } from '../calendarMonths';

@@ -1,5 +1,4 @@
-import { buildEntry } from '@test/records';
-import { toLocalRecord } from '@test/toLocalRecord';
+import { buildEntry, toLocalRecord } from '@test/records';
 
 import { buildExcerpt } from '../buildExcerpt';
 import { type JournalFilter, searchEntries } from '../searchEntries';
