@@ -61,6 +61,10 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await flushUpdates();
 }
 
+export async function pressControls(...names: (string | RegExp)[]) {
+  for (const name of names) await pressControl(name);
+}
+
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushUpdates();
@@ -73,5 +77,10 @@ export async function openScreen<Name extends keyof ReactNavigation.RootParamLis
 ) {
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   act(() => navigateTo(name, params));
+  await flushUpdates();
+}
+
+export async function setOnline({ services }: TestApp, isOnline: boolean) {
+  act(() => services.connectivity.setOnline(isOnline));
   await flushUpdates();
 }

@@ -1,5 +1,3 @@
-import { act } from '@testing-library/react-native';
-
 import { navigationRef } from '@/navigation/navigationRef';
 import type { RiskResult } from '@/services/api';
 
@@ -38,11 +36,6 @@ export async function saveEntryText(text: string) {
   await openScreen('EntryEditor', { entryId: ENTRY.data.id });
   await enterText('Entry text', text);
   await pressControl('Save');
-  await flushUpdates();
-}
-
-export async function setOnline({ services }: TestApp, isOnline: boolean) {
-  act(() => services.connectivity.setOnline(isOnline));
   await flushUpdates();
 }
 

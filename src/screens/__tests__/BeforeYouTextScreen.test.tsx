@@ -4,7 +4,14 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { DEFAULT_PLAN, type PlanChanges } from '@/features/noContact/plan';
 import { navigationRef } from '@/navigation/navigationRef';
 import { writeFromOtherDevice } from '@test/records';
-import { enterText, openScreen, pressControl, renderApp, restartApp } from '@test/renderApp';
+import {
+  enterText,
+  openScreen,
+  pressControl,
+  pressControls,
+  renderApp,
+  restartApp,
+} from '@test/renderApp';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -88,7 +95,7 @@ describe('an unsent message', () => {
     await writeMessage('I want to kill myself');
     await pressControl('Done');
 
-    for (const name of buttonNames) await pressControl(name);
+    await pressControls(...buttonNames);
 
     expect(navigationRef.getCurrentRoute()?.name).toBe('Support');
   });

@@ -1,9 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { HeartMap, HeartRequest, Profile } from '@/services/api';
 import { StandInError } from '@test/api';
 import { emitEvent, flushQueries } from '@test/community';
-import { enterText, pressControl, renderApp, restartApp, type TestApp } from '@test/renderApp';
+import {
+  enterText,
+  pressControl,
+  pressControls,
+  renderApp,
+  restartApp,
+  setOnline,
+} from '@test/renderApp';
 import { failRoute } from '@test/routeFailures';
 
 const PUT_ROUTE = 'PUT /map/heart';
@@ -36,11 +43,6 @@ async function openMap(country: string | null, ownCountry: string | null = null)
   await screen.findByText('All countries');
   await flushQueries();
   return app;
-}
-
-async function setOnline({ services }: TestApp, isOnline: boolean) {
-  act(() => services.connectivity.setOnline(isOnline));
-  await flushQueries();
 }
 
 it('adds a heart in the country of the profile', async () => {
@@ -127,6 +129,7 @@ describe('Onboarding', () => {
     await restartApp(app);
 
     await setOnline(app, true);
+    await flushQueries();
     await restartApp(app);
 
     expect(app.api.listRequestBodies(PUT_ROUTE)).toEqual([{ country: 'IN' }]);
@@ -137,7 +140,7 @@ describe('Onboarding', () => {
     async (buttonNames) => {
       const { api } = await chooseCountry();
 
-      for (const name of buttonNames) await pressControl(name);
+      await pressControls(...buttonNames);
       await skipRemainingSteps();
 
       expect(api.profile.hasCompletedOnboarding).toBe(true);

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Reanimated from 'react-native-reanimated';
 
 import {
@@ -15,6 +15,7 @@ import {
   pressControl,
   renderApp,
   restartApp,
+  setOnline,
   type TestApp,
 } from '@test/renderApp';
 
@@ -43,10 +44,9 @@ async function removeItem(label: RegExp) {
   await pressControl('Remove');
 }
 
-async function reconnectDevice({ services }: TestApp) {
-  act(() => services.connectivity.setOnline(false));
-  act(() => services.connectivity.setOnline(true));
-  await flushUpdates();
+async function reconnectDevice(app: TestApp) {
+  await setOnline(app, false);
+  await setOnline(app, true);
 }
 
 function dumpStoredData({ api, services }: TestApp) {

@@ -9,14 +9,10 @@ import { addAccountRoutes } from '@test/accounts';
 import { saveEntryWithMedia } from '@test/media';
 import { openDevice } from '@test/openDevice';
 import { buildEntry } from '@test/records';
-import { openScreen, pressControl, renderApp, restartApp } from '@test/renderApp';
+import { openScreen, pressControls, renderApp, restartApp } from '@test/renderApp';
 import { dropNextResponse } from '@test/routeFailures';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));
-
-async function pressControls(...names: (string | RegExp)[]) {
-  for (const name of names) await pressControl(name);
-}
 
 it('suggests saving the key from the third entry until it is saved', async () => {
   await renderApp({ records: [buildEntry(), buildEntry(), buildEntry()] });

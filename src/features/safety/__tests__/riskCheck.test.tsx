@@ -10,6 +10,7 @@ import {
   pressControl,
   renderApp,
   restartApp,
+  setOnline,
 } from '@test/renderApp';
 import {
   ENTRY,
@@ -19,7 +20,6 @@ import {
   renderWithDelayedModel,
   renderWithModel,
   saveEntryText,
-  setOnline,
 } from '@test/riskCheck';
 
 import { MAX_ATTEMPT_COUNT } from '../aiRiskChecks';
