@@ -23,6 +23,7 @@ export type RecordsByType = { [Type in StoredType]: ReadonlyMap<string, LocalRec
 /** Refuses a value under a record's key that the store could not index. */
 export function isValidStoredValue(key: string, value: unknown): boolean {
   if (!key.startsWith(KEY_PREFIX)) return true;
+  // The cast only names the fields that are checked below.
   const record = value as Partial<LocalRecord> | null;
   return (
     STORED_TYPES.some((type) => type === record?.type) &&
@@ -55,6 +56,7 @@ function listAllRecords(state: RecordsByType): LocalRecord[] {
   return STORED_TYPES.flatMap((type): LocalRecord[] => [...state[type].values()]);
 }
 
+// `Object.fromEntries` widens the keys to `string`.
 const EMPTY_RECORDS = Object.fromEntries<unknown>(
   STORED_TYPES.map((type) => [type, new Map()]),
 ) as RecordsByType;
@@ -72,6 +74,7 @@ export class RecordStore {
     private readonly clock: Clock,
     private readonly onLocalEdit: () => void,
   ) {
+    // `isValidStoredValue` has checked each of these values.
     const records = [...storedValues]
       .filter(([key]) => key.startsWith(KEY_PREFIX))
       .map(([, value]) => value as LocalRecord);

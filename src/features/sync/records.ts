@@ -58,6 +58,7 @@ export function getParentId(record: RecordContent): string | null {
   return null;
 }
 
+// `Object.keys` widens the keys to `string`.
 export const STORED_TYPES = [...Object.keys(RECORD_ROUTES), 'deletion'] as StoredType[];
 
 export const PUSHED_TYPES = STORED_TYPES.filter(

@@ -2,6 +2,7 @@ import { DRAFTS } from '@/features/journal/drafts';
 import { StandInError } from '@test/api';
 import { openDevice, type TestDevice } from '@test/openDevice';
 import { buildEntry, writeFromOtherDevice } from '@test/records';
+import { dropNextResponse, failRoute, interceptNextResponse } from '@test/routeFailures';
 
 const PUT_ENTRY = 'PUT /entries/:id';
 
@@ -34,17 +35,6 @@ function reconnectDevice({ services, syncEngine }: TestDevice) {
   return syncEngine.requestSync();
 }
 
-/** Runs `interrupt` after the server has applied the next entry write, before its response. */
-function interruptNextResponse({ api }: TestDevice, interrupt: () => Promise<void>) {
-  const putEntry = api.routes[PUT_ENTRY]!;
-  api.routes[PUT_ENTRY] = async (request) => {
-    api.routes[PUT_ENTRY] = putEntry;
-    const response = putEntry(request);
-    await interrupt();
-    return response;
-  };
-}
-
 describe('pushing', () => {
   it('sends a record that was pending when the app closed', async () => {
     const { device, id } = await openOfflineDevice();
@@ -72,7 +62,7 @@ describe('pushing', () => {
 
   it('creates no duplicate after a lost response', async () => {
     const device = await openDevice();
-    interruptNextResponse(device, () => Promise.reject(new Error('Connection reset')));
+    dropNextResponse(device.api, PUT_ENTRY);
     await device.records.saveRecord(buildEntry({ text: 'once' }));
     await device.syncEngine.requestSync();
 
@@ -85,7 +75,7 @@ describe('pushing', () => {
   it('sends an edit that was made while a request was in flight', async () => {
     const { device, id } = await openOfflineDevice();
     await device.records.saveRecord(buildEntry({ id, text: 'first edit' }));
-    interruptNextResponse(device, () =>
+    interceptNextResponse(device.api, PUT_ENTRY, () =>
       device.records.saveRecord(buildEntry({ id, text: 'second edit' })),
     );
 
@@ -133,7 +123,7 @@ describe('pulling', () => {
     const { device, id } = await openOfflineDevice();
     await device.records.saveRecord(buildEntry({ id, text: 'failing' }));
     writeFromOtherDevice(device.api, buildEntry({ text: 'remote' }));
-    device.api.routes[PUT_ENTRY] = () => Promise.reject(new StandInError(500, 'failure'));
+    failRoute(device.api, PUT_ENTRY, new StandInError(500, 'failure'));
 
     await reconnectDevice(device);
 
