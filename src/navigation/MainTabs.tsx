@@ -9,7 +9,7 @@ import { TombstoneScreen } from '@/screens/TombstoneScreen';
 
 import { TabBar } from './TabBar';
 
-const TAB_ICONS: Record<string, IconName> = {
+const ICONS_BY_ROUTE: Record<string, IconName> = {
   Home: 'home',
   Journal: 'book-open',
   Tombstone: 'tombstone',
@@ -18,7 +18,7 @@ const TAB_ICONS: Record<string, IconName> = {
 };
 
 export const MainTabs = createBottomTabNavigator({
-  tabBar: (props) => <TabBar {...props} icons={TAB_ICONS} />,
+  tabBar: (props) => <TabBar {...props} icons={ICONS_BY_ROUTE} />,
   screenOptions: { headerShown: false },
   screens: {
     Home: HomeScreen,

@@ -60,10 +60,9 @@ export const RootStack = createStackNavigator({
 });
 
 declare global {
-  // React Navigation types `useNavigation` through declaration merging in this namespace.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- `useNavigation` reads its types here.
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Only an interface can be merged.
     interface RootParamList extends StaticParamList<typeof RootStack> {}
   }
 }

@@ -1,7 +1,7 @@
 type Gradient = [string, string, string, string];
-type MoodColors = [string, string, string, string, string];
 
 const darkColors = {
+  // The cast keeps the tuple type that `LinearGradient` requires.
   backdrop: ['#0A0822', '#150D3A', '#28134F', '#3F1B57'] as Gradient,
   glow: '#8E5BD6',
   star: '#FFFFFF',
@@ -23,8 +23,6 @@ const darkColors = {
   defense: '#C3B1FF',
   anxietySignal: '#F6CF8A',
   strength: '#7FDCC0',
-  moods: ['#94A8FF', '#A9C6FF', '#D4C2FF', '#FFC0D2', '#F6CF8A'] as MoodColors,
-  onMood: '#2E1547',
   emotions: {
     heartbreak: '#FFA3BD',
     confusion: '#C3B1FF',
@@ -67,8 +65,6 @@ const lightColors: ThemeColors = {
   defense: '#5C41BD',
   anxietySignal: '#805106',
   strength: '#176B58',
-  moods: ['#94A8FF', '#A9C6FF', '#D4C2FF', '#FFC0D2', '#F6CF8A'],
-  onMood: '#2E1547',
   emotions: {
     heartbreak: '#A32B5C',
     confusion: '#5C41BD',

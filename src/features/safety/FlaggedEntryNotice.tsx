@@ -1,11 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Flex';
-import { Icon } from '@/components/Icon';
-import { IconBadge } from '@/components/IconBadge';
-import { ThemedText } from '@/components/ThemedText';
+import { ActionCard } from '@/components/ActionCard';
 import type { RecordData } from '@/features/sync/records';
 import { useCollection } from '@/features/sync/UserDataContext';
 
@@ -24,17 +20,11 @@ export function FlaggedEntryNotice({ entry }: { entry: RecordData<'entry'> }): R
   }
 
   return (
-    <Card onPress={openSupport}>
-      <Row gap="sm">
-        <IconBadge icon="life-buoy" />
-        <Column fill>
-          <ThemedText variant="bodyStrong">This one sounds heavy.</ThemedText>
-          <ThemedText variant="small" color="textSecondary">
-            Find someone to talk to.
-          </ThemedText>
-        </Column>
-        <Icon name="chevron-right" color="textTertiary" />
-      </Row>
-    </Card>
+    <ActionCard
+      icon="life-buoy"
+      title="This one sounds heavy."
+      description="Find someone to talk to."
+      onPress={openSupport}
+    />
   );
 }
