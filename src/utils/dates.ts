@@ -55,3 +55,11 @@ export function sortNewestFirst<Item>(
     .sort((left, right) => right.timeMs - left.timeMs)
     .map(({ item }) => item);
 }
+
+/** Items with equal timestamps keep their order. */
+export function sortOldestFirst<Item>(
+  items: Iterable<Item>,
+  getTimestamp: (item: Item) => string,
+): Item[] {
+  return sortNewestFirst([...items].reverse(), getTimestamp).reverse();
+}

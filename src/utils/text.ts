@@ -12,16 +12,18 @@ export function cleanText(text: string): string {
   return text.replace(UNSTORABLE_CHARACTER, '').trim();
 }
 
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 /** Folds case, accents, quote style and spacing, so that text compares as people expect. */
 export function normalizeForSearch(text: string): string {
-  return text
+  return collapseWhitespace(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
-    .replace(/\s+/g, ' ')
-    .toLowerCase()
-    .trim();
+    .toLowerCase();
 }
 
 export function capitalizeText(text: string): string {

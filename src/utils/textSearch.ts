@@ -1,3 +1,5 @@
+import { collapseWhitespace } from './text';
+
 export interface TextRange {
   /** UTF-16 indexes, as `String.slice` takes them. */
   start: number;
@@ -74,7 +76,7 @@ function buildTokenSource(token: string): string {
  * index and a match needs no offset mapping.
  */
 export function compileSearchPattern(phrase: string): RegExp | null {
-  const baseForm = toBaseForm(phrase).replace(/\s+/g, ' ').trim();
+  const baseForm = collapseWhitespace(toBaseForm(phrase));
   const tokens = baseForm.match(BASE_FORM_TOKEN)?.slice(0, MAX_PHRASE_LENGTH);
   return tokens ? new RegExp(tokens.map(buildTokenSource).join(IGNORED_RUN_SOURCE), 'giu') : null;
 }

@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { EmotionChips } from '@/components/EmotionChips';
 import { Column, Row } from '@/components/Flex';
 import { ThemedText } from '@/components/ThemedText';
-import { MOODS } from '@/features/checkIn/moods';
+import { findMood } from '@/features/checkIn/moods';
 import { SyncMarker } from '@/features/journal/SyncMarker';
 import type { LocalRecord } from '@/features/sync/records';
 import { formatTime } from '@/utils/dates';
@@ -13,7 +13,7 @@ const FACE_SIZE_PT = 46;
 
 export function CheckInCard({ checkIn }: { checkIn: LocalRecord<'checkIn'> }): ReactNode {
   const { tags, note, createdAt } = checkIn.data;
-  const mood = MOODS.find(({ value }) => value === checkIn.data.mood);
+  const mood = findMood(checkIn.data.mood);
 
   return (
     <Card>

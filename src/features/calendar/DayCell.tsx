@@ -6,7 +6,7 @@ import { Row } from '@/components/Flex';
 import { IconBadge } from '@/components/IconBadge';
 import { PressableScale } from '@/components/PressableScale';
 import { ThemedText } from '@/components/ThemedText';
-import { MOODS } from '@/features/checkIn/moods';
+import { findMood } from '@/features/checkIn/moods';
 import { applyOpacity, createThemedStyles, radii, TINT_OPACITY } from '@/theme';
 import { formatDate, type LocalDate } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
@@ -28,7 +28,7 @@ interface DayCellProps {
 export function DayCell({ date, today, records, isSelected, onSelect }: DayCellProps): ReactNode {
   const styles = useStyles();
   const meanMood = computeMeanMood(records);
-  const mood = MOODS.find(({ value }) => value === meanMood);
+  const mood = findMood(meanMood);
   const entryCount = records.filter(({ type }) => type === 'entry').length;
   const labelParts = [
     formatDate(date, 'EEEE d MMMM'),

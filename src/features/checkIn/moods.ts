@@ -11,3 +11,7 @@ export const MOODS = [
   { value: 4, label: 'Lighter', Face: Mood4 },
   { value: 5, label: 'Hopeful', Face: Mood5 },
 ] as const;
+
+export function findMood(value: number | null): (typeof MOODS)[number] | undefined {
+  return MOODS.find((mood) => mood.value === value);
+}

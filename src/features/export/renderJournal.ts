@@ -1,4 +1,4 @@
-import { MOODS } from '@/features/checkIn/moods';
+import { findMood } from '@/features/checkIn/moods';
 import type { MediaReference } from '@/features/media/attachments';
 import { getParentId, type RecordData } from '@/features/sync/records';
 import { getOverflowTranscript, type TranscribedText } from '@/features/voice/transcripts';
@@ -6,7 +6,7 @@ import {
   formatDate,
   formatTime,
   type LocalDate,
-  sortNewestFirst,
+  sortOldestFirst,
   toLocalDate,
 } from '@/utils/dates';
 import { capitalizeText, formatCount } from '@/utils/text';
@@ -20,10 +20,6 @@ const DATE_PATTERN = 'EEEE, d MMMM yyyy';
 function formatTimestamp(timestamp: string, localDate?: LocalDate): string {
   const date = localDate ?? toLocalDate(new Date(timestamp));
   return `${formatDate(date, DATE_PATTERN)}, ${formatTime(timestamp)}`;
-}
-
-function sortOldestFirst<Item extends { createdAt: string }>(items: Item[]): Item[] {
-  return sortNewestFirst(items, (item) => item.createdAt).reverse();
 }
 
 function renderText(text: string | null | undefined): HtmlContent {
@@ -60,7 +56,7 @@ function renderWriting(writing: TranscribedText & { tags: string[] }): HtmlConte
 }
 
 function renderMood(moodValue: number): HtmlContent {
-  const mood = MOODS.find(({ value }) => value === moodValue);
+  const mood = findMood(moodValue);
   return mood && renderLabels([`Mood: ${mood.label}`]);
 }
 
@@ -86,7 +82,7 @@ function renderReflection({ summary, quotes, nextStep }: RecordData<'reflection'
 /** The media and the reflection of each entry or buried item, by its id. */
 function renderChildren(data: ExportData): Map<string | null, HtmlContent> {
   const children = new Map<string | null, HtmlContent>();
-  for (const media of sortOldestFirst(data.records.media)) {
+  for (const media of sortOldestFirst(data.records.media, ({ createdAt }) => createdAt)) {
     const parentId = getParentId({ type: 'media', data: media });
     children.set(parentId, [children.get(parentId), renderMedia(media, data)]);
   }
@@ -108,24 +104,23 @@ function renderPlan({ reasons, startDate, longestStreakDays }: RecordData<'noCon
 function renderSections(data: ExportData): HtmlContent {
   const { records, unsentMessage } = data;
   const children = renderChildren(data);
-  const entries = sortOldestFirst(records.entry).map((entry) =>
+  const entries = sortOldestFirst(records.entry, ({ createdAt }) => createdAt).map((entry) =>
     renderCard(formatTimestamp(entry.createdAt, entry.localDate), [
       renderWriting(entry),
       children.get(entry.id),
     ]),
   );
-  const checkIns = sortOldestFirst(records.checkIn).map((checkIn) =>
+  const checkIns = sortOldestFirst(records.checkIn, ({ createdAt }) => createdAt).map((checkIn) =>
     renderCard(formatTimestamp(checkIn.createdAt, checkIn.localDate), [
       renderMood(checkIn.mood),
       renderText(checkIn.note),
       renderLabels(checkIn.tags),
     ]),
   );
-  const buriedItems = sortNewestFirst(records.buriedItem, (item) => item.buriedAt)
-    .reverse()
-    .map(({ id, label, buriedAt, localDate }) =>
+  const buriedItems = sortOldestFirst(records.buriedItem, ({ buriedAt }) => buriedAt).map(
+    ({ id, label, buriedAt, localDate }) =>
       renderCard(formatTimestamp(buriedAt, localDate), [renderText(label), children.get(id)]),
-    );
+  );
   const stories = (data.stories ?? [])
     .filter((story) => story.deletedAt === null)
     .map(({ title, body, createdAt }) =>

@@ -1,4 +1,4 @@
-import { cleanText } from '@/utils/text';
+import { cleanText, collapseWhitespace } from '@/utils/text';
 import { findMatchRanges } from '@/utils/textSearch';
 
 import { splitSearchTerms } from './searchEntries';
@@ -30,7 +30,7 @@ function findExcerptStart(text: string, matchIndex: number): number {
 
 /** The passage of `entryText` around the first match of `query`, or else its beginning. */
 export function buildExcerpt(entryText: string, query: string): Excerpt {
-  const text = entryText.replace(/\s+/g, ' ');
+  const text = collapseWhitespace(entryText);
   const phrases = selectPhrases(text, query);
   const [firstMatch] = findMatchRanges(text, phrases.slice(0, 1));
   const start = findExcerptStart(text, firstMatch?.start ?? 0);

@@ -1,6 +1,6 @@
 import { getParentId, type LocalRecord, type RecordData } from '@/features/sync/records';
 import type { MediaKind } from '@/services/api';
-import { type LocalDate, sortNewestFirst } from '@/utils/dates';
+import { type LocalDate, sortOldestFirst } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 
 export type MediaRecord = LocalRecord<'media'>;
@@ -45,7 +45,7 @@ export function buildMediaRecord(attachment: Attachment, parent: MediaParent): M
 /** The media of an entry or buried item, oldest first. */
 export function selectMedia(media: MediaRecord[], parentId: string): MediaRecord[] {
   const children = media.filter((record) => getParentId(record) === parentId);
-  return sortNewestFirst(children.reverse(), (record) => record.data.createdAt).reverse();
+  return sortOldestFirst(children, (record) => record.data.createdAt);
 }
 
 /** The media of `parentId` that the server has never confirmed, so this phone has the only copy. */

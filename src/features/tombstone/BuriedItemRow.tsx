@@ -11,9 +11,9 @@ import { SyncMarker } from '@/features/journal/SyncMarker';
 import { useIsSingleColumn } from '@/hooks/useWindowLayout';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { formatRelativeDate, type LocalDate } from '@/utils/dates';
+import { collapseWhitespace } from '@/utils/text';
 
 import type { BuriedItemRecord } from './buriedItems';
-import { collapseWhitespace } from './labels';
 import { getRose } from './scene/roses';
 
 interface BuriedItemRowProps {

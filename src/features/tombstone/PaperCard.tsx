@@ -5,8 +5,8 @@ import { RoseArt } from '@/components/RoseArt';
 import { ThemedText } from '@/components/ThemedText';
 import { PhotoImage } from '@/features/media/PhotoImage';
 import { createThemedStyles, spacing } from '@/theme';
+import { collapseWhitespace } from '@/utils/text';
 
-import { collapseWhitespace } from './labels';
 import { CARD_HEIGHT, CARD_RADIUS, CARD_WIDTH } from './scene/geometry';
 
 export interface PaperCardProps {

@@ -1,8 +1,6 @@
-const MAX_SUGGESTED_LABEL_LENGTH = 60;
+import { collapseWhitespace } from '@/utils/text';
 
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
+const MAX_SUGGESTED_LABEL_LENGTH = 60;
 
 /** The opening words of `entryText`, truncated at a word boundary where there is one. */
 export function suggestLabel(entryText: string): string {

@@ -1,4 +1,5 @@
-import { collapseWhitespace } from '../labels';
+import { collapseWhitespace } from '@/utils/text';
+
 import type { InscriptionArea } from './geometry';
 
 export const INSCRIPTION_FONT_SIZE = 13;
