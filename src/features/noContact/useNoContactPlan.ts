@@ -1,5 +1,6 @@
 import { useProfile } from '@/features/account/SessionContext';
-import { useRecord, useSyncStatus, useUserData } from '@/features/sync/UserDataContext';
+import { useIsRestored } from '@/features/sync/useIsRestored';
+import { useRecord, useUserData } from '@/features/sync/UserDataContext';
 import { useToday } from '@/hooks/useClock';
 
 import { DEFAULT_PLAN, type NoContactPlan, type PlanUpdater, savePlan } from './plan';
@@ -16,7 +17,7 @@ export function useNoContactPlan(): PlanState {
   const today = useToday();
   const userId = useProfile().id;
   const record = useRecord('noContactPlan', userId);
-  const isRestored = useSyncStatus((status) => status.restoreProgress >= 1);
+  const isRestored = useIsRestored();
 
   return {
     plan: record?.data ?? DEFAULT_PLAN,

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { TombstoneStage } from '@/features/strength/computeStrength';
 import { useStrength } from '@/features/strength/useStrength';
 import { type Preference, usePreference } from '@/features/sync/preferences';
-import { useSyncStatus } from '@/features/sync/UserDataContext';
+import { useIsRestored } from '@/features/sync/useIsRestored';
 import { ignoreError } from '@/utils/ignoreError';
 
 /** `null` until this device's first download completes. */
@@ -32,7 +32,7 @@ export function useStageGrowth(): StageGrowth {
 export function useStageBaseline(): void {
   const { tombstoneStage } = useStrength();
   const [lastSeenStage, setLastSeenStage] = usePreference(LAST_SEEN_STAGE);
-  const isRestored = useSyncStatus((status) => status.restoreProgress === 1);
+  const isRestored = useIsRestored();
 
   useEffect(() => {
     if (isRestored && lastSeenStage === null) setLastSeenStage(tombstoneStage).catch(ignoreError);
