@@ -3,13 +3,15 @@ import { randomUUID } from 'expo-crypto';
 import { defineCollection } from '@/features/sync/LocalDataStore';
 import type { UserData } from '@/features/sync/openUserData';
 import { toSyncedRecord } from '@/features/sync/records';
-import type { ApiClient, Reflection, ReflectionRequest } from '@/services/api';
+import {
+  type ApiClient,
+  LANGUAGE_MODEL_TIMEOUT_MS,
+  type Reflection,
+  type ReflectionRequest,
+} from '@/services/api';
 
 import { indexReflections } from './indexReflections';
 import { computeSourceDigest, getReflectionSource, getSourceText } from './reflectionSource';
-
-// Longer than the 20 seconds for which the server waits for the model.
-const REQUEST_TIMEOUT_MS = 25_000;
 
 /** By entry id: the reflection id of a request whose result has not arrived. */
 const PENDING_IDS = defineCollection<string>('pendingReflectionIds');
@@ -45,7 +47,7 @@ export async function requestReflection(
     const id = await reserveReflectionId(dependencies, entryId);
     const body: ReflectionRequest = { id, entryId, ...getReflectionSource(entry.data) };
     const { data: record } = await api.post<Reflection>('/reflections', body, {
-      timeout: REQUEST_TIMEOUT_MS,
+      timeout: LANGUAGE_MODEL_TIMEOUT_MS,
     });
     await records.editRecords(() =>
       records.findRecord(id) ? [] : [toSyncedRecord({ type: 'reflection', record }, undefined)],

@@ -6,6 +6,7 @@ import {
   API_ENUMS,
   hasErrorCode,
   isRejection,
+  LANGUAGE_MODEL_TIMEOUT_MS,
   type RiskRequest,
   type RiskResult,
 } from '@/services/api';
@@ -13,8 +14,6 @@ import {
 import type { RiskCategory } from './detectRisk';
 import { RISK_FLAGS, storeRiskFlag } from './riskFlags';
 
-// The server's 20-second deadline for the model, plus time for the network.
-const REQUEST_TIMEOUT_MS = 25_000;
 export const MAX_ATTEMPT_COUNT = 3;
 
 interface PendingCheck {
@@ -41,7 +40,7 @@ async function requestCategory(
   if (!text || !session.state.getState().profile?.hasAiConsent) return null;
   const body: RiskRequest = { text };
   const { data } = await session.api.post<Partial<RiskResult> | null>('/risk', body, {
-    timeout: REQUEST_TIMEOUT_MS,
+    timeout: LANGUAGE_MODEL_TIMEOUT_MS,
   });
   return API_ENUMS.RiskCategory.find((category) => category === data?.category) ?? null;
 }

@@ -5,6 +5,9 @@ import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+/** The server's 20-second deadline for the language model, plus time for the network. */
+export const LANGUAGE_MODEL_TIMEOUT_MS = 25_000;
+
 export type ApiClient = AxiosInstance;
 
 interface Authentication {
