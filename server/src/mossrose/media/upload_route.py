@@ -21,7 +21,7 @@ MAX_UPLOAD_BODY_SIZE_BYTES = MAX_FILE_SIZE_BYTES + 16 * 1024
 # Per process. They bound the memory that request bodies hold.
 MAX_CONCURRENT_UPLOAD_COUNT = 64
 MAX_CONCURRENT_UPLOAD_COUNT_PER_USER = 8
-MAX_CONCURRENT_LARGE_UPLOAD_COUNT = 2
+MAX_CONCURRENT_LARGE_UPLOAD_COUNT = 1
 # Above the size of the app's own photos and voice notes, which therefore never wait.
 LARGE_UPLOAD_SIZE_BYTES = 3 * 1024 * 1024
 RETRY_AFTER_SEC = 1
