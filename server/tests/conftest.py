@@ -27,6 +27,8 @@ from mossrose.settings import Settings
 from mossrose.subscriptions.verifiers import create_purchase_verifiers
 from mossrose.transcription.client import SpeechServerClient
 from tests.support.clients import create_client, create_signed_in_user
+from tests.support.records import create_entry
+from tests.support.sockets import reserve_refusing_port, reserve_unresponsive_port
 from tests.support.task_queue import RecordingTaskQueue
 
 # Results must not depend on the speed of the machine.
@@ -84,6 +86,12 @@ def settings_overrides(request):
     return marker.kwargs if marker else {}
 
 
+@pytest.fixture(params=[reserve_refusing_port, reserve_unresponsive_port])
+def redis_outage_overrides(request):
+    with request.param() as port:
+        yield {"redis_url": f"redis://127.0.0.1:{port}", "redis_timeout_sec": 0.05}
+
+
 @pytest.fixture
 def settings(database_url, redis_url, settings_overrides, tmp_path_factory):
     defaults = {
@@ -92,6 +100,8 @@ def settings(database_url, redis_url, settings_overrides, tmp_path_factory):
         "media_directory": tmp_path_factory.mktemp("media"),
         "redis_url": redis_url,
         "redis_namespace": f"{get_database_name(database_url)}:{secrets.token_hex(4)}",
+        # At the default, a loaded machine would skip rate limits and drop events.
+        "redis_timeout_sec": 60,
         "contact_email": "hello@mossrose.test",
         "jwt_secret": derive_secret("jwt"),
         "encryption_keys": derive_secret("encryption"),
@@ -152,6 +162,11 @@ async def user(app):
 @pytest.fixture
 async def other_user(app):
     return await create_signed_in_user(app)
+
+
+@pytest.fixture
+async def entry(user):
+    return await create_entry(user)
 
 
 @pytest.fixture

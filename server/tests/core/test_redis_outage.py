@@ -5,13 +5,11 @@ from structlog.testing import capture_logs
 
 from mossrose.jobs.queue import CeleryTaskQueue
 from tests.support.clients import post_session
-from tests.support.sockets import reserve_refusing_port, reserve_unresponsive_port
 
 
-@pytest.fixture(params=[reserve_refusing_port, reserve_unresponsive_port])
-def settings_overrides(request):
-    with request.param() as port:
-        yield {"redis_url": f"redis://127.0.0.1:{port}"}
+@pytest.fixture
+def settings_overrides(redis_outage_overrides):
+    return redis_outage_overrides
 
 
 async def test_rate_limit_allows_the_request(client):

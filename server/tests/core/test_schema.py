@@ -1,17 +1,13 @@
 import io
 
 from alembic import command
-from sqlmodel import delete
 
 from mossrose.accounts.models import User
 from mossrose.core.database import load_metadata
 from mossrose.migrations.runner import create_alembic_config
 from mossrose.sync.models import RecordRow
-from tests.support.clients import count_rows
-from tests.support.records import (
-    create_entry,
-    list_records,
-)
+from tests.support.clients import count_rows, purge_users
+from tests.support.records import create_entry, list_records
 
 
 def test_migrations_match_the_models(database_url):
@@ -38,8 +34,7 @@ async def test_deleting_a_user_row_removes_only_that_users_records(resources, us
     await create_entry(user)
     other_entry = await create_entry(other_user)
 
-    async with resources.session_factory.begin() as session:
-        await session.exec(delete(User).where(User.id == user.id))
+    await purge_users(resources, user)
 
     assert await count_rows(resources, RecordRow) == 1
     assert await list_records(other_user) == [other_entry]

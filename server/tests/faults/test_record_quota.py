@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from mossrose.sync import storage
-from tests.support.clients import get_error
+from tests.support.clients import get_error, update_user
 from tests.support.records import create_entry, edit_entry, put_record
 
 QUOTA_ERROR = (409, "record_quota_exceeded")
@@ -31,9 +31,15 @@ async def test_full_account_can_edit(user):
     assert (await edit_entry(user, entry, editVersion=2)).status_code == 200
 
 
-async def test_quota_excludes_deleted_records_and_those_of_other_users(user, other_user):
-    await create_entry(other_user)
-    entry = await create_entry(user)
+async def test_quota_excludes_deleted_records(user, entry):
     await user.client.delete(f"/entries/{entry['id']}")
+
+    assert (await put_new_entry(user)).status_code == 200
+
+
+async def test_quota_excludes_the_records_of_other_users(user, other_user, resources):
+    await create_entry(other_user)
+    # Records are counted only when the revision exceeds the quota.
+    await update_user(resources, user, revision=1)
 
     assert (await put_new_entry(user)).status_code == 200

@@ -29,7 +29,7 @@ async def test_writes_succeed_during_an_outage(user, redis_proxy):
 
 
 @pytest.mark.parametrize("inject_fault", FAULTS)
-@pytest.mark.settings(rate_limit_account_creations_per_hour=1)
+@pytest.mark.settings(rate_limit_account_creations_per_hour=1, redis_timeout_sec=0.5)
 async def test_rate_limits_apply_again_after_an_outage(client, redis_proxy, inject_fault):
     statuses = {(await post_session(client)).status_code}
     inject_fault(redis_proxy)

@@ -15,7 +15,7 @@ from tests.support.stories import (
     create_story,
     give_rose,
     report_story,
-    send_care,
+    send_care_message,
 )
 
 PURCHASE_PROOF = "secret-proof"
@@ -59,7 +59,7 @@ async def create_active_user(app, other_author):
     await create_media(user, entry)
     await insert_subscriber_rows(app.state.resources, user, entry)
     own_story_id, other_story_id = await create_story(user), await create_story(other_author)
-    for send_request in (give_rose, send_care, report_story, block_author):
+    for send_request in (give_rose, send_care_message, report_story, block_author):
         (await send_request(user, other_story_id)).raise_for_status()
         (await send_request(other_author, own_story_id)).raise_for_status()
     for method, path, body in [

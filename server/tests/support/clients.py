@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from httpx import ASGITransport, AsyncClient
-from sqlmodel import func, select, update
+from sqlmodel import delete, func, select, update
 
 from mossrose.accounts.models import User
 
@@ -54,6 +54,15 @@ async def create_signed_in_user(app, **columns):
 async def update_user(resources, user, **columns):
     async with resources.session_factory.begin() as session:
         await session.exec(update(User).where(User.id == user.id).values(**columns))
+
+
+async def purge_users(resources, *users):
+    async with resources.session_factory.begin() as session:
+        await session.exec(delete(User).where(User.id.in_([user.id for user in users])))
+
+
+def count_checked_out_connections(resources):
+    return resources.session_factory.kw["bind"].pool.checkedout()
 
 
 async def count_rows(resources, model):

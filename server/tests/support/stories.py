@@ -43,7 +43,7 @@ async def give_rose(user, story_id):
     return await user.client.put(f"/stories/{story_id}/rose")
 
 
-async def send_care(user, story_id, phrase_id=1):
+async def send_care_message(user, story_id, phrase_id=1):
     path = f"/stories/{story_id}/care-messages"
     return await user.client.post(path, json={"phraseId": phrase_id})
 

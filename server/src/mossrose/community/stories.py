@@ -68,7 +68,7 @@ async def create_story(
     return story, True
 
 
-def build_erasure(author_id: UUID) -> Update:
+def build_erase_statement(author_id: UUID) -> Update:
     return (
         update(Story)
         .where(col(Story.author_id) == author_id, col(Story.deleted_at).is_(None))
@@ -88,7 +88,7 @@ async def delete_story(session: AsyncSession, *, author_id: UUID, story_id: UUID
     story = await session.get(Story, story_id)
     if story is None or story.author_id != author_id:
         raise NotFoundError
-    result = await session.exec(build_erasure(author_id).where(col(Story.id) == story_id))
+    result = await session.exec(build_erase_statement(author_id).where(col(Story.id) == story_id))
     return result.rowcount > 0
 
 
@@ -97,4 +97,4 @@ async def hide_user_stories(session: AsyncSession, *, user_id: UUID) -> None:
 
     No event is published: a burst of them would link the user's anonymous and named stories.
     """
-    await session.exec(build_erasure(user_id))
+    await session.exec(build_erase_statement(user_id))

@@ -8,6 +8,7 @@ import traceback
 from http import HTTPStatus
 from typing import TextIO
 
+import httpx
 import structlog
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -25,6 +26,12 @@ def format_redacted_exception(exc_info: ExcInfo) -> str:
     exception_type, _, stack = exc_info
     frames = "".join(traceback.format_tb(stack))
     return f"{frames}{exception_type.__module__}.{exception_type.__qualname__}"
+
+
+def log_outbound_failure(event: str, error: Exception, **fields: object) -> None:
+    """Log the type and HTTP status of `error`. Its message can quote user text or a token."""
+    status = error.response.status_code if isinstance(error, httpx.HTTPStatusError) else None
+    logger.warning(event, error_type=type(error).__name__, status=status, **fields)
 
 
 def create_renderers(settings: Settings, stream: TextIO) -> list[Processor]:

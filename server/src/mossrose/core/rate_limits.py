@@ -8,7 +8,7 @@ from fastapi.requests import HTTPConnection
 from redis import RedisError
 
 from mossrose.core.errors import RateLimitedError
-from mossrose.core.resources import REDIS_TIMEOUT_SEC, Resources
+from mossrose.core.resources import Resources
 from mossrose.settings import Settings
 
 WINDOW_DURATION_SEC = 3600
@@ -52,7 +52,10 @@ async def enforce_rate_limit(resources: Resources, *, limit: RateLimit, subject:
     """
     key = resources.settings.build_redis_key("rate-limit", limit, subject)
     try:
-        async with asyncio.timeout(REDIS_TIMEOUT_SEC), resources.redis.pipeline() as pipeline:
+        async with (
+            asyncio.timeout(resources.settings.redis_timeout_sec),
+            resources.redis.pipeline() as pipeline,
+        ):
             pipeline.set(key, 0, ex=WINDOW_DURATION_SEC, nx=True)
             pipeline.incr(key)
             pipeline.ttl(key)

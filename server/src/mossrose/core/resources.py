@@ -16,9 +16,6 @@ from mossrose.encryption.columns import EncryptedType
 from mossrose.encryption.key_ring import KeyRing, parse_key_ring
 from mossrose.settings import Settings
 
-# The longest that a request waits for Redis before it continues without it.
-REDIS_TIMEOUT_SEC = 0.5
-
 ResultT = TypeVar("ResultT")
 
 
@@ -40,7 +37,7 @@ async def open_resources(settings: Settings, adapters: Adapters) -> AsyncIterato
     # The default pool raises when it is exhausted, so a burst would bypass the rate limits.
     redis = Redis.from_pool(
         BlockingConnectionPool.from_url(
-            str(settings.redis_url), socket_connect_timeout=REDIS_TIMEOUT_SEC
+            str(settings.redis_url), socket_connect_timeout=settings.redis_timeout_sec
         )
     )
     async with AsyncExitStack() as exit_stack:

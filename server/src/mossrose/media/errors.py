@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from mossrose.core.errors import ApiError
+from mossrose.core.errors import ApiError, ServiceUnavailableError
 from mossrose.media.schemas import MAX_VOICE_NOTE_DURATION_SEC
 
 
@@ -34,7 +34,6 @@ class StorageQuotaExceededError(ApiError):
     message = "The file does not fit into the account's storage quota."
 
 
-class MediaStorageUnavailableError(ApiError):
-    status = HTTPStatus.SERVICE_UNAVAILABLE
+class MediaStorageUnavailableError(ServiceUnavailableError):
     code = "media_storage_unavailable"
     message = "The media storage is unavailable."

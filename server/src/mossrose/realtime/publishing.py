@@ -12,7 +12,7 @@ from pydantic import BaseModel
 from redis import RedisError
 
 from mossrose.core.dependencies import ResourcesDep
-from mossrose.core.resources import REDIS_TIMEOUT_SEC, Resources
+from mossrose.core.resources import Resources
 from mossrose.realtime.schemas import RealtimeEvent
 
 CHANNEL_NAME = "realtime"
@@ -40,7 +40,7 @@ async def publish_message(resources: Resources, message: ChannelMessage) -> None
     """Publish `message` now. It is dropped while Redis is unavailable."""
     channel = resources.settings.build_redis_key(CHANNEL_NAME)
     try:
-        async with asyncio.timeout(REDIS_TIMEOUT_SEC):
+        async with asyncio.timeout(resources.settings.redis_timeout_sec):
             await resources.redis.publish(channel, message.model_dump_json())
     except (RedisError, TimeoutError):
         logger.warning("realtime_event_dropped", message_type=type(message).__name__)

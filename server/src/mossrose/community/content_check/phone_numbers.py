@@ -23,7 +23,7 @@ DATE_OR_AMOUNT_PATTERN = re.compile(
 )
 DIGIT_RUN_PATTERN = re.compile(r"\+?\d(?:(?:\.|[ ()-]{0,3})\d)+")
 # A run that consists only of these is ordinary text, such as "2019 2020 2021".
-ORDINARY_NUMBER_PATTERN = re.compile(
+ALLOWED_NUMBER_PATTERN = re.compile(
     r"(?<![\d.+])(?:"
     rf"{DAY_OR_MONTH}[-.]{DAY_OR_MONTH}[-.]\d\d(?!-\d\d-)"
     rf"|{HOUR}\.[0-5]\d"
@@ -47,10 +47,10 @@ def is_phone_number(digit_run: str) -> bool:
     digit_count = sum(map(str.isdigit, digit_run))
     if digit_count < MIN_DIGIT_COUNT and not LOCAL_NUMBER_PATTERN.fullmatch(digit_run):
         return False
-    return any(map(str.isdigit, ORDINARY_NUMBER_PATTERN.sub("", digit_run)))
+    return any(map(str.isdigit, ALLOWED_NUMBER_PATTERN.sub("", digit_run)))
 
 
-def is_dictated_number(single_digit_run: str) -> bool:
+def is_digit_by_digit_number(single_digit_run: str) -> bool:
     """Distinguish a number written digit by digit from counting (5 4 3) and from a cycle."""
     tokens = re.findall(SINGLE_DIGIT, single_digit_run)
     digits = "".join(DIGIT_BY_NAME.get(token, token) for token in tokens)
@@ -65,5 +65,5 @@ def contains_phone_number(text: str) -> bool:
     return (
         NORTH_AMERICAN_NUMBER_PATTERN.search(text) is not None
         or any(map(is_phone_number, digit_runs))
-        or any(map(is_dictated_number, SINGLE_DIGIT_RUN_PATTERN.findall(text)))
+        or any(map(is_digit_by_digit_number, SINGLE_DIGIT_RUN_PATTERN.findall(text)))
     )

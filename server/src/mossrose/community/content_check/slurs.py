@@ -3,6 +3,7 @@
 import re
 from itertools import groupby
 
+# The formatter is skipped because it would put each word on its own line.
 SLURS = (
     "beaner", "chink", "coon", "darkie", "dyke", "fag", "faggot", "faggy", "fagot", "gook", "gyppo",
     "jigaboo", "kike", "ladyboy", "mongoloid", "nigga", "nigger", "paki", "pikey", "poofter",
@@ -10,7 +11,7 @@ SLURS = (
     "tranny", "wetback", "wog", "zipperhead",
 )  # fmt: skip
 SUBSTITUTES_BY_LETTER = {"a": "4@", "e": "3", "i": "1!", "o": "0", "s": "$"}
-HARMLESS_PHRASE_PATTERN = re.compile(
+ALLOWED_PHRASE_PATTERN = re.compile(
     r"chinks? (?:of\b|in (?:\w+ ){1,3}(?:armou?r|curtain|blind|wall|door|heart))"
     r"|maine[ -]coon|coon hound|spic[ -](?:and|n|&)[ -]span|(?:van|offa.s|devil.s|along the) dyke"
     r"|fag (?:break|end|packet)|(?:pack|packet|out) of fags"
@@ -38,4 +39,4 @@ SLUR_PATTERN = re.compile(
 
 
 def contains_slur(text: str) -> bool:
-    return SLUR_PATTERN.search(HARMLESS_PHRASE_PATTERN.sub(" ", text)) is not None
+    return SLUR_PATTERN.search(ALLOWED_PHRASE_PATTERN.sub(" ", text)) is not None
