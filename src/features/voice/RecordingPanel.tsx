@@ -10,9 +10,9 @@ import { RoundCaptureButton } from '@/features/media/RoundCaptureButton';
 import { createThemedStyles } from '@/theme';
 import { formatCount } from '@/utils/text';
 
+import { formatDuration } from './formatDuration';
 import { LevelBars } from './LevelBars';
 import { MAX_DURATION_SEC, type VoiceRecorder } from './VoiceRecorder';
-import { formatDuration } from './waveform';
 
 const VISIBLE_LEVEL_COUNT = 52;
 const COUNTDOWN_START_SEC = 30;

@@ -4,8 +4,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { sizes } from '@/theme';
 
+import { formatDuration } from './formatDuration';
 import { LevelBars } from './LevelBars';
-import { formatDuration } from './waveform';
 
 const ACCESSIBILITY_STEP_SEC = 5;
 // A drag seeks only after this horizontal distance, so that the screen can still scroll.

@@ -7,9 +7,9 @@ import type { Attachment } from '@/features/media/attachments';
 import { useMediaUri } from '@/features/media/useMediaUri';
 import { applyOpacity, createThemedStyles, radii, spacing } from '@/theme';
 
+import { formatDuration } from './formatDuration';
 import { SeekBar } from './SeekBar';
 import { useNotePlayback } from './useNotePlayback';
-import { formatDuration } from './waveform';
 
 interface VoiceNotePlayerProps {
   note: Attachment;

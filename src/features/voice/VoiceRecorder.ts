@@ -1,9 +1,4 @@
-import {
-  type AudioRecorder,
-  type RecordingOptions,
-  RecordingPresets,
-  setAudioModeAsync,
-} from 'expo-audio';
+import { type AudioRecorder, type RecordingOptions, RecordingPresets } from 'expo-audio';
 import { createStore } from 'zustand';
 
 import type { Attachment } from '@/features/media/attachments';
@@ -12,6 +7,7 @@ import { API_LIMITS } from '@/services/api';
 import { createSerialQueue } from '@/utils/createSerialQueue';
 import { ignoreError } from '@/utils/ignoreError';
 
+import { setAudioMode } from './setAudioMode';
 import { buildWaveform, toLevel } from './waveform';
 
 export const MAX_DURATION_SEC = API_LIMITS.Media.durationSec.maximum;
@@ -27,15 +23,6 @@ export const RECORDING_OPTIONS: RecordingOptions = {
 const POLL_INTERVAL_MS = 100;
 // A shorter recording is a double tap, and Android writes no valid file for it.
 const MIN_DURATION_SEC = 0.5;
-
-/** Plays through the speaker, also with the mute switch on. */
-export function setAudioMode(allowsRecording: boolean): Promise<void> {
-  return setAudioModeAsync({
-    allowsRecording,
-    playsInSilentMode: true,
-    interruptionMode: 'doNotMix',
-  });
-}
 
 interface RecorderState {
   /** `unstored` is a finished recording that could not be moved out of the cache. */

@@ -6,7 +6,7 @@ import { createStore } from 'zustand';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { ignoreError } from '@/utils/ignoreError';
 
-import { setAudioMode } from './VoiceRecorder';
+import { setAudioMode } from './setAudioMode';
 
 const STATUS_INTERVAL_MS = 100;
 

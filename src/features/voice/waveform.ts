@@ -31,9 +31,3 @@ export function buildWaveform(levels: readonly number[]): number[] {
   const gain = MAX_LEVEL / Math.max(peakLevel, MIN_PEAK_LEVEL);
   return waveform.map((level) => Math.min(Math.round(level * gain), MAX_LEVEL));
 }
-
-/** "0:42". */
-export function formatDuration(durationSec: number): string {
-  const wholeSeconds = Math.floor(durationSec);
-  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
-}
