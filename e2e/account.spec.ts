@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import { strFromU8 } from 'fflate';
 
 import {
-  openAccountScreen,
   openExportedJournal,
   openKeyEntry,
   revokeKey,
@@ -12,8 +11,8 @@ import {
 } from './support/account';
 import { enterBirthYear, skipOnboarding } from './support/firstRun';
 import { createAccount, expect, findText, pressControl, signIn, test } from './support/fixtures';
-import { seedEntry } from './support/journal';
-import { openNewestEntry } from './support/reflections';
+import { openNewestEntry, seedEntry } from './support/journal';
+import { openSettingsRow } from './support/settings';
 
 async function signInWithPhotoEntry(page: Page, text = 'The flat is quiet.') {
   const account = await createAccount();
@@ -41,7 +40,7 @@ test('acceptance 12: after deleting the account, signing in starts with an empty
 }) => {
   const account = await signInWithPhotoEntry(page);
 
-  await openAccountScreen(page, 'Delete my account');
+  await openSettingsRow(page, 'Delete my account');
   await pressControl(page, 'Delete everything');
   await pressControl(page, 'Delete for good');
 
@@ -55,7 +54,7 @@ test('a second phone restores 300 entries and a photo from a lower-case key with
   account,
   browser,
 }) => {
-  await openAccountScreen(page, 'Recovery key');
+  await openSettingsRow(page, 'Recovery key');
   await pressControl(page, 'Show my key');
   // The entries run from September 2024 to June 2025.
   const entryIds = await seedDailyEntries(account, new Date('2024-09-01T12:00Z'), 300);
@@ -75,7 +74,7 @@ test('a second phone restores 300 entries and a photo from a lower-case key with
   // Offline, the export counts only what this phone has stored.
   await secondPage.context().setOffline(true);
   await secondPage.evaluate(() => devControls.restartApp());
-  await openAccountScreen(secondPage, 'Export my journal');
+  await openSettingsRow(secondPage, 'Export my journal');
   await pressControl(secondPage, 'Make my copy');
   await expect(findText(secondPage, '300 entries, 1 photo')).toBeVisible();
   await secondPage.context().close();
@@ -87,7 +86,7 @@ test('an export has the counts of the account and shows markup as text', async (
   await seedEntry(account);
   await account.api.post('/feedback', { data: { message: 'Thank you.' } });
 
-  await openAccountScreen(page, 'Export my journal');
+  await openSettingsRow(page, 'Export my journal');
   await pressControl(page, 'Make my copy');
   const files = await openExportedJournal(page);
 
@@ -107,7 +106,7 @@ test('after sign-out the next user sees nothing of the previous one', async ({ p
   await openNewestPhoto(page);
   await page.reload();
 
-  await openAccountScreen(page, 'Sign out');
+  await openSettingsRow(page, 'Sign out');
   await pressControl(page, 'Sign out of this phone');
   await pressControl(page, 'Erase and sign out');
 

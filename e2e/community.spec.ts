@@ -4,7 +4,6 @@ import {
   findStoryCard,
   openFeed,
   openModeration,
-  openSettingsRow,
   postPageOfStories,
   postStory,
 } from './support/community';
@@ -17,6 +16,7 @@ import {
   test,
   updateDevSettings,
 } from './support/fixtures';
+import { openSettingsRow } from './support/settings';
 
 // The tests share one feed, and each expects its own story near the top.
 test.describe.configure({ mode: 'default' });
@@ -106,6 +106,7 @@ test('blocking an anonymous story leaves named stories, and can be undone', asyn
   await expect(findStoryCard(page, otherAnonymousStory)).toBeHidden();
   await expect(findStoryCard(page, namedStory)).toBeVisible();
 
+  await pressControl(page, 'Home', 'tab');
   await openSettingsRow(page, /Blocked authors/);
   await pressControl(page, `Unblock the author of ${title}`);
   await pressControl(page, 'Back');

@@ -8,7 +8,13 @@ import {
   test,
   updateDevSettings,
 } from './support/fixtures';
-import { listServerEntries, seedEntry, startEntry, writeEntry } from './support/journal';
+import {
+  listServerEntries,
+  openNewestEntry,
+  seedEntry,
+  startEntry,
+  writeEntry,
+} from './support/journal';
 
 test('acceptance 3: an entry saved offline syncs on reconnect and loses its marker', async ({
   page,
@@ -89,8 +95,7 @@ test('an entry edited on two phones is kept in both versions', async ({ page }) 
   await signIn(page, account);
   await updateDevSettings(page, { network: 'offline' });
   await seedEntry(account, { text: 'From the tablet.', baseRevision: original!.revision }, entryId);
-  await pressControl(page, 'Journal', 'tab');
-  await page.getByTestId('entry-card').click();
+  await openNewestEntry(page);
   await pressControl(page, 'Edit entry');
   await page.getByLabel('Entry text').fill('From the phone.');
   await pressControl(page, 'Save');

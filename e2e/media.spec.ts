@@ -8,7 +8,7 @@ import {
   test,
   updateDevSettings,
 } from './support/fixtures';
-import { startEntry } from './support/journal';
+import { openNewestEntry, startEntry } from './support/journal';
 import {
   choosePhotos,
   exhaustUploadRetries,
@@ -48,8 +48,7 @@ test('another phone downloads a voice note and seeks in it', async ({ page, acco
   await waitForServerMedia(account);
   await signIn(page, account);
   await page.evaluate(() => caches.delete('files'));
-  await pressControl(page, 'Journal', 'tab');
-  await page.getByTestId('entry-card').click();
+  await openNewestEntry(page);
 
   await page.getByRole('slider').click();
 

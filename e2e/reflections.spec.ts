@@ -8,8 +8,8 @@ import {
   signIn,
   test,
 } from './support/fixtures';
-import { writeEntry } from './support/journal';
-import { openNewestEntry, openSeededEntry, requestReflection } from './support/reflections';
+import { openNewestEntry, writeEntry } from './support/journal';
+import { openSeededEntry, requestReflection } from './support/reflections';
 import { createSubscriber, setEntitlement } from './support/subscription';
 
 const OVERTHINKING_ENTRIES = [

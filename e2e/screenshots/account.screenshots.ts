@@ -1,5 +1,4 @@
 import {
-  openAccountScreen,
   openExportedJournal,
   openKeyEntry,
   revokeKey,
@@ -18,6 +17,7 @@ import {
   updateDevSettings,
 } from '../support/fixtures';
 import { seedEntry, startEntry, writeEntry } from '../support/journal';
+import { openSettingsRow } from '../support/settings';
 
 test('restore', async ({ page }) => {
   const account = await createAccount();
@@ -47,7 +47,7 @@ test('recovery key and sign-out', async ({ page }) => {
   const account = await createAccount({ displayName: 'Maya' });
   for (let index = 0; index < 3; index += 1) await seedEntry(account);
   await signIn(page, account);
-  await openAccountScreen(page, 'Sign out');
+  await openSettingsRow(page, 'Sign out');
   await captureScreen(page, 'account-sign-out');
   await pressControl(page, 'See my recovery key');
   await captureScreen(page, 'account-key-hidden');
@@ -64,7 +64,7 @@ test('recovery key and sign-out', async ({ page }) => {
   await pressControl(page, 'Back');
   await startEntry(page, 'What I never said was');
   await pressControl(page, 'Close');
-  await openAccountScreen(page, 'Sign out');
+  await openSettingsRow(page, 'Sign out');
   await captureScreen(page, 'account-sign-out-warnings');
 });
 
@@ -74,7 +74,7 @@ test('export', async ({ page }) => {
   const entryId = await seedEntry(account, { text, tags: ['longing', 'sadness'] });
   await seedPhoto(account, entryId);
   await signIn(page, account);
-  await openAccountScreen(page, 'Export my journal');
+  await openSettingsRow(page, 'Export my journal');
   await captureScreen(page, 'account-export');
   await updateDevSettings(page, { network: 'offline' });
   await pressControl(page, 'Make my copy');
@@ -97,7 +97,7 @@ test('export', async ({ page }) => {
 });
 
 test('deletion and unknown credential', async ({ page, account }) => {
-  await openAccountScreen(page, 'Delete my account');
+  await openSettingsRow(page, 'Delete my account');
   await captureScreen(page, 'account-delete');
   await pressControl(page, 'Delete everything');
   await captureScreen(page, 'account-delete-confirmation');

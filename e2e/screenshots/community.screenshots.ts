@@ -7,7 +7,6 @@ import {
   findStoryCard,
   openFeed,
   openModeration,
-  openSettingsRow,
   postStory,
 } from '../support/community';
 import { API_URL } from '../support/environment';
@@ -20,6 +19,7 @@ import {
   test,
   updateDevSettings,
 } from '../support/fixtures';
+import { openSettingsRow } from '../support/settings';
 
 const FIRST_TITLE = 'I made coffee for one today';
 
@@ -112,6 +112,7 @@ test('blocked authors', async ({ page }) => {
   await pressControl(page, 'Block author');
   await captureScreen(page, 'community-block-confirmation');
   await pressControl(page, 'Block');
+  await pressControl(page, 'Home', 'tab');
   await openSettingsRow(page, /Blocked authors/);
   await findText(page, 'The author is blocked.').waitFor({ state: 'hidden' });
   await captureScreen(page, 'settings-blocked-authors');

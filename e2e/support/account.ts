@@ -14,11 +14,6 @@ import { seedEntry } from './journal';
 
 const SEED_BATCH_SIZE = 4;
 
-export async function openAccountScreen(page: Page, rowLabel: string) {
-  await pressControl(page, 'Settings');
-  await pressControl(page, rowLabel);
-}
-
 export async function openKeyEntry(page: Page) {
   await openApp(page);
   await enterBirthYear(page, 1996);

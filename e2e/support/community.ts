@@ -12,6 +12,7 @@ import {
   signIn,
   type TestAccount,
 } from './fixtures';
+import { openSettingsRow } from './settings';
 
 const PAGE_SIZE = 20;
 
@@ -49,13 +50,8 @@ export async function openFeed(page: Page) {
   await expect(page.getByTestId('story-card').first()).toBeVisible();
 }
 
-export async function openSettingsRow(page: Page, name: RegExp) {
-  await pressControl(page, 'Home', 'tab');
-  await pressControl(page, 'Settings');
-  await pressControl(page, name);
-}
-
 export async function openModeration(page: Page) {
   await signIn(page, await openTestLogin('moderator'));
+  await pressControl(page, 'Home', 'tab');
   await openSettingsRow(page, /Moderation/);
 }

@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import {
   type APIRequestContext,
@@ -50,6 +50,11 @@ export async function createAccount(profile: ProfileUpdate = {}, apiUrl = API_UR
 /** Opens a demo account. Tests run in parallel and share it, so they must not change its journal. */
 export function openTestLogin(name: 'free' | 'subscriber' | 'moderator') {
   return openAccount(testLogins.find((login) => login.name === name)!.credential);
+}
+
+/** The sync fields of another phone's first write of a record. */
+export function buildSyncFields() {
+  return { baseRevision: null, deviceId: randomUUID(), editVersion: 1 };
 }
 
 export async function listServerChanges({ api }: TestAccount) {

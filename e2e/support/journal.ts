@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import type { EntryWrite } from '@/services/api';
 
-import { listServerChanges, pressControl, type TestAccount } from './fixtures';
+import { buildSyncFields, listServerChanges, pressControl, type TestAccount } from './fixtures';
 
 /** Opens the editor from Home or the Journal and types `text`. */
 export async function startEntry(page: Page, text: string) {
@@ -33,9 +33,7 @@ export async function seedEntry(
     riskFlag: false,
     createdAt,
     localDate: createdAt.slice(0, 10),
-    baseRevision: null,
-    deviceId: randomUUID(),
-    editVersion: 1,
+    ...buildSyncFields(),
     ...fields,
   };
   await api.put(`/entries/${id}`, { data, failOnStatusCode: true });
@@ -45,4 +43,9 @@ export async function seedEntry(
 export async function listServerEntries(account: TestAccount) {
   const changes = await listServerChanges(account);
   return changes.flatMap((change) => (change.type === 'entry' ? [change.record] : []));
+}
+
+export async function openNewestEntry(page: Page) {
+  await pressControl(page, 'Journal', 'tab');
+  await page.getByTestId('entry-card').first().click();
 }

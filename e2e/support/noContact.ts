@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import type { NoContactPlanWrite } from '@/services/api';
 import { toLocalDate } from '@/utils/dates';
 
-import { pressControl, type TestAccount } from './fixtures';
+import { buildSyncFields, pressControl, type TestAccount } from './fixtures';
 
 /** Stores the account's plan on the server as another phone would. */
 export async function seedPlan({ id, api }: TestAccount, fields: Partial<NoContactPlanWrite>) {
@@ -14,9 +12,7 @@ export async function seedPlan({ id, api }: TestAccount, fields: Partial<NoConta
     startDate: null,
     longestStreakDays: 0,
     localDate: toLocalDate(new Date()),
-    baseRevision: null,
-    deviceId: randomUUID(),
-    editVersion: 1,
+    ...buildSyncFields(),
     ...fields,
   };
   await api.put(`/no-contact-plans/${id}`, { data, failOnStatusCode: true });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { EntryWrite } from '@/services/api';
 
 import { expect, pressControl, signIn, type TestAccount } from './fixtures';
-import { seedEntry } from './journal';
+import { openNewestEntry, seedEntry } from './journal';
 
 /** Stores an entry and opens its Entry detail. Returns the entry's id. */
 export async function openSeededEntry(
@@ -15,11 +15,6 @@ export async function openSeededEntry(
   await signIn(page, account);
   await openNewestEntry(page);
   return entryId;
-}
-
-export async function openNewestEntry(page: Page) {
-  await pressControl(page, 'Journal', 'tab');
-  await page.getByTestId('entry-card').first().click();
 }
 
 export async function requestReflection(page: Page) {

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { Profile, ProfileUpdate } from '@/services/api';
 
-import { createAccount, expect, pressControl, updateDevSettings } from './fixtures';
+import { createAccount, expect, updateDevSettings } from './fixtures';
+import { openSettingsRow } from './settings';
 
 /** Creates a new account that is a subscriber before its first sign-in. */
 export async function createSubscriber(profile: ProfileUpdate = {}) {
@@ -29,6 +30,5 @@ export async function setEntitlement(page: Page, entitlement: 'active' | 'lapsed
 
 /** Opens the Paywall from Home, as a free user. */
 export async function openPaywall(page: Page) {
-  await pressControl(page, 'Settings');
-  await pressControl(page, 'See Plus');
+  await openSettingsRow(page, 'See Plus');
 }

@@ -5,7 +5,7 @@ import { subDays } from 'date-fns/subDays';
 
 import type { BuriedItemWrite } from '@/services/api';
 
-import { createAccount, pressControl, signIn, type TestAccount } from './fixtures';
+import { buildSyncFields, createAccount, pressControl, signIn, type TestAccount } from './fixtures';
 import { seedEntry } from './journal';
 
 /** Stores one item a day on the server. The first label is yesterday's. */
@@ -16,9 +16,7 @@ async function seedBuriedItems({ api }: TestAccount, labels: string[]) {
       label,
       buriedAt,
       localDate: buriedAt.slice(0, 10),
-      baseRevision: null,
-      deviceId: randomUUID(),
-      editVersion: 1,
+      ...buildSyncFields(),
     };
     await api.put(`/buried-items/${randomUUID()}`, { data, failOnStatusCode: true });
   }
