@@ -9,7 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ThemedText } from '@/components/ThemedText';
 import { RecoveryKeyCard } from '@/features/account/RecoveryKeyCard';
-import { useAuthStatus, useIsKeySaved, useSession } from '@/features/account/SessionContext';
+import { useHasValidToken, useIsKeySaved, useSession } from '@/features/account/SessionContext';
 import { useRecoveryKey } from '@/features/account/useRecoveryKey';
 import { ConnectionBanner } from '@/features/sync/ConnectionBanner';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -37,7 +37,7 @@ export function RecoveryKeyScreen(): ReactNode {
   const navigation = useNavigation();
   const session = useSession();
   const isOnline = useIsOnline();
-  const isAuthenticated = useAuthStatus() === 'valid';
+  const hasValidToken = useHasValidToken();
   const isKeySaved = useIsKeySaved();
   const { recoveryKey, reveal, replacement } = useRecoveryKey();
   const acknowledgement = useAsyncAction(async () => {
@@ -50,7 +50,7 @@ export function RecoveryKeyScreen(): ReactNode {
       header={
         <>
           <ScreenHeader title="Recovery key" />
-          {!isAuthenticated && <ConnectionBanner />}
+          {!hasValidToken && <ConnectionBanner />}
         </>
       }
       footer={

@@ -33,6 +33,10 @@ export function useIsAppLockEnabled(): boolean {
   return useStore(useSession().state, (state) => state.isAppLockEnabled);
 }
 
+export function useHasValidToken(): boolean {
+  return useAuthStatus() === 'valid';
+}
+
 export function useIsKeySaved(): boolean {
   return useStore(useSession().state, (state) => state.isKeySaved);
 }

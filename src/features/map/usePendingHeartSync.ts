@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useAuthStatus, useProfile } from '@/features/account/SessionContext';
+import { useHasValidToken, useProfile } from '@/features/account/SessionContext';
 import { usePreference } from '@/features/sync/preferences';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { ignoreError } from '@/utils/ignoreError';
@@ -14,7 +14,7 @@ export function usePendingHeartSync(): void {
   const { country, hasCompletedOnboarding } = useProfile();
   const [isHeartPending, setIsHeartPending] = usePreference(IS_HEART_PENDING);
   const isOnline = useIsOnline();
-  const hasValidToken = useAuthStatus() === 'valid';
+  const hasValidToken = useHasValidToken();
   const mutation = useHeartMutation();
   const shouldSend = isHeartPending && hasCompletedOnboarding && isOnline && hasValidToken;
 

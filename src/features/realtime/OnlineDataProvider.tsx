@@ -7,7 +7,7 @@ import {
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { useAuthStatus, useSession } from '@/features/account/SessionContext';
+import { useHasValidToken, useSession } from '@/features/account/SessionContext';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { isRejection } from '@/services/api';
@@ -37,7 +37,7 @@ export function OnlineDataProvider({ children }: { children: ReactNode }): React
   const { apiUrl, sockets } = useServices();
   const session = useSession();
   const isOnline = useIsOnline();
-  const hasValidToken = useAuthStatus() === 'valid';
+  const hasValidToken = useHasValidToken();
   const [isInForeground, setIsInForeground] = useState(true);
   const [queryClient] = useState(createQueryClient);
   const [realtimeClient] = useState(

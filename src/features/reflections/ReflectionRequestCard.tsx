@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { useAuthStatus } from '@/features/account/SessionContext';
+import { useHasValidToken } from '@/features/account/SessionContext';
 import { ConnectionBanner } from '@/features/sync/ConnectionBanner';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -56,7 +56,7 @@ export function ReflectionRequestCard({
   isOutOfDate,
 }: ReflectionRequestCardProps): ReactNode {
   const isOnline = useIsOnline();
-  const hasValidToken = useAuthStatus() === 'valid';
+  const hasValidToken = useHasValidToken();
   const { status, sendRequest } = useReflectionRequest(entryId);
   const state = status === 'ready' && isOutOfDate ? 'outOfDate' : status;
   const { actionLabel, ...content } = CONTENT_BY_STATE[state];

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useAuthStatus, useSession } from '@/features/account/SessionContext';
+import { useHasValidToken, useSession } from '@/features/account/SessionContext';
 import { useCollection, useRecords, useUserData } from '@/features/sync/UserDataContext';
 import { useIdleEffect } from '@/hooks/useIdleEffect';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -19,7 +19,7 @@ function useAiCheckQueue(): void {
   const userData = useUserData();
   const pendingChecks = useCollection(PENDING_AI_CHECKS);
   const isOnline = useIsOnline();
-  const canRequest = useAuthStatus() === 'valid' && isOnline;
+  const canRequest = useHasValidToken() && isOnline;
   const [enqueueRun] = useState(createSerialQueue);
 
   function startRun(options: { includeFailed: boolean }): void {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useAuthStatus } from '@/features/account/SessionContext';
+import { useHasValidToken } from '@/features/account/SessionContext';
 import { useOnlineEffect } from '@/hooks/useOnlineEffect';
 
 import { useUserData } from './UserDataContext';
@@ -8,14 +8,14 @@ import { useUserData } from './UserDataContext';
 /** Runs the sync engine while the session is valid, and syncs on reconnect and on foreground. */
 export function useBackgroundSync(): void {
   const { syncEngine } = useUserData();
-  const isAuthenticated = useAuthStatus() === 'valid';
+  const hasValidToken = useHasValidToken();
 
   useOnlineEffect(() => void syncEngine.requestSync());
 
   useEffect(() => {
-    if (!isAuthenticated) return;
+    if (!hasValidToken) return;
     syncEngine.start();
     void syncEngine.requestSync();
     return () => syncEngine.stop();
-  }, [isAuthenticated, syncEngine]);
+  }, [hasValidToken, syncEngine]);
 }

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/Flex';
 import { Icon, type IconName } from '@/components/Icon';
 import { ThemedText } from '@/components/ThemedText';
-import { useAuthStatus } from '@/features/account/SessionContext';
+import { useHasValidToken } from '@/features/account/SessionContext';
 import { useAiConsent } from '@/features/safety/useAiConsent';
 import { useRecord, useUserData } from '@/features/sync/UserDataContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -38,7 +38,7 @@ export function TranscriptionStatus({ noteId }: { noteId: string }): ReactNode {
   const { transcriptions } = useUserData();
   const record = useRecord('media', noteId);
   const isOnline = useIsOnline();
-  const isAuthenticated = useAuthStatus() === 'valid';
+  const hasValidToken = useHasValidToken();
   const { hasAiConsent, requestAiConsent } = useAiConsent();
   const hasFailed = useStore(transcriptions.state, (state) => state.failedIds.has(noteId));
   const retry = useAsyncAction(async () => {
@@ -55,7 +55,7 @@ export function TranscriptionStatus({ noteId }: { noteId: string }): ReactNode {
       />
     );
   }
-  if (!isOnline || !isAuthenticated) {
+  if (!isOnline || !hasValidToken) {
     return <StatusLine icon="cloud-off" message="We’ll write this down once you’re connected." />;
   }
   if (hasFailed) {
