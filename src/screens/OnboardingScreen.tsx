@@ -10,7 +10,7 @@ import type { ProfileChanges } from '@/features/account/sessionStorage';
 import { AiConsentStep } from '@/features/onboarding/AiConsentStep';
 import { CountryStep } from '@/features/onboarding/CountryStep';
 import { NameStep } from '@/features/onboarding/NameStep';
-import { ReminderStep } from '@/features/reminders/ReminderStep';
+import { ReminderStep } from '@/features/onboarding/ReminderStep';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { RoseArt } from '@/components/RoseArt';
-import { DisplayNameField, useDisplayNameForm } from '@/features/settings/DisplayNameField';
+import { DisplayNameField } from '@/features/settings/DisplayNameField';
+import { useDisplayNameForm } from '@/features/settings/useDisplayNameForm';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { cleanText } from '@/utils/text';
 

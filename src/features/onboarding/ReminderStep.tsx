@@ -5,15 +5,15 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { Row } from '@/components/Flex';
 import { ListGroup } from '@/components/ListGroup';
 import { useProfile } from '@/features/account/SessionContext';
-import { OnboardingStep, type StepProps } from '@/features/onboarding/OnboardingStep';
+import { NeutralWordingRow } from '@/features/reminders/NeutralWordingRow';
+import { NotificationsDeniedBanner } from '@/features/reminders/NotificationsDeniedBanner';
+import { ReminderPreview } from '@/features/reminders/ReminderPreview';
+import { ReminderTimeRow } from '@/features/reminders/ReminderTimeRow';
+import { DEFAULT_REMINDER_TIME } from '@/features/reminders/scheduleReminders';
+import { useReminderPermission } from '@/features/reminders/useReminderPermission';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
-import { NeutralWordingRow } from './NeutralWordingRow';
-import { NotificationsDeniedBanner } from './NotificationsDeniedBanner';
-import { ReminderPreview } from './ReminderPreview';
-import { ReminderTimeRow } from './ReminderTimeRow';
-import { DEFAULT_REMINDER_TIME } from './scheduleReminders';
-import { useReminderPermission } from './useReminderPermission';
+import { OnboardingStep, type StepProps } from './OnboardingStep';
 
 export function ReminderStep({ header, onComplete }: StepProps): ReactNode {
   const [reminderTime, setReminderTime] = useState(
