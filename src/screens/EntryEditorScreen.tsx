@@ -24,17 +24,17 @@ import { usePhotoPicker } from '@/features/media/usePhotoPicker';
 import { ConnectionBanner } from '@/features/sync/ConnectionBanner';
 import { RecordingNotice } from '@/features/voice/RecordingNotice';
 import { RecordingPanel } from '@/features/voice/RecordingPanel';
-import { useVoiceRecording } from '@/features/voice/useVoiceRecording';
+import { useRecordingControls } from '@/features/voice/useRecordingControls';
 import { spacing } from '@/theme';
 
 // A shorter window has room only for the text above the keyboard or the recording panel.
-const MIN_TALL_WINDOW_HEIGHT = 700;
+const MIN_TALL_WINDOW_HEIGHT_PT = 700;
 
 export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: string }>): ReactNode {
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const editor = useDraftEditor(route.params.entryId, isTyping);
   const attachments = useAttachments(editor);
-  const recording = useVoiceRecording((note) => editor.addAttachment(note));
+  const recording = useRecordingControls((note) => editor.addAttachment(note));
   const picker = usePhotoPicker({
     maxCount: MEDIA_KINDS.photo.maxCountPerEntry - filterByKind(attachments, 'photo').length,
     onAdd: (photo) => editor.addAttachment(photo),
@@ -44,7 +44,7 @@ export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: strin
 
   const { isNewEntry, isRestored } = editor.draft;
   const { isRecording } = recording;
-  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT_PT;
   const hasMedia = attachments.length > 0;
   const isIdle = !isTyping && !isRecording;
 

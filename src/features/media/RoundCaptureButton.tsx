@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { PressableScale } from '@/components/PressableScale';
 import { applyOpacity, createThemedStyles, radii, spacing } from '@/theme';
 
-const INNER_SIZE = 64;
+const INNER_SIZE_PT = 64;
 
 interface RoundCaptureButtonProps {
   accessibilityLabel: string;
@@ -40,8 +40,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: applyOpacity(colors.primary, 0.22),
   },
   disc: {
-    width: INNER_SIZE,
-    height: INNER_SIZE,
+    width: INNER_SIZE_PT,
+    height: INNER_SIZE_PT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -12,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
-const MIN_SWIPE_DISTANCE = 60;
+const MIN_SWIPE_DISTANCE_PT = 60;
 
 interface ZoomableImageProps {
   uri: string;
@@ -47,14 +47,14 @@ export function ZoomableImage({ uri, accessibilityLabel, onSwipe }: ZoomableImag
       });
     })
     .onEnd(({ translationX }) => {
-      if (scale.get() === 1 && Math.abs(translationX) > MIN_SWIPE_DISTANCE) {
+      if (scale.get() === 1 && Math.abs(translationX) > MIN_SWIPE_DISTANCE_PT) {
         scheduleOnRN(onSwipe, -Math.sign(translationX));
       }
     });
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
-    .maxDistance(MIN_SWIPE_DISTANCE / 2)
+    .maxDistance(MIN_SWIPE_DISTANCE_PT / 2)
     .onEnd(({ x, y }) => {
       const isZoomed = scale.get() > 1;
       if (!isZoomed) {

@@ -5,8 +5,8 @@ import { applyOpacity, radii, useTheme } from '@/theme';
 
 import { MAX_LEVEL, resampleLevels } from './waveform';
 
-const BAR_WIDTH = 3;
-const BAR_PITCH = 6;
+const BAR_WIDTH_PT = 3;
+const BAR_PITCH_PT = 6;
 
 interface LevelBarsProps {
   levels: readonly number[];
@@ -24,16 +24,18 @@ export function LevelBars({ levels, progress, height }: LevelBarsProps): ReactNo
   return (
     <View
       aria-hidden
-      onLayout={({ nativeEvent }) => setBarCount(Math.floor(nativeEvent.layout.width / BAR_PITCH))}
+      onLayout={({ nativeEvent }) =>
+        setBarCount(Math.floor(nativeEvent.layout.width / BAR_PITCH_PT))
+      }
       style={[styles.bars, { height }]}
     >
       {resampleLevels(levels, barCount).map((level, index) => (
         <View
           key={index}
           style={{
-            width: BAR_WIDTH,
+            width: BAR_WIDTH_PT,
             // Squaring spreads out the levels of speech, which are close together in decibels.
-            height: BAR_WIDTH + (level / MAX_LEVEL) ** 2 * (height - BAR_WIDTH),
+            height: BAR_WIDTH_PT + (level / MAX_LEVEL) ** 2 * (height - BAR_WIDTH_PT),
             borderRadius: radii.pill,
             backgroundColor: index < progress * barCount ? colors.primary : inactiveColor,
           }}

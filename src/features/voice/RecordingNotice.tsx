@@ -4,10 +4,10 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/Banner';
 import { PermissionBanner } from '@/features/media/PermissionBanner';
 
-import type { VoiceRecording } from './useVoiceRecording';
+import type { RecordingControls } from './useRecordingControls';
 
 /** Explains why a recording did not start, or is not stored. */
-export function RecordingNotice({ recording }: { recording: VoiceRecording }): ReactNode {
+export function RecordingNotice({ recording }: { recording: RecordingControls }): ReactNode {
   const { recorder, isMicrophoneDenied, hasStartFailed } = recording;
   const isUnstored = useStore(recorder.state, (state) => state.phase === 'unstored');
 

@@ -9,7 +9,7 @@ import { LevelBars } from './LevelBars';
 
 const ACCESSIBILITY_STEP_SEC = 5;
 // A drag seeks only after this horizontal distance, so that the screen can still scroll.
-const MIN_DRAG_DISTANCE = 6;
+const MIN_DRAG_DISTANCE_PT = 6;
 
 interface SeekBarProps {
   accessibilityLabel: string;
@@ -40,7 +40,7 @@ export function SeekBar({
   const gesture = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
-      .activeOffsetX([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
+      .activeOffsetX([-MIN_DRAG_DISTANCE_PT, MIN_DRAG_DISTANCE_PT])
       .onChange(seekToTouch),
     Gesture.Tap().runOnJS(true).onEnd(seekToTouch),
   );

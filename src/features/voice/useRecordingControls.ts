@@ -12,7 +12,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 import { RECORDING_OPTIONS, VoiceRecorder } from './VoiceRecorder';
 
-export interface VoiceRecording {
+export interface RecordingControls {
   recorder: VoiceRecorder;
   isRecording: boolean;
   /** Asks for the microphone first. */
@@ -22,7 +22,9 @@ export interface VoiceRecording {
 }
 
 /** `onRecorded` is read once, on the first render. */
-export function useVoiceRecording(onRecorded: (note: Attachment) => Promise<void>): VoiceRecording {
+export function useRecordingControls(
+  onRecorded: (note: Attachment) => Promise<void>,
+): RecordingControls {
   const navigation = useNavigation();
   const { mediaFiles } = useUserData();
   const permission = useMediaPermission('microphone');
