@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { Column } from './Flex';
 import { Hero } from './Hero';
+import { ProgressBar } from './ProgressBar';
 import { ThemedText } from './ThemedText';
 
 interface ProgressStateProps {
@@ -22,22 +23,15 @@ export function ProgressState({
   progress,
   caption,
 }: ProgressStateProps): ReactNode {
-  const styles = useStyles();
-  const percent = Math.round(progress * 100);
   return (
     <Column gap="sm" justify="center" style={styles.container}>
       <Hero title={title} message={message} />
-      <View
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar
+        progress={progress}
+        height={spacing.xs}
+        accessibilityLabel={title}
+        style={styles.bar}
+      />
       <ThemedText variant="small" color="textTertiary" align="center">
         {caption}
       </ThemedText>
@@ -45,18 +39,7 @@ export function ProgressState({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingBottom: spacing.xl },
-  track: {
-    marginTop: spacing.sm,
-    marginHorizontal: spacing.xl,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
-  bar: {
-    minWidth: spacing.xs,
-    height: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
-  },
-}));
+  bar: { marginTop: spacing.sm, marginHorizontal: spacing.xl },
+});

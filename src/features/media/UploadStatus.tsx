@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
 import { Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
+import { ProgressBar } from '@/components/ProgressBar';
 import { ThemedText } from '@/components/ThemedText';
 import { useUserData } from '@/features/sync/UserDataContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { createThemedStyles, radii } from '@/theme';
+import { spacing } from '@/theme';
 
 import { describeAttachments, type MediaRecord } from './attachments';
 import { useMediaRecords } from './useMediaRecords';
@@ -24,7 +25,6 @@ function describeRecords(records: MediaRecord[]): string {
 
 /** The state of the uploads of an entry or buried item. It shows nothing once all are done. */
 export function UploadStatus({ parentId }: { parentId: string }): ReactNode {
-  const styles = useStyles();
   const { uploads } = useUserData();
   const media = useMediaRecords(parentId);
   const activeUpload = useStore(uploads.activeUpload);
@@ -46,7 +46,7 @@ export function UploadStatus({ parentId }: { parentId: string }): ReactNode {
   const pending = media.filter((record) => record.syncState === 'pending');
   if (pending.length === 0) return null;
   const isUploading = pending.some((record) => record.data.id === activeUpload?.id);
-  const percent = Math.round((activeUpload?.progress ?? 0) * 100);
+
   return (
     <Row gap="xxs">
       <Icon name="upload-cloud" size={13} color="textTertiary" />
@@ -54,23 +54,15 @@ export function UploadStatus({ parentId }: { parentId: string }): ReactNode {
         {isUploading ? 'Backing up' : 'Waiting to back up'} {describeRecords(pending)}
       </ThemedText>
       {isUploading && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Backup progress"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}
-        >
-          <View style={[styles.fill, { width: `${percent}%` }]} />
-        </View>
+        <ProgressBar
+          progress={activeUpload?.progress ?? 0}
+          height={spacing.xxs}
+          accessibilityLabel="Backup progress"
+          style={styles.bar}
+        />
       )}
     </Row>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  track: { width: 72, height: 4, borderRadius: radii.pill, backgroundColor: colors.border },
-  fill: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.primary },
-}));
+const styles = StyleSheet.create({ bar: { width: 72 } });
