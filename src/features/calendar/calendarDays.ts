@@ -1,5 +1,6 @@
 import type { LocalRecord } from '@/features/sync/records';
 import { type LocalDate, sortNewestFirst } from '@/utils/dates';
+import { computeMean } from '@/utils/numbers';
 
 export type CalendarRecord = LocalRecord<'entry' | 'checkIn'>;
 
@@ -20,5 +21,5 @@ export function groupRecordsByDate(records: readonly CalendarRecord[]): RecordsB
 export function computeMeanMood(records: readonly CalendarRecord[]): number | null {
   const moods = records.flatMap((record) => (record.type === 'checkIn' ? record.data.mood : []));
   if (moods.length === 0) return null;
-  return Math.round(moods.reduce((sum, mood) => sum + mood) / moods.length);
+  return Math.round(computeMean(moods));
 }

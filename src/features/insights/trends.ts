@@ -1,5 +1,6 @@
 import { API_ENUMS } from '@/services/api';
 import { type LocalDate, toDayNumber } from '@/utils/dates';
+import { computeMean } from '@/utils/numbers';
 
 import { type JournalData, listReflectedEntries } from './periodData';
 
@@ -31,10 +32,6 @@ export interface Trend {
   earlierAverage: number;
   laterAverage: number;
   direction: TrendDirection;
-}
-
-function computeMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 function roundToTenth(value: number): number {

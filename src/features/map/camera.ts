@@ -1,3 +1,5 @@
+import { clampValue } from '@/utils/numbers';
+
 import { containsPoint, MAP_HEIGHT, MAP_WIDTH, type Point, type Region } from './world';
 
 /** `x` and `y` are the top left corner of the visible region. */
@@ -12,11 +14,6 @@ export const MAX_SCALE = 8;
 const OVERSCAN_RATIO = 0.5;
 /** Below `OVERSCAN_RATIO`, so that a new render starts before the margin is used up. */
 const MAX_DRIFT_RATIO = 0.3;
-
-function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 export function getVisibleRegion({ x, y, scale }: Camera): Region {
   'worklet';

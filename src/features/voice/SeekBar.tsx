@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { sizes } from '@/theme';
+import { clampValue } from '@/utils/numbers';
 
 import { formatDuration } from './formatDuration';
 import { LevelBars } from './LevelBars';
@@ -30,7 +31,7 @@ export function SeekBar({
   const [width, setWidth] = useState(1);
 
   function seekWithinNote(targetSec: number): void {
-    onSeek(Math.min(Math.max(targetSec, 0), durationSec));
+    onSeek(clampValue(targetSec, 0, durationSec));
   }
 
   function seekToTouch({ x }: { x: number }): void {

@@ -1,4 +1,5 @@
 import { API_LIMITS } from '@/services/api';
+import { clampValue } from '@/utils/numbers';
 
 export const MAX_LEVEL = API_LIMITS.Media.waveform.items.maximum;
 
@@ -10,7 +11,7 @@ const MIN_PEAK_LEVEL = 40;
 
 /** Maps a microphone reading in dBFS to a level from 0 to `MAX_LEVEL`. */
 export function toLevel(dbfs = SILENCE_DBFS): number {
-  return Math.round(Math.min(Math.max(1 - dbfs / SILENCE_DBFS, 0), 1) * MAX_LEVEL);
+  return Math.round(clampValue(1 - dbfs / SILENCE_DBFS, 0, 1) * MAX_LEVEL);
 }
 
 /** Stretches or averages `levels` to `count` values. */

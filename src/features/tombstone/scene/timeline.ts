@@ -1,3 +1,5 @@
+import { clampValue } from '@/utils/numbers';
+
 /** The start and the end of one step of an animation, in milliseconds. */
 export type Phase = readonly [startMs: number, endMs: number];
 
@@ -38,7 +40,7 @@ export const GROWTH_TIMELINE: Timeline = {
 /** 0 before `phase`, 1 after it, and linear in between. */
 export function getLinearProgress(elapsedMs: number, phase: Phase): number {
   'worklet';
-  return Math.min(Math.max((elapsedMs - phase[0]) / (phase[1] - phase[0]), 0), 1);
+  return clampValue((elapsedMs - phase[0]) / (phase[1] - phase[0]), 0, 1);
 }
 
 /** `getLinearProgress` with smoothstep easing. */
