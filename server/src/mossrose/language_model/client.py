@@ -7,6 +7,7 @@ import httpx
 import structlog
 from pydantic import ValidationError
 
+from mossrose.core.logs import log_outbound_failure
 from mossrose.language_model.errors import LanguageModelUnavailableError
 from mossrose.language_model.prompts import Prompt, ReplyT, UserFields, build_request_body
 from mossrose.language_model.schemas import Completion
@@ -51,18 +52,9 @@ class ChatCompletionsClient:
             completion = Completion.model_validate_json(response.raise_for_status().content)
             return prompt.reply_model.model_validate_json(completion.choices[0].message.content)
         except (TimeoutError, httpx.HTTPError, ValidationError) as error:
-            log_failure(error, schema_name=prompt.schema_name)
+            log_outbound_failure("language_model_failed", error, schema_name=prompt.schema_name)
             # The cause can quote the reply, which can quote user text.
             raise LanguageModelUnavailableError from None
 
     async def aclose(self) -> None:
         await self._http_client.aclose()
-
-
-def log_failure(error: Exception, *, schema_name: str) -> None:
-    logger.warning(
-        "language_model_failed",
-        schema_name=schema_name,
-        error_type=type(error).__name__,
-        status=error.response.status_code if isinstance(error, httpx.HTTPStatusError) else None,
-    )

@@ -10,6 +10,7 @@ import structlog
 from pydantic import AwareDatetime, ValidationError
 
 from mossrose.core.clock import get_current_time
+from mossrose.core.logs import log_outbound_failure
 from mossrose.core.schemas import ApiModel
 from mossrose.subscriptions.errors import InvalidProofError, StoreUnavailableError
 from mossrose.subscriptions.google_auth import AccessTokenCache, ServiceAccountKey
@@ -65,11 +66,8 @@ class PlayStoreVerifier:
                 client.headers["Authorization"] = f"Bearer {access_token}"
                 return await verify_purchase_token(client, proof)
         except (httpx.HTTPError, TimeoutError, ValidationError) as error:
-            # The error's message is not logged, because it can contain the purchase token.
-            status = (
-                error.response.status_code if isinstance(error, httpx.HTTPStatusError) else None
-            )
-            logger.warning("play_store_unavailable", error_type=type(error).__name__, status=status)
+            log_outbound_failure("play_store_unavailable", error)
+            # The cause can quote the purchase token.
             raise StoreUnavailableError from None
 
 

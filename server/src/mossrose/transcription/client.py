@@ -7,6 +7,7 @@ import httpx
 import structlog
 from pydantic import ValidationError
 
+from mossrose.core.logs import log_outbound_failure
 from mossrose.settings import Settings
 from mossrose.transcription.errors import TranscriptionUnavailableError
 from mossrose.transcription.schemas import SpeechServerReply
@@ -47,7 +48,7 @@ class SpeechServerClient:
                 )
             return SpeechServerReply.model_validate_json(response.raise_for_status().content).text
         except (TimeoutError, httpx.HTTPError, ValidationError) as error:
-            logger.warning("speech_server_failed", error_type=type(error).__name__)
+            log_outbound_failure("speech_server_failed", error)
             # The cause can quote the transcript.
             raise TranscriptionUnavailableError from None
 
