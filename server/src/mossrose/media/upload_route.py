@@ -25,7 +25,7 @@ MAX_CONCURRENT_LARGE_UPLOAD_COUNT = 1
 # Above the size of the app's own photos and voice notes, which therefore never wait.
 LARGE_UPLOAD_SIZE_BYTES = 3 * 1024 * 1024
 RETRY_AFTER_SEC = 1
-# Frees the slot of a connection that stalled. The app gives up after the same time.
+# Frees the slot of a connection that stalled. The app uses the same timeout.
 UPLOAD_TIMEOUT_SEC = 240
 
 # Starlette moves a file over this size to an unencrypted temporary file.
