@@ -58,7 +58,7 @@ async def connect_to_database(settings: Settings) -> asyncpg.Connection:
         return await asyncpg.connect(
             url.render_as_string(hide_password=False),
             timeout=CONNECT_TIMEOUT_SEC,
-            # Connections that stop responding would otherwise exhaust the pool for good.
+            # Connections that stop responding would otherwise exhaust the pool.
             command_timeout=timeout_sec,
             # The transaction of a lost connection would keep its user's row locked.
             server_settings={"idle_in_transaction_session_timeout": f"{timeout_sec}s"},

@@ -1,14 +1,17 @@
 """Route dependencies. All are async, because FastAPI runs a sync dependency in a thread."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from redis.asyncio import Redis
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mossrose.adapters import Adapters
+from mossrose.core.database import POOL_TIMEOUT_SEC
 from mossrose.core.resources import Resources
 from mossrose.settings import Settings
 
@@ -37,9 +40,17 @@ async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession
     """Wrap the route in one transaction, which rolls back if the route raises."""
     # A direct call, because FastAPI resolves a sub-dependency again for each of its dependents.
     resources = await get_resources(connection)
-    async with resources.session_factory() as session:
-        yield session
-        await session.commit()
+    try:
+        async with asyncio.timeout(POOL_TIMEOUT_SEC):
+            await resources.transaction_slots.acquire()
+    except TimeoutError as error:
+        raise PoolTimeoutError(f"No transaction slot within {POOL_TIMEOUT_SEC} s.") from error
+    try:
+        async with resources.session_factory() as session:
+            yield session
+            await session.commit()
+    finally:
+        resources.transaction_slots.release()
 
 
 SettingsDep = Annotated[Settings, Depends(get_settings)]

@@ -24,6 +24,8 @@ class Resources:
     settings: Settings
     adapters: Adapters
     session_factory: async_sessionmaker[AsyncSession]
+    # The pool lets new requests overtake waiting ones. This queue admits them in arrival order.
+    transaction_slots: asyncio.Semaphore
     redis: Redis
     key_ring: KeyRing
 
@@ -48,6 +50,7 @@ async def open_resources(settings: Settings, adapters: Adapters) -> AsyncIterato
             settings=settings,
             adapters=adapters,
             session_factory=async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False),
+            transaction_slots=asyncio.Semaphore(settings.database_pool_size),
             redis=redis,
             key_ring=key_ring,
         )
