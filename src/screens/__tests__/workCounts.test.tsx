@@ -13,7 +13,7 @@ async function listUpdatedViews(action: () => Promise<void>) {
   return listViews().filter(({ props }) => !previousProps.has(props));
 }
 
-test('a keystroke re-renders only the input and its counter', async () => {
+it('re-renders only the input and its counter on a keystroke', async () => {
   await renderApp({ records: ENTRIES });
   await openScreen('EntryEditor', {});
   await enterText('Entry text', 'a'.repeat(9000));
@@ -24,7 +24,7 @@ test('a keystroke re-renders only the input and its counter', async () => {
   expect(views[1]).toHaveTextContent('9,001 of 10,000');
 });
 
-test('a save writes one record', async () => {
+it('writes one record on a save', async () => {
   const { services } = await renderApp({ records: ENTRIES });
   await openScreen('EntryEditor', {});
   await enterText('Entry text', 'I slept through the night.');
@@ -36,7 +36,7 @@ test('a save writes one record', async () => {
   expect(new Set(keys.filter((key) => key.includes(':record:'))).size).toBe(1);
 });
 
-test('the Journal is mounted behind Home once the app is idle', async () => {
+it('mounts the Journal behind Home once the app is idle', async () => {
   jest.mocked(requestIdleCallback).mockClear();
   await renderApp({ records: ENTRIES });
 
@@ -50,7 +50,7 @@ test('the Journal is mounted behind Home once the app is idle', async () => {
   expect(screen.getAllByTestId('entry-card', { includeHiddenElements: true })).toHaveLength(2);
 });
 
-test('Home shows the strength while every request is pending', async () => {
+it('shows the strength on Home while every request is pending', async () => {
   const app = await renderApp({ records: ENTRIES });
   const httpAdapter = jest.fn(() => new Promise<never>(jest.fn()));
 
