@@ -2,8 +2,6 @@ import { type AxiosAdapter, AxiosError } from 'axios';
 
 import type { Services } from '@/services/Services';
 
-import { MemorySharing } from '../dev/standIns/MemorySharing';
-import { SocketStandIn } from '../dev/standIns/SocketStandIn';
 import type { ApiStandIn } from './api';
 import { FakeBilling } from './fakes/FakeBilling';
 import { FakeClock } from './fakes/FakeClock';
@@ -15,6 +13,8 @@ import { FakePhotos } from './fakes/FakePhotos';
 import { FakeScreenLock } from './fakes/FakeScreenLock';
 import { MemoryFiles } from './fakes/MemoryFiles';
 import { MemoryStorage } from './fakes/MemoryStorage';
+import { MemorySharing } from '../dev/standIns/MemorySharing';
+import { SocketStandIn } from '../dev/standIns/SocketStandIn';
 
 /** One phone, in memory, that talks to `api`. */
 export function createTestServices(api: ApiStandIn) {

@@ -35,7 +35,11 @@ export function SupportHeader({ topic }: { topic: SupportTopic }): ReactNode {
       >
         {title}
       </ThemedText>
-      <ThemedText color="textSecondary" align="center" maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}>
+      <ThemedText
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
+      >
         {message}
       </ThemedText>
     </>

@@ -21,14 +21,12 @@ jest.mock('expo-image-picker', () => ({
 const { DENIED, GRANTED, UNDETERMINED } = PermissionStatus;
 
 function mockStatus(permissionCall: () => Promise<PermissionResponse>, status: PermissionStatus) {
-  jest
-    .mocked(permissionCall)
-    .mockResolvedValueOnce({
-      status,
-      granted: status === GRANTED,
-      canAskAgain: true,
-      expires: 'never',
-    });
+  jest.mocked(permissionCall).mockResolvedValueOnce({
+    status,
+    granted: status === GRANTED,
+    canAskAgain: true,
+    expires: 'never',
+  });
 }
 
 describe.each([
