@@ -48,6 +48,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core idle, which doubles the time on two.
+  maxWorkers: '100%',
   // With an empty cache, the first test that renders the app also transforms React Native.
   testTimeout: 300_000,
 };
