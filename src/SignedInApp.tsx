@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { StorageGate } from '@/components/StorageGate';
 import { useServices } from '@/contexts/ServicesContext';
@@ -40,6 +40,12 @@ function BackgroundTasks(): null {
   return null;
 }
 
+/** Mounts the tasks in a second render, so that the first screen does not wait for their setup. */
+function DeferredBackgroundTasks(): ReactNode {
+  const isFirstScreenMounted = useDeferredValue(true, false);
+  return isFirstScreenMounted && <BackgroundTasks />;
+}
+
 export function SignedInApp({ userId }: { userId: string }): ReactNode {
   const services = useServices();
   const api = useApi();
@@ -52,7 +58,7 @@ export function SignedInApp({ userId }: { userId: string }): ReactNode {
               <AppLockProvider>
                 <StrengthProvider>
                   <RootNavigator />
-                  <BackgroundTasks />
+                  <DeferredBackgroundTasks />
                 </StrengthProvider>
               </AppLockProvider>
             </AppearanceProvider>

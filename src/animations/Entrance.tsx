@@ -17,12 +17,19 @@ const GROUP_DELAY_MS = 50;
 
 interface EntranceProps {
   groupIndex?: 0 | 1 | 2;
+  /** When false, the children are readable from the first frame and only rise. */
+  hasFade?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Fades its children in with a short rise. With reduced motion it only fades. */
-export function Entrance({ groupIndex = 0, style, children }: EntranceProps): ReactNode {
+export function Entrance({
+  groupIndex = 0,
+  hasFade = true,
+  style,
+  children,
+}: EntranceProps): ReactNode {
   const rise = useReducedMotion() ? 0 : RISE_PT;
   const progress = useSharedValue(0);
 
@@ -36,7 +43,7 @@ export function Entrance({ groupIndex = 0, style, children }: EntranceProps): Re
   }, [groupIndex, progress]);
 
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
+    opacity: hasFade ? progress.get() : 1,
     transform: [{ translateY: (1 - progress.get()) * rise }],
   }));
 

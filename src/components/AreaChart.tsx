@@ -1,6 +1,6 @@
 import { area, curveMonotoneX, line } from 'd3-shape';
 import { type ReactNode, useId, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { Column, Row } from './Flex';
@@ -33,7 +33,8 @@ export function AreaChart({
   accessibilityLabel,
 }: AreaChartProps): ReactNode {
   const gradientId = useId();
-  const [width, setWidth] = useState(0);
+  // Until `onLayout` reports the width, `viewBox` scales the chart, so the first frame includes it.
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const scaleX = (point: ChartPoint): number => 2 + point.x * (width - 2 - HALO_RADIUS_PT);
   const scaleY = (point: ChartPoint): number =>
     HALO_RADIUS_PT + (1 - point.y) * (height - 2 * HALO_RADIUS_PT);
@@ -45,7 +46,12 @@ export function AreaChart({
     <Column accessible role="img" aria-label={accessibilityLabel} gap="xxs">
       <View style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && lastPoint && (
-          <Svg width={width} height={height}>
+          <Svg
+            width="100%"
+            height={height}
+            viewBox={`0 0 ${width} ${height}`}
+            preserveAspectRatio="none"
+          >
             <Defs>
               <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
                 <Stop offset={0} stopColor={tint} stopOpacity={0.34} />

@@ -42,7 +42,8 @@ export function HomeScreen(): ReactNode {
       {isLoading ? (
         <RestoreProgress />
       ) : (
-        <Entrance style={{ gap: spacing.sm }}>
+        // A fade would start only after the launch's effects, and leave Home blank until then.
+        <Entrance hasFade={false} style={{ gap: spacing.sm }}>
           {hasActivity ? (
             <>
               <StrengthCard hasEntries={hasEntries} />

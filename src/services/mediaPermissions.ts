@@ -15,10 +15,20 @@ export interface MediaPermissions {
   requestPermission(name: MediaPermissionName): Promise<boolean>;
 }
 
+// With inline requires, the arrow functions keep three native modules out of the cold start.
 const PERMISSION_APIS = {
-  microphone: { get: getRecordingPermissionsAsync, request: requestRecordingPermissionsAsync },
-  camera: { get: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
-  photos: { get: getMediaLibraryPermissionsAsync, request: requestMediaLibraryPermissionsAsync },
+  microphone: {
+    get: () => getRecordingPermissionsAsync(),
+    request: () => requestRecordingPermissionsAsync(),
+  },
+  camera: {
+    get: () => Camera.getCameraPermissionsAsync(),
+    request: () => Camera.requestCameraPermissionsAsync(),
+  },
+  photos: {
+    get: () => getMediaLibraryPermissionsAsync(),
+    request: () => requestMediaLibraryPermissionsAsync(),
+  },
 };
 
 export const deviceMediaPermissions: MediaPermissions = {
