@@ -46,7 +46,7 @@ export function EntryCard({ entry, today, query = '' }: EntryCardProps): ReactNo
         </ThemedText>
       </Row>
       <HighlightedText {...excerpt} color="textSecondary" numberOfLines={3} />
-      {entry.isConflictCopy && (
+      {entry.conflictSource && (
         <ThemedText variant="caption" color="highlight">
           Edited on two phones. Both versions are kept.
         </ThemedText>

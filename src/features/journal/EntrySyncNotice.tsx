@@ -19,7 +19,7 @@ export function EntrySyncNotice({ entry }: { entry: LocalRecord<'entry'> }): Rea
       />
     );
   }
-  if (entry.isConflictCopy) {
+  if (entry.conflictSource) {
     return (
       <Banner
         icon="copy"

@@ -35,7 +35,7 @@ function buildEntryRecords(
     transcript: joinTranscripts(noteTranscripts),
     updatedAt: now.toISOString(),
   };
-  const revision = previous ? draft.baseRevision : null;
+  const revision = previous && id === draft.entryId ? draft.baseRevision : null;
   return [
     { ...toPendingRecord({ type: 'entry', data }, previous), revision },
     ...addedMedia
@@ -49,6 +49,20 @@ function buildEntryRecords(
   ];
 }
 
+/** The id to save `draft` under. A sync can split or delete its entry while the editor is open. */
+function resolveEntryId(records: RecordStore, { entryId, baseRevision }: DraftContent): string {
+  const uneditedCopy = records
+    .listRecords('entry')
+    .find(
+      ({ conflictSource, editVersion }) =>
+        conflictSource?.entryId === entryId &&
+        conflictSource.baseRevision === baseRevision &&
+        editVersion === 1,
+    );
+  if (uneditedCopy) return uneditedCopy.data.id;
+  return records.getRecord('deletion', entryId) ? randomUUID() : entryId;
+}
+
 /** Stores `draft` as an entry and returns the entry's id. It never waits for the network. */
 export async function saveEntry(
   { records, localData }: UserData,
@@ -57,8 +71,7 @@ export async function saveEntry(
 ): Promise<string> {
   let id = draft.entryId;
   await records.editRecords(() => {
-    // Another device may have deleted the entry while it was open here.
-    if (records.getRecord('deletion', id)) id = randomUUID();
+    id = resolveEntryId(records, draft);
     return buildEntryRecords(records, id, draft, clock);
   });
   // The entry is stored. A leftover draft would only reopen the same entry with the same text.

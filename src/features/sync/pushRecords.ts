@@ -92,7 +92,8 @@ function resolveConflict(records: RecordStore, remote: Change): Promise<void> {
       local.data.text !== remote.record.text
     ) {
       const data = { ...local.data, id: randomUUID() };
-      const copy = { ...toPendingRecord({ type: 'entry', data }, undefined), isConflictCopy: true };
+      const conflictSource = { entryId: local.data.id, baseRevision: local.revision };
+      const copy = { ...toPendingRecord({ type: 'entry', data }, undefined), conflictSource };
       // Media that was added in this version moves with it. Uploaded media stays with the original.
       const movedMedia = selectUnsentMedia(records.listRecords('media'), local.data.id).map(
         (media) => ({ ...media, data: { ...media.data, entryId: data.id } }),

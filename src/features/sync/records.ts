@@ -18,8 +18,8 @@ interface SyncFields {
   revision: number | null;
   /** Counts this phone's edits of the record, so that the server can ignore a repeated request. */
   editVersion: number;
-  /** Set on an entry that was split from another one, which two phones had edited. */
-  isConflictCopy?: boolean;
+  /** Set on a conflict copy: the entry that two phones edited, and this version's base revision. */
+  conflictSource?: { entryId: string; baseRevision: number | null };
   /** Set on media that this phone captured. Only that phone transcribes a voice note. */
   isCapturedLocally?: boolean;
   /** The API's error code for a `rejected` upload, if the API responded. */

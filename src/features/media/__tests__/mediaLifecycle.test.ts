@@ -107,7 +107,7 @@ it('moves only unsent media to a conflict copy', async () => {
 
   await syncDevice(device);
 
-  const copy = device.records.listRecords('entry').find((entry) => entry.isConflictCopy)!;
+  const copy = device.records.listRecords('entry').find((entry) => entry.conflictSource)!;
   expect(device.records.listRecords('media')).toMatchObject([
     { data: { id: uploadedPhoto.id, entryId } },
     { data: { id: newPhoto.id, entryId: copy.data.id }, syncState: 'synced' },

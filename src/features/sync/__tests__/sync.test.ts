@@ -1,4 +1,5 @@
 import { DRAFTS } from '@/features/journal/drafts';
+import { saveEntry } from '@/features/journal/entries';
 import { StandInError } from '@test/api';
 import { openDevice, type TestDevice } from '@test/openDevice';
 import { buildEntry, writeFromOtherDevice } from '@test/records';
@@ -150,6 +151,20 @@ describe('conflicts', () => {
 
     expect(listLocalTexts(device)).toEqual(['local', 'remote']);
     expect(listServerTexts(device)).toEqual(['local', 'remote']);
+  });
+
+  it('saves an open editor into the copy that a conflict made of its text', async () => {
+    const { device, id } = await openOfflineDevice();
+    await device.records.saveRecord(buildEntry({ id, text: 'local' }));
+    const baseRevision = device.records.getRecord('entry', id)!.revision;
+    writeFromOtherDevice(device.api, buildEntry({ id, text: 'remote' }));
+    await reconnectDevice(device);
+
+    const draft = { entryId: id, text: 'local, continued', tags: [], baseRevision };
+    await saveEntry(device, draft, device.services.clock);
+    await device.syncEngine.requestSync();
+
+    expect(listServerTexts(device)).toEqual(['local, continued', 'remote']);
   });
 
   it('lets the last write win when only the tags differ', async () => {
