@@ -10,6 +10,7 @@ import {
 } from './support/fixtures';
 import { openNewestEntry, startEntry } from './support/journal';
 import {
+  pressShutter,
   choosePhotos,
   exhaustUploadRetries,
   recordNote,
@@ -80,7 +81,7 @@ test('a photo from the camera is uploaded', async ({ page, account }) => {
   await startEntry(page, '');
 
   await pressControl(page, 'Take a photo');
-  await pressControl(page, 'Take the photo');
+  await pressShutter(page);
   await pressControl(page, 'Use photo');
   await pressControl(page, 'Save');
 

@@ -11,7 +11,13 @@ import {
   updateDevSettings,
 } from '../support/fixtures';
 import { startEntry } from '../support/journal';
-import { choosePhotos, exhaustUploadRetries, recordNote, startRecording } from '../support/media';
+import {
+  pressShutter,
+  choosePhotos,
+  exhaustUploadRetries,
+  recordNote,
+  startRecording,
+} from '../support/media';
 
 const SAMPLE_IMAGES = ['rose-sprig', 'stone-5-light', 'rose-red', 'stone-3-dark'];
 
@@ -83,7 +89,7 @@ test('camera', async ({ page }) => {
   await pressControl(page, 'Take a photo');
   await page.waitForFunction(() => document.querySelector('video')?.currentTime);
   await captureScreen(page, 'camera');
-  await pressControl(page, 'Take the photo');
+  await pressShutter(page);
   await captureScreen(page, 'camera-review');
 });
 

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { expect, listServerChanges, pressControl, type TestAccount } from './fixtures';
 
+const HAVE_ENOUGH_DATA = 4;
+
 /** Records from Chromium's microphone, which plays the speech fixture in a loop. */
 export async function startRecording(page: Page, minDurationSec: number) {
   await page.context().grantPermissions(['microphone']);
@@ -45,4 +47,10 @@ export async function exhaustUploadRetries(page: Page) {
     await page.clock.fastForward(4000);
     await expect(page.getByText(/We couldn’t back up/)).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [50] });
+}
+
+/** In a browser, expo-camera reports that it is ready before the first frame arrives. */
+export async function pressShutter(page: Page) {
+  await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
+  await pressControl(page, 'Take the photo');
 }
