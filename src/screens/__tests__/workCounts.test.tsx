@@ -13,7 +13,11 @@ async function listUpdatedViews(action: () => Promise<void>) {
   return listViews().filter(({ props }) => !previousProps.has(props));
 }
 
+afterEach(() => jest.useRealTimers());
+
 it('re-renders only the input and its counter on a keystroke', async () => {
+  // The navigator's transition and the autosave run on timers, which could fire during the count.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   await renderApp({ records: ENTRIES });
   await openScreen('EntryEditor', {});
   await enterText('Entry text', 'a'.repeat(9000));
