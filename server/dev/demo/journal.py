@@ -9,6 +9,7 @@ from uuid import UUID, uuid4
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.demo.accounts import DemoAccounts
+from mossrose.accounts.tokens import build_claims
 from mossrose.buried_items.schemas import BuriedItem, BuriedItemWrite
 from mossrose.check_ins.schemas import CheckIn, CheckInWrite
 from mossrose.core.clock import get_current_time
@@ -44,11 +45,11 @@ def build_write_fields(item: dict[str, Any]) -> dict[str, Any]:
 
 async def load_journal(session: AsyncSession, accounts: DemoAccounts) -> None:
     journal = tomllib.loads(JOURNAL_PATH.read_text(encoding="utf-8"))
-    user_id = accounts.subscriber.id
+    claims = build_claims(accounts.subscriber)
     for section, (schema, write_schema) in SCHEMAS_BY_SECTION.items():
         for item in journal[section]:
             write = write_schema.model_validate(build_write_fields(item))
-            await put_record(session, schema, user_id=user_id, record_id=uuid4(), write=write)
+            await put_record(session, schema, claims=claims, record_id=uuid4(), write=write)
     # An account has one plan, whose record_id is the user_id.
     plan = NoContactPlanWrite.model_validate(build_write_fields(journal["no_contact_plan"]))
-    await put_record(session, NoContactPlan, user_id=user_id, record_id=user_id, write=plan)
+    await put_record(session, NoContactPlan, claims=claims, record_id=claims.user_id, write=plan)

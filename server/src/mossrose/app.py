@@ -5,12 +5,14 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+import structlog
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
 from mossrose.adapters import Adapters, create_adapters
 from mossrose.core.body_limit import BodyLimitMiddleware
+from mossrose.core.cache_control import NoStoreMiddleware
 from mossrose.core.discovery import import_feature_modules
 from mossrose.core.error_handling import register_error_handler
 from mossrose.core.logs import RequestLogMiddleware
@@ -31,6 +33,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         lifespan=lifespan,
         docs_url=None,
         redoc_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         webhooks=realtime_webhooks,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: to_camel(route.name),
@@ -39,6 +42,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         app.include_router(module.router)
     register_error_handler(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app
 
@@ -57,6 +61,7 @@ def create_production_app() -> FastAPI:
     """The factory that each uvicorn worker process calls."""
     settings = initialize_process()
     app = create_app(settings, create_adapters(settings))
+    structlog.configure(cache_logger_on_first_use=True)
     # Later collections skip the imported modules, and most request objects are freed before one.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)

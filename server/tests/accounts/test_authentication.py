@@ -66,3 +66,11 @@ async def test_ai_route_requires_consent(app, user, has_consent, expected):
     await user.client.patch("/me", json={"hasAiConsent": has_consent})
 
     assert get_error(await user.client.get("/ai")) == expected
+
+
+async def test_token_that_was_accepted_before_still_expires(user, time_machine):
+    (await user.client.get("/me")).raise_for_status()
+
+    time_machine.move_to(get_current_time() + timedelta(days=31))
+
+    assert get_error(await user.client.get("/me")) == (401, "invalid_token")

@@ -4,7 +4,7 @@ import pytest
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mossrose.core.database import create_database_engine
-from mossrose.sync.storage import allocate_revision
+from mossrose.sync.revisions import allocate_revision
 from tests.support.clients import create_client
 from tests.support.records import create_entry, list_records
 from tests.support.writers import list_stored_texts, write_continuously
@@ -53,7 +53,7 @@ async def test_acknowledged_writes_survive_stalled_connections(user, device_clie
 async def test_transaction_of_an_unresponsive_process_releases_its_lock(user, settings):
     engine = create_database_engine(settings.model_copy(update={"database_timeout_sec": 1}))
     idle_session = AsyncSession(engine)
-    await allocate_revision(idle_session, user_id=user.id)
+    await allocate_revision(idle_session, user_id=user.id, size_bytes=0)
 
     entry = await create_entry(user)
 

@@ -4,7 +4,7 @@ import json
 
 from mossrose.app import create_api
 from mossrose.realtime.broadcaster import CloseCode
-from tests.support.clients import get_error
+from tests.support.clients import get_error, update_user
 from tests.support.realtime import open_socket, serve_app, wait_for_close_code
 from tests.support.records import list_records
 from tests.support.routes import build_request, create_entitled_user, list_routes
@@ -110,6 +110,20 @@ async def test_private_routes_require_a_token(client, owned_ids):
     responses = await send_requests(client, PRIVATE_ROUTES, owned_ids)
 
     assert get_errors(responses) == dict.fromkeys(PRIVATE_ROUTES, (401, "invalid_token"))
+
+
+async def test_private_routes_refuse_a_revoked_token(owner, owned_ids, resources):
+    await update_user(resources, owner, token_version=1)
+
+    responses = await send_requests(owner.client, PRIVATE_ROUTES, owned_ids)
+
+    assert get_errors(responses) == dict.fromkeys(PRIVATE_ROUTES, (401, "invalid_token"))
+
+
+async def test_private_responses_forbid_caching(owner, owned_ids):
+    responses = await send_requests(owner.client, PRIVATE_ROUTES, owned_ids)
+
+    assert {response.headers["Cache-Control"] for response in responses.values()} == {"no-store"}
 
 
 async def test_socket_requires_a_token(app):

@@ -4,7 +4,9 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
+from mossrose.accounts.tokens import decode_token
 from mossrose.core.schemas import MAX_SAFE_INTEGER
+from mossrose.encryption.key_ring import DecryptionError
 from mossrose.entries.schemas import Entry, EntryWrite
 from mossrose.sync import service
 from mossrose.sync.change_schemas import ChangePage
@@ -88,8 +90,9 @@ async def test_edit_appears_after_the_cursor(user):
 
 async def test_cursor_does_not_skip_a_write_that_commits_late(user, resources):
     write = EntryWrite.model_validate(build_write("/entries", text="First"))
+    claims = decode_token(resources.settings, user.token)
     async with resources.session_factory.begin() as session:
-        await service.put_record(session, Entry, user_id=user.id, record_id=uuid4(), write=write)
+        await service.put_record(session, Entry, claims=claims, record_id=uuid4(), write=write)
         second_write = asyncio.create_task(create_entry(user, text="Second"))
         while not second_write.done():
             if await has_blocked_transaction(resources):
@@ -139,3 +142,27 @@ async def test_restoring_one_backup_twice_reuses_no_revision(user, resources):
     await start_new_epoch(resources)
 
     assert lost_entry["revision"] < (await create_entry(user))["revision"] < MAX_SAFE_INTEGER
+
+
+async def execute_for_record(resources, statement, record):
+    async with resources.session_factory.begin() as session:
+        await session.exec(text(statement), params={"id": record["id"]})
+
+
+async def test_corrupt_record_does_not_hide_later_records(user, entry, resources):
+    later_entry = await create_entry(user)
+
+    await execute_for_record(
+        resources, "UPDATE records SET document = document || 'x' WHERE id = :id", entry
+    )
+
+    assert await list_records(user) == [later_entry]
+
+
+async def test_record_under_an_unknown_key_is_not_skipped(user, entry, resources):
+    await execute_for_record(
+        resources, "UPDATE records SET document = 'x' || document WHERE id = :id", entry
+    )
+
+    with pytest.raises(DecryptionError):
+        await user.client.get("/changes")

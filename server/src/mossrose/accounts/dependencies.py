@@ -2,43 +2,45 @@
 
 from typing import Annotated
 
-from fastapi import Depends, params
+from fastapi import Depends, Request, params
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from mossrose.accounts.errors import AiConsentRequiredError, InvalidTokenError
 from mossrose.accounts.models import User
-from mossrose.accounts.service import authenticate_token
-from mossrose.core.dependencies import ResourcesDep, SessionDep
+from mossrose.accounts.service import authenticate_claims
+from mossrose.accounts.tokens import TokenClaims, decode_token
+from mossrose.core.dependencies import ResourcesDep, SessionDep, get_resources
 from mossrose.core.rate_limits import RateLimit, enforce_rate_limit
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
 
-async def get_bearer_token(
+async def get_token_claims(
+    request: Request,
     authorization: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> str:
+) -> TokenClaims:
     if authorization is None:
         raise InvalidTokenError
-    return authorization.credentials
+    resources = await get_resources(request)
+    return decode_token(resources.settings, authorization.credentials)
 
 
-BearerToken = Annotated[str, Depends(get_bearer_token)]
+# The token may be revoked. Pass the claims to `authenticate_claims` or `put_record`, which check.
+BearerClaims = Annotated[TokenClaims, Depends(get_token_claims)]
 
 
-async def get_current_user(
-    token: BearerToken, resources: ResourcesDep, session: SessionDep
-) -> User:
+async def get_current_user(claims: BearerClaims, session: SessionDep) -> User:
     """Load the caller in the request's transaction, which saves changes to its attributes."""
-    return await authenticate_token(session, settings=resources.settings, token=token)
+    return await authenticate_claims(session, claims=claims)
 
 
-async def get_detached_user(token: BearerToken, resources: ResourcesDep) -> User:
+async def get_detached_user(claims: BearerClaims, resources: ResourcesDep) -> User:
     """Load a read-only copy of the caller and release the database connection.
 
     For routes that make an outbound call, transfer a file or hold a socket.
     """
-    async with resources.session_factory() as session:
-        return await authenticate_token(session, settings=resources.settings, token=token)
+    async with resources.read_session_factory() as session:
+        return await authenticate_claims(session, claims=claims)
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]

@@ -27,6 +27,8 @@ class User(TableModel, table=True):
     # The last revision allocated to a write, and the epoch that a change cursor must carry.
     revision: int = Field(default=0, sa_type=BigInteger)
     sync_epoch: UUID = Field(default_factory=uuid4)
+    # The size of the user's records at the last count, plus the size of every write since.
+    estimated_record_bytes: int = Field(default=0, sa_type=BigInteger)
 
     birth_year: int
     time_zone: str

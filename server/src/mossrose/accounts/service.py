@@ -12,13 +12,15 @@ from mossrose.accounts.errors import (
     UnknownCredentialError,
 )
 from mossrose.accounts.models import User
-from mossrose.accounts.tokens import decode_token
+from mossrose.accounts.tokens import TokenClaims
 from mossrose.core.clock import get_local_date
-from mossrose.settings import Settings
 
 MIN_AGE_YEARS = 18
+
+IS_ACTIVE_USER = (col(User.id) == bindparam("user_id")) & col(User.deleted_at).is_(None)
+IS_TOKEN_CURRENT = col(User.token_version) == bindparam("claimed_version")
 # Built once, because every request runs it and `session.get` builds a statement per call.
-USER_QUERY = select(User).where(col(User.id) == bindparam("user_id"))
+USER_QUERY = select(User).where(IS_ACTIVE_USER, IS_TOKEN_CURRENT)
 
 
 async def ensure_account(
@@ -54,9 +56,9 @@ async def replace_credential(session: AsyncSession, *, user: User, credential: s
         raise InvalidTokenError
 
 
-async def authenticate_token(session: AsyncSession, *, settings: Settings, token: str) -> User:
-    claims = decode_token(settings, token)
-    user = await session.scalar(USER_QUERY, {"user_id": claims.user_id})
-    if user is None or user.deleted_at is not None or user.token_version != claims.token_version:
+async def authenticate_claims(session: AsyncSession, *, claims: TokenClaims) -> User:
+    parameters = {"user_id": claims.user_id, "claimed_version": claims.token_version}
+    user = await session.scalar(USER_QUERY, parameters)
+    if user is None:
         raise InvalidTokenError
     return user

@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from mossrose.accounts.dependencies import CurrentUser
+from mossrose.accounts.dependencies import BearerClaims, CurrentUser
 from mossrose.buried_items.schemas import BuriedItem, BuriedItemWrite
 from mossrose.core.dependencies import SessionDep
 from mossrose.media.dependencies import FILE_CLEANUP
@@ -15,9 +15,9 @@ router = APIRouter(prefix="/buried-items", tags=["buried-items"])
 
 @router.put("/{id}", responses=PUT_RECORD_RESPONSES)
 async def put_buried_item(
-    record_id: RecordId, body: BuriedItemWrite, user: CurrentUser, session: SessionDep
+    record_id: RecordId, body: BuriedItemWrite, claims: BearerClaims, session: SessionDep
 ) -> BuriedItem:
-    return await put_record(session, BuriedItem, user_id=user.id, record_id=record_id, write=body)
+    return await put_record(session, BuriedItem, claims=claims, record_id=record_id, write=body)
 
 
 @router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT, dependencies=[FILE_CLEANUP])

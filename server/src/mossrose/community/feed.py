@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import Executable, Uuid, bindparam, exists, func, literal_column, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -17,8 +18,10 @@ from mossrose.community.pagination import (
     parse_cursor,
 )
 from mossrose.community.schemas import CarePhraseCount, FeedPage, FeedStory, OwnStory, OwnStoryPage
+from mossrose.core.database import execute_statement
 
 MAX_REFRESHED_STORY_COUNT = 200
+FEED_STORIES = TypeAdapter(list[FeedStory])
 
 USER_ID = bindparam("user_id", type_=Uuid())
 
@@ -75,10 +78,10 @@ OWN_STORIES_QUERY = STORY_PAGE_QUERY.add_columns(col(Story.state)).where(
 async def list_feed_stories(
     session: AsyncSession, query: Executable, *, user_id: UUID, cursor: str | None
 ) -> list[FeedStory]:
-    connection = await session.connection()
-    rows = await connection.execute(query, {"user_id": user_id, **parse_cursor(cursor)})
+    rows = await execute_statement(session, query, {"user_id": user_id, **parse_cursor(cursor)})
     field_names = list(rows.keys())
-    return [FeedStory(**dict(zip(field_names, row, strict=True))) for row in rows.all()]
+    stories = [dict(zip(field_names, row, strict=True)) for row in rows.all()]
+    return FEED_STORIES.validate_python(stories)
 
 
 async def get_feed_page(session: AsyncSession, *, user_id: UUID, cursor: str | None) -> FeedPage:
@@ -99,15 +102,17 @@ async def refresh_first_page(session: AsyncSession, *, user_id: UUID, end_cursor
 async def get_own_story_page(
     session: AsyncSession, *, user_id: UUID, cursor: str | None
 ) -> OwnStoryPage:
-    connection = await session.connection()
-    rows = await connection.execute(OWN_STORIES_QUERY, {"user_id": user_id, **parse_cursor(cursor)})
+    rows = await execute_statement(
+        session, OWN_STORIES_QUERY, {"user_id": user_id, **parse_cursor(cursor)}
+    )
     stories = [OwnStory(**row, care_phrase_counts=[]) for row in rows.mappings()]
     stories_by_id = {story.id: story for story in stories}
-    care_rows = await connection.execute(
+    care_rows = await execute_statement(
+        session,
         select(col(CareMessage.story_id), col(CareMessage.phrase_id), func.count())
         .where(col(CareMessage.story_id).in_(stories_by_id))
         .group_by(col(CareMessage.story_id), col(CareMessage.phrase_id))
-        .order_by(func.count().desc(), col(CareMessage.phrase_id))
+        .order_by(func.count().desc(), col(CareMessage.phrase_id)),
     )
     for story_id, phrase_id, count in care_rows:
         phrase_count = CarePhraseCount(phrase_id=CarePhraseId(phrase_id), count=count)

@@ -1,12 +1,24 @@
 """The PostgreSQL engine and the base of all tables."""
 
+from collections.abc import Mapping
 from enum import StrEnum
+from typing import Any
 
 import asyncpg
-from sqlalchemy import URL, Enum, ExceptionContext, MetaData, event, make_url
+from sqlalchemy import (
+    URL,
+    CursorResult,
+    Enum,
+    ExceptionContext,
+    Executable,
+    MetaData,
+    event,
+    make_url,
+)
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import SQLModel
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mossrose.core.discovery import import_feature_modules
 from mossrose.settings import Settings
@@ -44,6 +56,14 @@ def create_enum_type(enum_class: type[StrEnum]) -> Enum:
         length=MAX_ENUM_VALUE_LENGTH,
         values_callable=lambda members: [member.value for member in members],
     )
+
+
+async def execute_statement(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object] | None = None
+) -> CursorResult[*tuple[Any, ...]]:
+    """Return plain rows. This skips the ORM's identity map and flush, and is faster."""
+    connection = await session.connection()
+    return await connection.execute(statement, parameters)
 
 
 def build_driver_url(database_url: str) -> URL:

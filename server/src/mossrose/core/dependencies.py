@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from redis.asyncio import Redis
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -36,19 +36,23 @@ async def get_redis(resources: ResourcesDep) -> Redis:
     return resources.redis
 
 
-async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    """Wrap the route in one transaction, which rolls back if the route raises."""
+async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Wrap the route in one transaction, which rolls back if it raises. A GET route only reads."""
     # A direct call, because FastAPI resolves a sub-dependency again for each of its dependents.
-    resources = await get_resources(connection)
+    resources = await get_resources(request)
     try:
         async with asyncio.timeout(POOL_TIMEOUT_SEC):
             await resources.transaction_slots.acquire()
     except TimeoutError as error:
         raise PoolTimeoutError(f"No transaction slot within {POOL_TIMEOUT_SEC} s.") from error
     try:
-        async with resources.session_factory() as session:
-            yield session
-            await session.commit()
+        if request.method == "GET":
+            async with resources.read_session_factory() as session:
+                yield session
+        else:
+            async with resources.session_factory() as session:
+                yield session
+                await session.commit()
     finally:
         resources.transaction_slots.release()
 

@@ -24,6 +24,9 @@ class Resources:
     settings: Settings
     adapters: Adapters
     session_factory: async_sessionmaker[AsyncSession]
+    # Without a transaction, which saves two round trips. At READ COMMITTED each statement has its
+    # own snapshot in either case.
+    read_session_factory: async_sessionmaker[AsyncSession]
     # The pool lets new requests overtake waiting ones. This queue admits them in arrival order.
     transaction_slots: asyncio.Semaphore
     redis: Redis
@@ -50,6 +53,9 @@ async def open_resources(settings: Settings, adapters: Adapters) -> AsyncIterato
             settings=settings,
             adapters=adapters,
             session_factory=async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False),
+            read_session_factory=async_sessionmaker(
+                engine.execution_options(isolation_level="AUTOCOMMIT"), class_=AsyncSession
+            ),
             transaction_slots=asyncio.Semaphore(settings.database_pool_size),
             redis=redis,
             key_ring=key_ring,

@@ -18,6 +18,10 @@ class DecryptionError(Exception):
     """The ciphertext is corrupt, or its key is not in the key ring."""
 
 
+class CorruptCiphertextError(DecryptionError):
+    """The key is in the key ring, so no configuration makes the ciphertext readable."""
+
+
 def compute_key_id(key: bytes) -> bytes:
     return hashlib.sha256(key).digest()[:KEY_ID_SIZE_BYTES]
 
@@ -42,7 +46,7 @@ class KeyRing:
         try:
             return self._ciphers[key_id].decrypt(nonce, ciphertext[HEADER_SIZE_BYTES:], None)
         except (InvalidTag, ValueError) as error:
-            raise DecryptionError("The ciphertext failed authentication.") from error
+            raise CorruptCiphertextError("The ciphertext failed authentication.") from error
 
     def uses_active_key(self, ciphertext: bytes) -> bool:
         return ciphertext.startswith(self.active_key_id)

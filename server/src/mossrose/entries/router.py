@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from mossrose.accounts.dependencies import CurrentUser
+from mossrose.accounts.dependencies import BearerClaims, CurrentUser
 from mossrose.core.dependencies import SessionDep
 from mossrose.entries.schemas import Entry, EntryWrite
 from mossrose.media.dependencies import FILE_CLEANUP
@@ -15,9 +15,9 @@ router = APIRouter(prefix="/entries", tags=["entries"])
 
 @router.put("/{id}", responses=PUT_RECORD_RESPONSES)
 async def put_entry(
-    record_id: RecordId, body: EntryWrite, user: CurrentUser, session: SessionDep
+    record_id: RecordId, body: EntryWrite, claims: BearerClaims, session: SessionDep
 ) -> Entry:
-    return await put_record(session, Entry, user_id=user.id, record_id=record_id, write=body)
+    return await put_record(session, Entry, claims=claims, record_id=record_id, write=body)
 
 
 @router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT, dependencies=[FILE_CLEANUP])

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 
 from mossrose.accounts.dependencies import CurrentUser
 from mossrose.core.dependencies import SessionDep
@@ -9,9 +9,6 @@ router = APIRouter(tags=["accounts"])
 
 
 @router.get("/me/export")
-async def export_account(
-    user: CurrentUser, session: SessionDep, response: Response
-) -> AccountExport:
+async def export_account(user: CurrentUser, session: SessionDep) -> AccountExport:
     """Return all of the caller's data except the records, which `GET /changes` returns."""
-    response.headers["Cache-Control"] = "no-store"
     return await build_account_export(session, user=user)

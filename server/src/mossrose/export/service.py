@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mossrose.accounts.models import User
 from mossrose.community.models import AuthorBlock, CareMessage, Report, Rose, Story
-from mossrose.core.database import TableModel
+from mossrose.core.database import TableModel, execute_statement
 from mossrose.export.schemas import AccountExport, ExportedProfile, ExportedStory
 from mossrose.feedback.models import Feedback
 from mossrose.heart_map.models import MapHeart
@@ -57,12 +57,13 @@ async def build_account_export(session: AsyncSession, *, user: User) -> AccountE
     stories = await session.exec(
         select(Story).filter_by(author_id=user.id).order_by(col(Story.created_at))
     )
-    connection = await session.connection()
     return AccountExport(
         profile=ExportedProfile.model_validate(user),
         stories=[ExportedStory.model_validate(story) for story in stories],
         activity={
-            section_name: [dict(row) for row in (await connection.execute(query)).mappings()]
+            section_name: [
+                dict(row) for row in (await execute_statement(session, query)).mappings()
+            ]
             for section_name, query in build_activity_queries(user.id).items()
         },
     )

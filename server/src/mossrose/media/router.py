@@ -13,7 +13,7 @@ from mossrose.media.upload_route import MAX_UPLOAD_BODY_SIZE_BYTES, UploadRoute
 from mossrose.sync.dependencies import MarkerDate, RecordId
 from mossrose.sync.service import delete_record
 
-PRIVATE_FILE_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+PRIVATE_FILE_HEADERS = {"X-Content-Type-Options": "nosniff"}
 
 router = APIRouter(prefix="/media", tags=["media"], route_class=UploadRoute)
 

@@ -10,7 +10,7 @@ from fastapi import Request, Response
 from fastapi.routing import APIRoute
 from starlette.formparsers import MultiPartParser
 
-from mossrose.accounts.dependencies import bearer_scheme, get_bearer_token, get_detached_user
+from mossrose.accounts.dependencies import bearer_scheme, get_detached_user, get_token_claims
 from mossrose.core.dependencies import get_resources
 from mossrose.core.errors import RateLimitedError
 from mossrose.media.errors import UploadTimeoutError
@@ -63,8 +63,8 @@ class UploadRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def handle_upload(request: Request) -> Response:
-            token = await get_bearer_token(await bearer_scheme(request))
-            user = await get_detached_user(token, await get_resources(request))
+            claims = await get_token_claims(request, await bearer_scheme(request))
+            user = await get_detached_user(claims, await get_resources(request))
             try:
                 with reserve_upload_slot(user.id):
                     async with asyncio.timeout(UPLOAD_TIMEOUT_SEC), queue_large_upload(request):

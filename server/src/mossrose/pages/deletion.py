@@ -34,15 +34,13 @@ async def submit_deletion_form(
     is_confirmed: Annotated[bool, Form()] = False,
 ) -> HTMLResponse:
     def render_error(status: HTTPStatus, message: str) -> HTMLResponse:
-        response = render_page(
+        return render_page(
             resources.settings,
             "deletion.html",
             status=status,
             error_message=message,
             recovery_key=recovery_key,
         )
-        response.headers["Cache-Control"] = "no-store"
-        return response
 
     if not is_confirmed:
         return render_error(HTTPStatus.UNPROCESSABLE_ENTITY, "Please tick the box to confirm.")

@@ -34,7 +34,7 @@ async def monitor_token(resources: Resources, token: str) -> None:
     while True:
         lifetime = decode_token(resources.settings, token).expires_at - get_current_time()
         await asyncio.sleep(min(lifetime.total_seconds(), REVOCATION_CHECK_INTERVAL_SEC))
-        await get_detached_user(token, resources)
+        await get_detached_user(decode_token(resources.settings, token), resources)
 
 
 async def monitor_client(websocket: WebSocket, subscriber: Subscriber) -> None:
@@ -54,7 +54,7 @@ async def serve_socket(websocket: WebSocket, broadcaster: Broadcaster) -> CloseC
     resources = broadcaster.resources
     try:
         token = await receive_token(websocket)
-        user = await get_detached_user(token, resources)
+        user = await get_detached_user(decode_token(resources.settings, token), resources)
         async with asyncio.timeout(SUBSCRIPTION_TIMEOUT_SEC):
             await broadcaster.is_listening.wait()
         with broadcaster.add_subscriber(user.id) as subscriber:

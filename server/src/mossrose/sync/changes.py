@@ -2,25 +2,33 @@
 
 from uuid import UUID
 
+import structlog
 from pydantic_core import to_json
-from sqlalchemy import bindparam
+from sqlalchemy import LargeBinary, bindparam, type_coerce
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mossrose.accounts.models import User
+from mossrose.core.database import execute_statement
 from mossrose.core.pagination import decode_cursor, encode_cursor
 from mossrose.core.schemas import ApiModel
+from mossrose.encryption.columns import EncryptedType
+from mossrose.encryption.key_ring import CorruptCiphertextError
+from mossrose.sync.change_schemas import ChangePage
 from mossrose.sync.errors import SyncEpochChangedError
 from mossrose.sync.models import RecordRow
 from mossrose.sync.schemas import SequenceNumber
 
+CIPHERTEXT = type_coerce(RecordRow.document, LargeBinary)
 CHANGES_QUERY = (
-    select(RecordRow.revision, RecordRow.record_type, RecordRow.is_deleted, RecordRow.document)
+    select(RecordRow.revision, RecordRow.record_type, RecordRow.is_deleted, CIPHERTEXT)
     .where(col(RecordRow.user_id) == bindparam("user_id"))
     .where(col(RecordRow.revision) > bindparam("revision"))
     .order_by(col(RecordRow.revision))
     .limit(bindparam("limit"))
 )
+
+logger = structlog.get_logger()
 
 
 class ChangeCursor(ApiModel):
@@ -37,26 +45,34 @@ def get_cursor_revision(user: User, cursor: str | None) -> int:
     return position.revision
 
 
+def serialize_change(change_type: str, ciphertext: bytes) -> bytes:
+    """Embed the stored JSON without parsing it. It was validated when it was written."""
+    document = EncryptedType.key_ring.decrypt_bytes(ciphertext)
+    return b'{"type":"%b","record":%b}' % (change_type.encode(), document)
+
+
 async def list_changes(
     session: AsyncSession, *, user: User, cursor: str | None, limit: int
 ) -> bytes:
-    """Return a `ChangePage` as JSON. Its documents were validated when they were written."""
+    """Return a `ChangePage` as JSON."""
     last_revision = get_cursor_revision(user, cursor)
     # The extra row shows whether another page follows.
     parameters = {"user_id": user.id, "revision": last_revision, "limit": limit + 1}
-    rows = (await session.exec(CHANGES_QUERY, params=parameters)).all()
+    rows = (await execute_statement(session, CHANGES_QUERY, parameters)).all()
 
     items = []
-    for revision, record_type, is_deleted, document in rows[:limit]:
-        items.append({"type": "deletion" if is_deleted else record_type, "record": document})
+    for revision, record_type, is_deleted, ciphertext in rows[:limit]:
+        try:
+            items.append(serialize_change("deletion" if is_deleted else record_type, ciphertext))
+        except CorruptCiphertextError:
+            # An error response would stop every restore at this page.
+            logger.error("record_corrupt", user_id=str(user.id), revision=revision)
         last_revision = revision
-    next_cursor = ChangeCursor(epoch=user.sync_epoch, revision=last_revision)
-    return to_json(
-        {
-            "items": items,
-            "nextCursor": encode_cursor(next_cursor),
-            "hasMore": len(rows) > limit,
-            # A write can commit between the query for `user` and the query for `rows`.
-            "latestRevision": max(user.revision, last_revision),
-        }
+    page = ChangePage(
+        items=[],
+        next_cursor=encode_cursor(ChangeCursor(epoch=user.sync_epoch, revision=last_revision)),
+        has_more=len(rows) > limit,
+        # A write can commit between the query for `user` and the query for `rows`.
+        latest_revision=max(user.revision, last_revision),
     )
+    return to_json(page).replace(b'"items":[]', b'"items":[%b]' % b",".join(items))

@@ -7,10 +7,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mossrose.core.schemas import ApiModel
 from mossrose.sync.models import RecordRow
+from mossrose.sync.quota import enforce_record_quota, estimate_row_size_bytes
 from mossrose.sync.registry import RECORD_TYPE_BY_SCHEMA
+from mossrose.sync.revisions import allocate_revision
 from mossrose.sync.schemas import RecordT, SyncedRecord
 from mossrose.sync.service import find_record, get_record
-from mossrose.sync.storage import allocate_revision, insert_row, parse_row
+from mossrose.sync.storage import insert_row, parse_row
 
 
 async def create_child_record(
@@ -29,18 +31,22 @@ async def create_child_record(
     410 for a deleted parent or `record_id`. The user's other writes wait until the transaction
     ends, so a limit that the caller checks afterwards is free of races.
     """
-    revision = await allocate_revision(session, user_id=user_id)
+    size_bytes = estimate_row_size_bytes(content)
+    allocation = await allocate_revision(session, user_id=user_id, size_bytes=size_bytes)
     parent = await get_record(session, parent_schema, user_id=user_id, record_id=parent_id)
     existing = await find_record(session, schema, user_id=user_id, record_id=record_id)
     if existing is not None:
         return existing, False
 
-    sync_fields = SyncedRecord(id=record_id, local_date=parent.local_date, revision=revision)
+    sync_fields = SyncedRecord(
+        id=record_id, local_date=parent.local_date, revision=allocation.revision
+    )
     record = schema.model_validate(content.model_dump() | sync_fields.model_dump())
     record_type = RECORD_TYPE_BY_SCHEMA[schema]
     await insert_row(
         session, user_id=user_id, record_type=record_type, record=record, parent_id=parent_id
     )
+    await enforce_record_quota(session, user_id=user_id, allocation=allocation)
     return record, True
 
 

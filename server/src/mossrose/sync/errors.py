@@ -30,7 +30,7 @@ class RecordDeletedError(ApiError):
 class RecordQuotaExceededError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "record_quota_exceeded"
-    message = "The account has its maximum number of records."
+    message = "The account's records would exceed its storage quota."
 
 
 class SyncEpochChangedError(ApiError):

@@ -5,16 +5,19 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from mossrose.accounts.tokens import TokenClaims
 from mossrose.core.clock import get_current_time
 from mossrose.core.errors import NotFoundError
 from mossrose.sync.change_schemas import DeletionMarker
 from mossrose.sync.errors import RevisionConflictError
-from mossrose.sync.models import DeviceWrite, RecordRow
+from mossrose.sync.models import DeviceWrite
+from mossrose.sync.quota import enforce_record_quota, estimate_row_size_bytes
 from mossrose.sync.registry import RECORD_TYPE_BY_SCHEMA
+from mossrose.sync.revisions import allocate_revision
 from mossrose.sync.schemas import RecordT, RecordWrite, SyncedRecord
 from mossrose.sync.storage import (
-    allocate_revision,
-    enforce_record_quota,
+    StoredRow,
+    delete_row,
     find_row,
     insert_row,
     parse_row,
@@ -25,12 +28,12 @@ from mossrose.sync.storage import (
 IMMUTABLE_FIELDS = {"local_date", "created_at"}
 
 
-def is_already_applied(row: RecordRow, write: RecordWrite) -> bool:
+def is_already_applied(row: StoredRow, write: RecordWrite) -> bool:
     last_write = row.device_writes.get(str(write.device_id))
     return last_write is not None and write.edit_version <= last_write["edit_version"]
 
 
-def has_conflict(row: RecordRow, write: RecordWrite) -> bool:
+def has_conflict(row: StoredRow, write: RecordWrite) -> bool:
     return any(
         last_write["revision"] > (write.base_revision or 0)
         for device_id, last_write in row.device_writes.items()
@@ -61,19 +64,24 @@ async def put_record(
     session: AsyncSession,
     schema: type[RecordT],
     *,
-    user_id: UUID,
+    claims: TokenClaims,
     record_id: UUID,
     write: RecordWrite,
 ) -> RecordT:
-    """Apply a device's `write` at most once, and return the stored record."""
+    """Authenticate `claims`, apply `write` at most once, and return the stored record."""
     record_type = RECORD_TYPE_BY_SCHEMA[schema]
-    revision = await allocate_revision(session, user_id=user_id)
+    user_id = claims.user_id
     fields = write.model_dump()
+    allocation = await allocate_revision(
+        session,
+        user_id=user_id,
+        size_bytes=estimate_row_size_bytes(fields),
+        token_version=claims.token_version,
+    )
+    revision = allocation.revision
 
     row = await find_row(session, user_id=user_id, record_type=record_type, record_id=record_id)
-    if row is None:
-        await enforce_record_quota(session, user_id=user_id, revision=revision)
-    else:
+    if row is not None:
         current = parse_row(row, schema)
         if is_already_applied(row, write):
             return current
@@ -92,6 +100,7 @@ async def put_record(
         )
     else:
         await update_row(session, record=record, device_writes=row.device_writes | writes)
+    await enforce_record_quota(session, user_id=user_id, allocation=allocation)
     return record
 
 
@@ -105,7 +114,8 @@ async def delete_record(
 ) -> None:
     """Replace the record with a deletion marker. `local_date` applies only to an unused id."""
     record_type = RECORD_TYPE_BY_SCHEMA[schema]
-    revision = await allocate_revision(session, user_id=user_id)
+    size_bytes = estimate_row_size_bytes(local_date)
+    allocation = await allocate_revision(session, user_id=user_id, size_bytes=size_bytes)
 
     row = await find_row(session, user_id=user_id, record_type=record_type, record_id=record_id)
     if row is not None:
@@ -113,14 +123,16 @@ async def delete_record(
             return
         local_date = parse_row(row, schema).local_date
         # Unlike an update, the deletion cascades to child records and other referencing rows.
-        await session.delete(row)
-        await session.flush()
+        await delete_row(session, record_id=record_id)
 
     marker = DeletionMarker(
         id=record_id,
         record_type=record_type,
         local_date=local_date,
         deleted_at=get_current_time(),
-        revision=revision,
+        revision=allocation.revision,
     )
     await insert_row(session, user_id=user_id, record_type=record_type, record=marker)
+    # Erasing content must succeed in a full account.
+    if row is None:
+        await enforce_record_quota(session, user_id=user_id, allocation=allocation)
