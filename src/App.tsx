@@ -21,11 +21,13 @@ import { SignedInApp } from './SignedInApp';
 
 void preventAutoHideAsync();
 
+// The files load while the providers start. After a failure the system font is still usable.
+const fontsLoaded = loadFonts(fontAssets).catch(ignoreError);
+
 async function openSession(services: Services): Promise<SessionManager> {
   const [session] = await Promise.all([
     SessionManager.open(services),
-    // The journal is still usable in the system font.
-    loadFonts(fontAssets).catch(ignoreError),
+    fontsLoaded,
     // An export is kept until now, because its receiver can read it after the share sheet closes.
     Promise.resolve()
       .then(() => services.sharing.deleteArchives())

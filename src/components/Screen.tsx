@@ -28,6 +28,8 @@ interface ScreenProps {
    * screen. `list` adds no padding, for a virtualized list that applies `useListPadding` itself.
    */
   layout?: 'scroll' | 'form' | 'fixed' | 'list';
+  /** Shrinks the screen above the keyboard. Other screens skip that layout, also while hidden. */
+  hasTextInput?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -37,6 +39,7 @@ export function Screen({
   header,
   footer,
   layout = 'scroll',
+  hasTextInput = layout === 'form',
   contentStyle,
 }: ScreenProps): ReactNode {
   const topInset = Math.max(useSafeAreaInsets().top, spacing.sm) + spacing.xxs;
@@ -49,33 +52,43 @@ export function Screen({
     contentContainerStyle: [styles.scrollContent, padding, contentStyle],
   };
 
+  const content = (
+    <>
+      {header && <View style={styles.header}>{header}</View>}
+      {layout === 'scroll' && <ScrollView {...scrollProps}>{children}</ScrollView>}
+      {layout === 'form' && (
+        <FormScrollView footerHeight={footerHeight} {...scrollProps}>
+          {children}
+        </FormScrollView>
+      )}
+      {(layout === 'fixed' || layout === 'list') && (
+        <View style={[styles.fill, layout === 'fixed' && padding, contentStyle]}>{children}</View>
+      )}
+      {footer && (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: bottomInset }]}
+        >
+          {footer}
+        </View>
+      )}
+    </>
+  );
+
   return (
-    <View style={styles.fill}>
+    <View style={[styles.fill, { paddingTop: topInset }]}>
       <ScreenBackground />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={spacing.xs - bottomInset}
-        style={[styles.fill, { paddingTop: topInset }]}
-      >
-        {header && <View style={styles.header}>{header}</View>}
-        {layout === 'scroll' && <ScrollView {...scrollProps}>{children}</ScrollView>}
-        {layout === 'form' && (
-          <FormScrollView footerHeight={footerHeight} {...scrollProps}>
-            {children}
-          </FormScrollView>
-        )}
-        {(layout === 'fixed' || layout === 'list') && (
-          <View style={[styles.fill, layout === 'fixed' && padding, contentStyle]}>{children}</View>
-        )}
-        {footer && (
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: bottomInset }]}
-          >
-            {footer}
-          </View>
-        )}
-      </KeyboardAvoidingView>
+      {hasTextInput ? (
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={spacing.xs - bottomInset}
+          style={styles.fill}
+        >
+          {content}
+        </KeyboardAvoidingView>
+      ) : (
+        content
+      )}
     </View>
   );
 }

@@ -19,12 +19,17 @@ function buildStarPath(firstIndex: number, starCount: number): string {
 const SMALL_STARS = buildStarPath(1, 46);
 const LARGE_STARS = buildStarPath(47, 12);
 
+export function SkyGradient(): ReactNode {
+  const { colors } = useTheme();
+  return <LinearGradient colors={colors.backdrop} style={StyleSheet.absoluteFill} />;
+}
+
 export function ScreenBackground(): ReactNode {
   const { colors } = useTheme();
   const glowId = useId();
   return (
     <View style={StyleSheet.absoluteFill} aria-hidden>
-      <LinearGradient colors={colors.backdrop} style={StyleSheet.absoluteFill} />
+      <SkyGradient />
       <Svg
         width="100%"
         height="100%"

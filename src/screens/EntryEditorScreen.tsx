@@ -51,6 +51,7 @@ export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: strin
   return (
     <Screen
       layout="fixed"
+      hasTextInput
       header={
         <ScreenHeader title={isNewEntry ? 'New entry' : 'Edit entry'} leading="close">
           <Button label="Save" isCompact isDisabled={picker.isBusy} onPress={save.run} />

@@ -38,6 +38,7 @@ export function JournalScreen(): ReactNode {
 
   return (
     <Screen
+      hasTextInput
       layout={rows.length > 0 ? 'list' : 'scroll'}
       header={
         <>

@@ -10,12 +10,22 @@ export interface Clock {
   getTimeZone(): string;
 }
 
-export const deviceClock: Clock = {
-  getNow: () => new Date(),
-  getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
-};
+// `getCalendars` is a synchronous native call, and components read the date on every render.
+const TIME_ZONE_MAX_AGE_MS = 1000;
 
-// A converter is slow to create, and components read the date on every render.
+let timeZoneReading = { name: 'UTC', readAtMs: -Infinity };
+
+function readTimeZone(): string {
+  const nowMs = Date.now();
+  if (Math.abs(nowMs - timeZoneReading.readAtMs) > TIME_ZONE_MAX_AGE_MS) {
+    timeZoneReading = { name: getCalendars()[0].timeZone ?? 'UTC', readAtMs: nowMs };
+  }
+  return timeZoneReading.name;
+}
+
+export const deviceClock: Clock = { getNow: () => new Date(), getTimeZone: readTimeZone };
+
+// A converter is slow to create.
 const convertersByTimeZone = new Map<string, TimeZoneConverter>();
 
 function getConverter(timeZone: string): TimeZoneConverter {

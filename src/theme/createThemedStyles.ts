@@ -1,17 +1,19 @@
 import { StyleSheet } from 'react-native';
 
-import { colorsByScheme, type ThemeColors } from './colors';
+import { type ColorScheme, colorsByScheme, type ThemeColors } from './colors';
 import { useTheme } from './ThemeProvider';
 
-/** Builds a style sheet for each color scheme and returns a hook that selects the current one. */
+/** Returns a hook for the current color scheme's style sheet, which is built on first use. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: ThemeColors) => Styles,
 ): () => Styles {
-  const stylesByScheme = {
-    dark: StyleSheet.create(buildStyles(colorsByScheme.dark)),
-    light: StyleSheet.create(buildStyles(colorsByScheme.light)),
-  };
+  const stylesByScheme: Partial<Record<ColorScheme, Styles>> = {};
+
+  function getStyles(scheme: ColorScheme): Styles {
+    return (stylesByScheme[scheme] ??= StyleSheet.create(buildStyles(colorsByScheme[scheme])));
+  }
+
   return function useStyles(): Styles {
-    return stylesByScheme[useTheme().scheme];
+    return getStyles(useTheme().scheme);
   };
 }

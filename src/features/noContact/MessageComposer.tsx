@@ -47,6 +47,7 @@ export function MessageComposer({ message, onDone }: MessageComposerProps): Reac
   return (
     <Screen
       layout="fixed"
+      hasTextInput
       header={
         <ScreenHeader title="Say it here">
           <Button label="Done" isCompact onPress={submitMessage} />
