@@ -9,6 +9,8 @@ function setTimeZone(timeZone: string | null) {
   jest
     .mocked(getCalendars)
     .mockReturnValue([{ timeZone, calendar: null, uses24hourClock: null, firstWeekday: null }]);
+  // The previous reading expires.
+  jest.advanceTimersByTime(2000);
 }
 
 function createFixedClock(instant: string, timeZone: string) {
@@ -22,6 +24,16 @@ it('follows a change of time zone without a restart', () => {
   setTimeZone('Europe/Berlin');
 
   expect(getToday(deviceClock)).toBe('2027-01-08');
+});
+
+it('makes one native call for the reads of one render', () => {
+  setTimeZone('Europe/Berlin');
+  jest.mocked(getCalendars).mockClear();
+
+  getToday(deviceClock);
+  getCurrentHour(deviceClock);
+
+  expect(getCalendars).toHaveBeenCalledTimes(1);
 });
 
 it('reports UTC when the phone names no time zone', () => {
