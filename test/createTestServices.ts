@@ -3,6 +3,7 @@ import { type AxiosAdapter, AxiosError } from 'axios';
 import type { Services } from '@/services/Services';
 
 import type { ApiStandIn } from './api';
+import { FakeAudioOutput } from './fakes/FakeAudioOutput';
 import { FakeBilling } from './fakes/FakeBilling';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeConnectivity } from './fakes/FakeConnectivity';
@@ -27,6 +28,7 @@ export function createTestServices(api: ApiStandIn) {
   return {
     apiUrl: 'https://api.test',
     httpAdapter,
+    audioOutput: new FakeAudioOutput(),
     billing: new FakeBilling(),
     clock: new FakeClock(),
     DateTimePicker: FakeDateTimePicker,

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { AudioOutput } from './audioOutput';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
@@ -19,6 +20,7 @@ import type { Sockets } from './sockets';
 export interface Services {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
+  audioOutput: AudioOutput;
   billing: Billing;
   clock: Clock;
   connectivity: Connectivity;

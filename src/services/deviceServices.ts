@@ -3,6 +3,7 @@ import { getAdapter } from 'axios';
 import Constants from 'expo-constants';
 import { Linking } from 'react-native';
 
+import { deviceAudioOutput } from './audioOutput';
 import { deviceBilling } from './billing';
 import { deviceClock } from './clock';
 import { deviceConnectivity } from './connectivity';
@@ -21,6 +22,7 @@ export const deviceServices: Services = {
   apiUrl: String(Constants.expoConfig?.extra?.apiUrl),
   // Expo's fetch rejects React Native's file form parts and reports no upload progress.
   httpAdapter: (config) => getAdapter('xhr')(config),
+  audioOutput: deviceAudioOutput,
   billing: deviceBilling,
   clock: deviceClock,
   connectivity: deviceConnectivity,

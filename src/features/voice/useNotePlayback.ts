@@ -3,6 +3,7 @@ import { type AudioPlayer, useAudioPlayer, useAudioPlayerStatus } from 'expo-aud
 import { useEffect } from 'react';
 import { createStore } from 'zustand';
 
+import { useServices } from '@/contexts/ServicesContext';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { ignoreError } from '@/utils/ignoreError';
 
@@ -26,6 +27,7 @@ function pauseIfPlaying(player: AudioPlayer): void {
 }
 
 export function useNotePlayback(uri: string | null): NotePlayback {
+  const { audioOutput } = useServices();
   const player = useAudioPlayer(uri, { updateInterval: STATUS_INTERVAL_MS });
   const { playing, currentTime, didJustFinish } = useAudioPlayerStatus(player);
   const isFocused = useIsFocused();
@@ -47,6 +49,8 @@ export function useNotePlayback(uri: string | null): NotePlayback {
     player.pause();
     void player.seekTo(0);
   }, [player, didJustFinish]);
+
+  useEffect(() => audioOutput.subscribeToDisconnect(() => player.pause()), [audioOutput, player]);
 
   // expo-audio resumes by itself on return to the foreground, where others may now be listening.
   useAppStateChange(() => pauseIfPlaying(player));

@@ -198,6 +198,16 @@ it('plays one note at a time', async () => {
   expect(screen.getByRole('button', { name: /^Pause/ })).toHaveAccessibleName('Pause voice note 2');
 });
 
+it('pauses a note when the earphones disconnect', async () => {
+  const { services } = await openEditor();
+  await recordNote();
+  await pressControl('Play voice note');
+
+  act(() => services.audioOutput.emitDisconnect());
+
+  expect(screen.getByRole('button', { name: 'Play voice note' })).toBeOnTheScreen();
+});
+
 it('links to the system settings when the microphone is denied', async () => {
   const { services } = await openEditor();
   services.mediaPermissions.deniedNames.add('microphone');
