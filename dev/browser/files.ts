@@ -58,6 +58,8 @@ export const browserFiles: FileStore = {
     await (await caches.open(CACHE_NAME)).delete(`/${path}`);
   },
 
+  deleteTemporaryFile: (uri) => Promise.resolve(URL.revokeObjectURL(uri)),
+
   async eraseAll() {
     await caches.delete(CACHE_NAME);
   },

@@ -39,14 +39,15 @@ export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: strin
     maxCount: MEDIA_KINDS.photo.maxCountPerEntry - filterByKind(attachments, 'photo').length,
     onAdd: (photo) => editor.addAttachment(photo),
   });
-  const save = useSaveEntry(editor, recording.recorder);
+  const save = useSaveEntry(editor, recording);
   useDraftAutosave(editor, recording.recorder);
 
   const { isNewEntry, isRestored } = editor.draft;
-  const { isRecording } = recording;
+  const { isRecording, isUnstored, isMicrophoneDenied } = recording;
   const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT_PT;
   const hasMedia = attachments.length > 0;
   const isIdle = !isTyping && !isRecording;
+  const shouldShowNotices = isIdle || isWindowTall || isUnstored;
 
   return (
     <Screen
@@ -61,7 +62,7 @@ export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: strin
       <ScrollView
         keyboardShouldPersistTaps="always"
         alwaysBounceVertical={false}
-        style={[styles.notices, !isIdle && !isWindowTall && styles.hidden]}
+        style={[styles.notices, !shouldShowNotices && styles.hidden]}
         contentContainerStyle={styles.noticeList}
       >
         {/* With the negative margin, this keeps an empty list from adding a gap. */}
@@ -70,7 +71,7 @@ export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: strin
         {isIdle && <PhotoPickerNotice picker={picker} />}
         {!isTyping && <ConnectionBanner />}
         {isRestored && isIdle && <RestoredDraftBanner editor={editor} />}
-        {isNewEntry && !hasMedia && !recording.isMicrophoneDenied && <WritingPrompt />}
+        {isNewEntry && !hasMedia && !isUnstored && !isMicrophoneDenied && <WritingPrompt />}
       </ScrollView>
       <Card style={styles.page}>
         <EntryTextInput
@@ -84,7 +85,15 @@ export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: strin
         </DraftStatusLine>
       </Card>
       {!isRecording && (isWindowTall || !isTyping) && <EditorTags editor={editor} />}
-      {isIdle && (
+      {isIdle && isUnstored && (
+        <Button
+          label="Discard recording"
+          icon="trash-2"
+          variant="secondary"
+          onPress={() => void recording.requestDiscard()}
+        />
+      )}
+      {isIdle && !isUnstored && (
         <EditorToolbar
           attachments={attachments}
           picker={picker}

@@ -17,6 +17,8 @@ export interface FileStore {
   listFiles(directory: string): Promise<string[]>;
   /** Does nothing if there is no file at `path`. */
   deleteFile(path: string): Promise<void>;
+  /** Deletes a temporary file that will not be imported. Does nothing if `uri` has no file. */
+  deleteTemporaryFile(uri: string): Promise<void>;
   /** Deletes every stored file, the temporary photos and recordings, and the image caches. */
   eraseAll(): Promise<void>;
 }
@@ -92,6 +94,8 @@ export const deviceFiles: FileStore = {
     }),
 
   deleteFile: (path) => runAsync(() => deleteIfExists(getFile(path))),
+
+  deleteTemporaryFile: (uri) => runAsync(() => deleteIfExists(new File(uri))),
 
   async eraseAll() {
     deleteIfExists(new Directory(Paths.document, ROOT_DIRECTORY));

@@ -4,6 +4,7 @@ const URI_PREFIX = 'file:///documents/';
 
 export class MemoryFiles implements FileStore {
   readonly contents = new Map<string, Uint8Array<ArrayBuffer>>();
+  readonly deleteTemporaryFile = jest.fn(async () => {});
   isFull = false;
 
   /** The imported file's content is the text of `sourceUri`. */

@@ -7,7 +7,7 @@ import { saveEntry } from '@/features/journal/entries';
 import { useRiskCheck } from '@/features/safety/useRiskCheck';
 import { useUserData } from '@/features/sync/UserDataContext';
 import { getOverflowTranscript } from '@/features/voice/transcripts';
-import type { VoiceRecorder } from '@/features/voice/VoiceRecorder';
+import type { RecordingControls } from '@/features/voice/useRecordingControls';
 import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
 
 import type { DraftEditor } from './DraftEditor';
@@ -16,7 +16,7 @@ import { validateEntry } from './validateEntry';
 /** Saves the entry with any recording in progress, opens it, and runs the risk check. */
 export function useSaveEntry(
   editor: DraftEditor,
-  recorder: VoiceRecorder,
+  recording: RecordingControls,
 ): AsyncAction<[]> & { hasFailedValidation: boolean } {
   const navigation = useNavigation();
   const userData = useUserData();
@@ -25,7 +25,8 @@ export function useSaveEntry(
   const [hasFailedValidation, setHasFailedValidation] = useState(false);
 
   const save = useAsyncAction(async () => {
-    if (!(await recorder.stopRecording())) return;
+    const isRecordingStored = await recording.recorder.stopRecording();
+    if (!isRecordingStored && !(await recording.requestDiscard())) return;
     const values = editor.values.getState();
     if (validateEntry(values.text, editor.listAttachments().length > 0) !== true) {
       setHasFailedValidation(true);

@@ -62,6 +62,10 @@ export class MediaFiles {
     return { id, kind, sizeBytes, createdAt, durationSec: null, waveform: [] };
   }
 
+  deleteCapture(sourceUri: string): Promise<void> {
+    return this.dependencies.files.deleteTemporaryFile(sourceUri);
+  }
+
   /** The file's local URI. It is downloaded first if this phone has no copy. */
   loadUri(media: MediaReference): Promise<string> {
     const load =

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
 import { PermissionBanner } from '@/features/media/PermissionBanner';
@@ -8,8 +7,7 @@ import type { RecordingControls } from './useRecordingControls';
 
 /** Explains why a recording did not start, or is not stored. */
 export function RecordingNotice({ recording }: { recording: RecordingControls }): ReactNode {
-  const { recorder, isMicrophoneDenied, hasStartFailed } = recording;
-  const isUnstored = useStore(recorder.state, (state) => state.phase === 'unstored');
+  const { recorder, isUnstored, isMicrophoneDenied, hasStartFailed } = recording;
 
   if (isUnstored) {
     return (

@@ -80,11 +80,25 @@ export class VoiceRecorder {
         this.state.setState({ phase: 'unstored' });
         return false;
       }
-      this.state.setState({ phase: 'idle' });
-      // Playback sets the mode again.
-      await setAudioMode(false).catch(ignoreError);
+      await this.resetToIdle();
       return true;
     });
+  }
+
+  discardUnstoredRecording(): Promise<void> {
+    return this.enqueueOperation(async () => {
+      if (this.state.getState().phase !== 'unstored') return;
+      const { uri } = this.recorder;
+      // After a failure the file stays in the cache, which sign-out erases.
+      if (uri !== null) await this.mediaFiles.deleteCapture(uri).catch(ignoreError);
+      await this.resetToIdle();
+    });
+  }
+
+  private async resetToIdle(): Promise<void> {
+    this.state.setState({ phase: 'idle' });
+    // Playback sets the mode again.
+    await setAudioMode(false).catch(ignoreError);
   }
 
   private async storeRecording(): Promise<void> {

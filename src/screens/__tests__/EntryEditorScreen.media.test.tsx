@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
 
@@ -6,7 +7,14 @@ import { StandInError } from '@test/api';
 import { changeAppState } from '@test/appState';
 import { getLatestRecorder } from '@test/fakes/expoAudio';
 import { addMediaRoutes, SPOKEN_WORDS } from '@test/media';
-import { enterText, openScreen, pressControl, renderApp, restartApp } from '@test/renderApp';
+import {
+  enterText,
+  openScreen,
+  pressControl,
+  pressControls,
+  renderApp,
+  restartApp,
+} from '@test/renderApp';
 import { failRoute } from '@test/routeFailures';
 
 async function openEditor({ hasAiConsent = true } = {}) {
@@ -33,6 +41,18 @@ function findButton(name: string) {
   return screen.findByRole('button', { name });
 }
 
+type SetKeyboardVisible = (isVisible: boolean) => Promise<void>;
+
+function runWithKeyboard(runTest: (setKeyboardVisible: SetKeyboardVisible) => Promise<void>) {
+  const useIsKeyboardVisible = create(() => false);
+  return jest.mocked(useKeyboardState).withImplementation(
+    function useKeyboardVisibility() {
+      return useIsKeyboardVisible();
+    },
+    () => runTest((isVisible) => act(async () => useIsKeyboardVisible.setState(isVisible))),
+  );
+}
+
 it('adds a transcript after the words that were typed while it was awaited', async () => {
   const { api } = await openEditor();
   let sendReply: (reply: object) => void;
@@ -46,23 +66,17 @@ it('adds a transcript after the words that were typed while it was awaited', asy
 });
 
 it('holds a transcript until the keyboard closes', async () => {
-  const useIsKeyboardVisible = create(() => false);
-  await jest.mocked(useKeyboardState).withImplementation(
-    function useKeyboardVisibility() {
-      return useIsKeyboardVisible();
-    },
-    async () => {
-      await openEditor();
-      await startRecording();
-      act(() => useIsKeyboardVisible.setState(true));
-      await pressControl('Stop at 0:03');
-      await enterText('Entry text', 'Typed meanwhile.');
+  await runWithKeyboard(async (setKeyboardVisible) => {
+    await openEditor();
+    await startRecording();
+    await setKeyboardVisible(true);
+    await pressControl('Stop at 0:03');
+    await enterText('Entry text', 'Typed meanwhile.');
 
-      await act(async () => useIsKeyboardVisible.setState(false));
+    await setKeyboardVisible(false);
 
-      expect(screen.getByDisplayValue(`Typed meanwhile.\n\n${SPOKEN_WORDS}`)).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByDisplayValue(`Typed meanwhile.\n\n${SPOKEN_WORDS}`)).toBeOnTheScreen();
+  });
 });
 
 it('keeps recording beside a saved note when the app becomes inactive', async () => {
@@ -129,15 +143,62 @@ it('keeps the recording in the draft when the editor is closed', async () => {
   expect(await findButton('Play voice note')).toBeEnabled();
 });
 
-it('stores a recording on retry after the disk was full', async () => {
-  const { services } = await openEditor();
-  services.files.isFull = true;
-  await recordNote();
-  services.files.isFull = false;
+describe('a recording that cannot be stored', () => {
+  const defaultWindow = Dimensions.get('window');
 
-  await pressControl('Retry');
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
 
-  expect(await findButton('Play voice note')).toBeOnTheScreen();
+  async function recordOnFullDisk() {
+    const app = await openEditor();
+    await enterText('Entry text', 'Typed first.');
+    app.services.files.isFull = true;
+    await recordNote();
+    return app;
+  }
+
+  it('is stored on retry', async () => {
+    const { services } = await recordOnFullDisk();
+    services.files.isFull = false;
+
+    await pressControl('Retry');
+
+    expect(await findButton('Play voice note')).toBeOnTheScreen();
+  });
+
+  it('keeps its notice above the keyboard in a short window', async () => {
+    Dimensions.set({ window: { ...defaultWindow, height: 568 } });
+    await runWithKeyboard(async (setKeyboardVisible) => {
+      await recordOnFullDisk();
+
+      await setKeyboardVisible(true);
+
+      expect(screen.getByText(/Your recording isn’t saved yet/)).toBeVisible();
+    });
+  });
+
+  it('does not block saving the text once the user discards it', async () => {
+    const { api } = await recordOnFullDisk();
+
+    await pressControls('Save', 'Discard it');
+
+    expect(api.records.listChanges()).toMatchObject([{ record: { text: 'Typed first.' } }]);
+  });
+
+  it('is kept when the user declines to save without it', async () => {
+    await recordOnFullDisk();
+
+    await pressControls('Save', 'Not yet');
+
+    expect(screen.getByText(/Your recording isn’t saved yet/)).toBeOnTheScreen();
+  });
+
+  it('is deleted from the cache when it is discarded', async () => {
+    const { services } = await recordOnFullDisk();
+
+    await pressControls('Discard recording', 'Discard it');
+
+    expect(services.files.deleteTemporaryFile).toHaveBeenCalledWith(getLatestRecorder().uri);
+  });
 });
 
 it('transcribes a note on retry after a failure', async () => {
