@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Flex';
@@ -26,7 +27,7 @@ export function LockCover({ isLocked, onUnlock }: LockCoverProps): ReactNode {
   // Android's Back would otherwise close the screens under the cover.
   useHardwareBack(() => BackHandler.exitApp(), isLocked);
 
-  return (
+  const cover = (
     <View style={[styles.cover, { paddingBottom }]}>
       <ScreenBackground />
       <Column fill gap="xs" justify="center">
@@ -39,6 +40,16 @@ export function LockCover({ isLocked, onUnlock }: LockCoverProps): ReactNode {
         </ThemedText>
       </Column>
       {isLocked && <Button label="Unlock" icon="unlock" onPress={onUnlock} />}
+    </View>
+  );
+  if (!isLocked || Platform.OS !== 'ios') return cover;
+
+  // iOS presents the share sheet, photo picker and browser above the root view. The overlay covers
+  // them. The outer background hides the journal even if the overlay finds no window to attach to.
+  return (
+    <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <ScreenBackground />
+      <FullWindowOverlay>{cover}</FullWindowOverlay>
     </View>
   );
 }

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { SessionManager } from '@/features/account/SessionManager';
 import { navigationRef } from '@/navigation/navigationRef';
@@ -150,6 +151,15 @@ describe('the app lock', () => {
 
     expect(screen.getByRole('button')).toHaveAccessibleName('Unlock');
   });
+
+  if (Platform.OS === 'ios') {
+    it('is drawn in the overlay above native sheets', async () => {
+      await returnAfterOneHour(app);
+
+      const overlay = within(screen.UNSAFE_getByType(FullWindowOverlay));
+      expect(overlay.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
+    });
+  }
 
   it('dismisses the keyboard', async () => {
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
