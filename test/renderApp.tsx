@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/App';
@@ -57,7 +59,8 @@ export async function restartApp({ services }: TestApp, whileClosed?: () => unkn
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const platformRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
+  fireEvent.press(await screen.findByRole(platformRole, { name }));
   await flushUpdates();
 }
 

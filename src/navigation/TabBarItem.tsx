@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { GENTLE_SPRING } from '@/animations/motion';
@@ -29,7 +29,8 @@ export function TabBarItem({ label, icon, isSelected, onPress }: TabBarItemProps
 
   return (
     <PressableScale
-      role="tab"
+      // iOS derives no trait from `tab`.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}

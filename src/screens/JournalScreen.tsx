@@ -16,6 +16,7 @@ import { TagFilter } from '@/features/journal/TagFilter';
 import { useJournalEntries } from '@/features/journal/useJournalEntries';
 import { ConnectionBanner } from '@/features/sync/ConnectionBanner';
 import { useCollection } from '@/features/sync/UserDataContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToday } from '@/hooks/useClock';
 import { useDeferredWhileHidden } from '@/hooks/useDeferredWhileHidden';
 import type { Emotion } from '@/services/api';
@@ -35,6 +36,11 @@ export function JournalScreen(): ReactNode {
   const hasQuery = query !== '';
   const matches = searchEntries(entries, { query, tag });
   const rows = buildJournalRows(matches, hasQuery || tag ? [] : [...drafts.values()], today);
+  const searchSummary =
+    matches.length > 0
+      ? `Found in ${formatCount(matches.length, 'entry', 'entries')}`
+      : 'No matches';
+  useAnnouncement(hasQuery ? searchSummary : null);
 
   return (
     <Screen
@@ -45,8 +51,8 @@ export function JournalScreen(): ReactNode {
           {entries.length > 0 && <TagFilter selectedTag={tag} onChange={setTag} />}
           <ConnectionBanner />
           {hasQuery && matches.length > 0 && (
-            <ThemedText variant="small" color="textSecondary" aria-live="polite">
-              Found in {formatCount(matches.length, 'entry', 'entries')}
+            <ThemedText variant="small" color="textSecondary">
+              {searchSummary}
             </ThemedText>
           )}
         </>

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
 import { ThemedText } from '@/components/ThemedText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { sizes, spacing } from '@/theme';
 import { formatDate } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
@@ -23,6 +24,8 @@ export function MonthCard(gridProps: MonthGridProps): ReactNode {
   const dayCount = recordDates.filter((date) => toMonth(date) === month).length;
   // On a narrow phone the card extends into the gutters, so that each day is a full touch target.
   const spareWidth = (useWindowDimensions().width - MIN_CARD_WIDTH_PT) / 2 - spacing.gutter;
+  const title = formatDate(selectedDate, 'MMMM yyyy');
+  useAnnouncement(title);
 
   function changeMonth(monthCount: number): void {
     const nextMonth = shiftMonth(month, monthCount);
@@ -48,8 +51,8 @@ export function MonthCard(gridProps: MonthGridProps): ReactNode {
           onPress={() => changeMonth(-1)}
         />
         <Column fill>
-          <ThemedText role="heading" variant="heading" align="center" aria-live="polite">
-            {formatDate(selectedDate, 'MMMM yyyy')}
+          <ThemedText role="heading" variant="heading" align="center">
+            {title}
           </ThemedText>
           <ThemedText variant="caption" color="textTertiary" align="center">
             {dayCount > 0 ? `${formatCount(dayCount, 'day')} to look back on` : 'A quiet month'}

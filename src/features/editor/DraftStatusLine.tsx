@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { ThemedText } from '@/components/ThemedText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import type { DraftEditor, DraftStatus } from './DraftEditor';
 
@@ -21,6 +22,7 @@ interface DraftStatusLineProps {
 
 export function DraftStatusLine({ editor, children }: DraftStatusLineProps): ReactNode {
   const status = useStore(editor.status);
+  useAnnouncement(status === 'failed' ? STATUS_LABELS.failed : null);
   return (
     <Row gap="xxs">
       <Icon name="lock" size={12} color="textTertiary" />

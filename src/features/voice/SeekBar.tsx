@@ -50,7 +50,8 @@ export function SeekBar({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS derives no trait from `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         aria-valuemin={0}
         aria-valuemax={durationSec}

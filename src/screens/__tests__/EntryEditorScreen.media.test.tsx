@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
@@ -257,6 +257,16 @@ it('plays one note at a time', async () => {
   await pressControl('Play voice note 2');
 
   expect(screen.getByRole('button', { name: /^Pause/ })).toHaveAccessibleName('Pause voice note 2');
+});
+
+it('lets a screen reader adjust the playback position', async () => {
+  await openEditor();
+  await recordNote();
+  const seekBar = await screen.findByRole('adjustable');
+
+  fireEvent(seekBar, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  expect(seekBar).toHaveAccessibilityValue({ now: 3 });
 });
 
 it('pauses a note when the earphones disconnect', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { changeAppState } from '@test/appState';
@@ -58,6 +59,15 @@ it('keeps the text on screen when the disk is full', async () => {
 
   expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Do not lose this.');
+});
+
+it('announces a draft that could not be stored', async () => {
+  const { services } = await startEntry('Do not lose this.');
+  services.storage.isFull = true;
+
+  await changeAppState('inactive');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Draft not saved');
 });
 
 it('stores the draft when the app goes to the background', async () => {

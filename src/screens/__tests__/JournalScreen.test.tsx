@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { screen } from '@testing-library/react-native';
 
 import { buildBuriedItem, buildCheckIn, buildEntry, type SeedRecord } from '@test/records';
@@ -56,6 +58,17 @@ it('highlights a match as the entry spells it', async () => {
   expect(screen.getByTestId('highlight')).toHaveTextContent('Café');
 });
 
+it.each([
+  ['cafe', 'Found in 1 entry'],
+  ['zeppelin', 'No matches'],
+])('announces the result of a search for %j', async (query, expected) => {
+  await openJournal();
+
+  await searchJournal(query);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expected);
+});
+
 it('offers to search all entries when the tag hides every match', async () => {
   await openJournal();
   await pressControl('Sadness', 'radio');
@@ -92,4 +105,13 @@ it('selects the last active day of the previous month', async () => {
   await pressControl('Previous month');
 
   expect(screen.getByRole('radio', { name: 'Friday 25 December, 1 entry' })).toBeChecked();
+});
+
+it('announces the month that the calendar moves to', async () => {
+  await openJournal();
+  await pressControl('Calendar');
+
+  await pressControl('Previous month');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('December 2026');
 });
