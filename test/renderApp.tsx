@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
@@ -66,6 +66,10 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function pressControls(...names: (string | RegExp)[]) {
   for (const name of names) await pressControl(name);
+}
+
+export function pressHardwareBack() {
+  return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 export async function enterText(label: string, text: string) {

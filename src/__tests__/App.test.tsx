@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { BackHandler, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { changeAppState } from '@test/appState';
 import { buildEntry } from '@test/records';
@@ -8,6 +8,7 @@ import {
   enterText,
   openScreen,
   pressControl,
+  pressHardwareBack,
   renderApp,
   restartApp,
   type TestApp,
@@ -120,10 +121,6 @@ it('closes the keyboard to reveal the errors of an incomplete check-in', async (
 
 if (Platform.OS === 'android') {
   describe("Android's Back in Onboarding", () => {
-    function pressHardwareBack() {
-      return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-    }
-
     beforeEach(() => renderApp({ profile: { hasCompletedOnboarding: false } }));
 
     it('returns to the previous step', async () => {

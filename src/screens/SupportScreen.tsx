@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -12,6 +12,7 @@ import { SupportFooter } from '@/features/safety/SupportFooter';
 import { SupportHeader } from '@/features/safety/SupportHeader';
 import { SupportResourceList } from '@/features/safety/SupportResourceList';
 import { useSupportRegion } from '@/features/safety/useSupportRegion';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 type SupportScreenProps = StaticScreenProps<{ category?: RiskCategory; savedMessage?: string }>;
 
@@ -19,6 +20,8 @@ export function SupportScreen({ route }: SupportScreenProps): ReactNode {
   const { category: topic = 'general', savedMessage } = route.params;
   const [countryCode, selectRegion] = useSupportRegion();
   const [isPickingRegion, setIsPickingRegion] = useState(false);
+  const isFocused = useIsFocused();
+  useHardwareBack(() => setIsPickingRegion(false), isPickingRegion && isFocused);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

@@ -4,11 +4,15 @@ import { Banner } from '@/components/Banner';
 import type { LocalRecord } from '@/features/sync/records';
 import { useUserData } from '@/features/sync/UserDataContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 /** Explains an entry that the server refused, or that a conflict created. */
 export function EntrySyncNotice({ entry }: { entry: LocalRecord<'entry'> }): ReactNode {
   const { records } = useUserData();
-  const retry = useAsyncAction(() => records.updateRecord('entry', entry.data.id, () => ({})));
+  const showErrorToast = useErrorToast();
+  const retry = useAsyncAction(() =>
+    records.updateRecord('entry', entry.data.id, () => ({})).catch(showErrorToast),
+  );
 
   if (entry.syncState === 'rejected') {
     return (

@@ -9,6 +9,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { ThemedText } from '@/components/ThemedText';
 import { useUserData } from '@/features/sync/UserDataContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { spacing } from '@/theme';
 
 import { describeAttachments, type MediaRecord } from './attachments';
@@ -28,7 +29,8 @@ export function UploadStatus({ parentId }: { parentId: string }): ReactNode {
   const { uploads } = useUserData();
   const media = useMediaRecords(parentId);
   const activeUpload = useStore(uploads.activeUpload);
-  const retry = useAsyncAction(() => uploads.retryUploads(parentId));
+  const showErrorToast = useErrorToast();
+  const retry = useAsyncAction(() => uploads.retryUploads(parentId).catch(showErrorToast));
 
   const failed = media.filter((record) => record.syncState === 'rejected');
   if (failed.length > 0) {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ThemedText } from '@/components/ThemedText';
 import { buildExcerpt } from '@/features/journal/buildExcerpt';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 import type { MessageOutcome } from './unsentMessage';
@@ -42,6 +44,7 @@ interface OutcomeChooserProps {
 
 export function OutcomeChooser({ text, error, onChoose, onBack }: OutcomeChooserProps): ReactNode {
   const styles = useStyles();
+  useHardwareBack(onBack, useIsFocused());
   return (
     <Screen
       header={

@@ -17,6 +17,7 @@ const WRITING_ROUTE_NAMES: string[] = [
   'UnsentMessage',
   'ReasonEditor',
   'StoryEditor',
+  'Feedback',
 ] satisfies (keyof ReactNavigation.RootParamList)[];
 
 function canOpenSupport(): boolean {

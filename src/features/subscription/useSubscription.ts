@@ -29,7 +29,7 @@ export function useSubscription(): Subscription {
 
   function openManagePage(): void {
     Linking.openURL(MANAGE_URL).catch(() =>
-      showToast('The store didn’t open. Look for Subscriptions in your store account.'),
+      showToast('The store didn’t open. Look for Subscriptions in your store account.', 'danger'),
     );
   }
 

@@ -10,6 +10,7 @@ import { useAiConsent } from '@/features/safety/useAiConsent';
 import { useRecord, useUserData } from '@/features/sync/UserDataContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ColorToken } from '@/theme';
 
@@ -41,9 +42,13 @@ export function TranscriptionStatus({ noteId }: { noteId: string }): ReactNode {
   const hasValidToken = useHasValidToken();
   const { hasAiConsent, requestAiConsent } = useAiConsent();
   const hasFailed = useStore(transcriptions.state, (state) => state.failedIds.has(noteId));
-  const retry = useAsyncAction(async () => {
+  const showErrorToast = useErrorToast();
+
+  async function retryTranscription(): Promise<void> {
     if (await requestAiConsent()) await transcriptions.retryNote(noteId);
-  });
+  }
+
+  const retry = useAsyncAction(() => retryTranscription().catch(showErrorToast));
 
   if (record && !record.isCapturedLocally) return null;
   if (!hasAiConsent) {

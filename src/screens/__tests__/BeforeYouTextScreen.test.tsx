@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 
 import { DEFAULT_PLAN, type PlanChanges } from '@/features/noContact/plan';
 import { navigationRef } from '@/navigation/navigationRef';
@@ -9,6 +10,7 @@ import {
   openScreen,
   pressControl,
   pressControls,
+  pressHardwareBack,
   renderApp,
   restartApp,
 } from '@test/renderApp';
@@ -172,3 +174,14 @@ describe('the counter', () => {
     expect(screen.getByText('Longest run: 12 days')).toBeOnTheScreen();
   });
 });
+
+if (Platform.OS === 'android') {
+  it("returns from the outcomes to the message on Android's Back", async () => {
+    await writeMessage('I miss you.');
+    await pressControl('Done');
+
+    await pressHardwareBack();
+
+    expect(screen.getByLabelText('Unsent message')).toHaveDisplayValue('I miss you.');
+  });
+}

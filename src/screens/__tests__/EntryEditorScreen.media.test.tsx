@@ -223,6 +223,31 @@ it('sends audio only after the user consents', async () => {
   expect(await screen.findByDisplayValue(SPOKEN_WORDS)).toBeOnTheScreen();
 });
 
+it('says so when consent to a transcription cannot be stored', async () => {
+  const { services } = await openEditor({ hasAiConsent: false });
+  await recordNote();
+  services.storage.isFull = true;
+
+  await pressControls('Turn on', 'Allow AI');
+
+  expect(await screen.findByText(/This phone couldn’t save that/)).toBeOnTheScreen();
+});
+
+it.each(['PUT /entries/:id', 'POST /media'])(
+  'says so when the retry of a refused %s cannot be stored',
+  async (route) => {
+    const { api, services } = await openEditor();
+    failRoute(api, route, new StandInError(422, 'invalid_request'));
+    await pressControls('Choose a photo', 'Save');
+    await findButton('Retry');
+    services.storage.isFull = true;
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText(/This phone couldn’t save that/)).toBeOnTheScreen();
+  },
+);
+
 it('flags an entry whose late transcript has a risk phrase', async () => {
   const { api, services } = await openEditor();
   api.routes['POST /transcribe'] = () => ({ transcript: 'I want to kill myself.' });

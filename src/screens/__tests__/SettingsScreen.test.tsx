@@ -1,3 +1,7 @@
+import { Linking } from 'react-native';
+
+import { Toast } from '@/components/Toast';
+import { ACTIVE_PROFILE } from '@test/subscription';
 import { act, screen } from '@testing-library/react-native';
 
 import { CONTENT_ERROR_MESSAGES } from '@/features/community/storyErrors';
@@ -68,6 +72,14 @@ it('shows the contact address after a retry', async () => {
   await pressControl('Try again');
 
   expect(screen.getByText('hello@mossrose.test')).toBeOnTheScreen();
+});
+
+it('shows a store page that did not open as a failure', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No app handles the URL.'));
+
+  await openSettingsRow('Manage or cancel subscription', ACTIVE_PROFILE);
+
+  expect(screen.UNSAFE_getByType(Toast).props).toMatchObject({ tone: 'danger' });
 });
 
 describe('name and country', () => {

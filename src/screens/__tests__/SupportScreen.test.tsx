@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
-import { enterText, pressControl, renderApp, restartApp } from '@test/renderApp';
+import { enterText, pressControl, pressHardwareBack, renderApp, restartApp } from '@test/renderApp';
 
 jest.mock('expo-web-browser', () => ({
   openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
@@ -100,3 +100,14 @@ describe('region', () => {
     expect(api.profile.country).toBe('GB');
   });
 });
+
+if (Platform.OS === 'android') {
+  it("returns from the country picker to the lines on Android's Back", async () => {
+    await openSupportFromHome();
+    await pressControl(/change country$/);
+
+    await pressHardwareBack();
+
+    expect(screen.getByRole('button', { name: 'Call 116 123' })).toBeOnTheScreen();
+  });
+}

@@ -27,6 +27,14 @@ it('moves a capture from the cache to the document directory', async () => {
   expect(new File(sourceUri).exists).toBe(false);
 });
 
+it('deletes a temporary file', async () => {
+  const uri = createRecording();
+
+  await deviceFiles.deleteTemporaryFile(uri);
+
+  expect(new File(uri).exists).toBe(false);
+});
+
 it('leaves no partial file after a write', async () => {
   await deviceFiles.writeFile('media/photo.jpg', new Uint8Array(3));
 

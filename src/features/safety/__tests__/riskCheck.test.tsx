@@ -226,6 +226,16 @@ describe('late flag', () => {
     expect(getShownCategory()).toBe('suicide');
   });
 
+  it('does not interrupt the feedback form', async () => {
+    const app = await renderWithDelayedModel();
+    await saveEntryText(ORDINARY_TEXT);
+    await openScreen('Feedback');
+
+    await app.sendFlag();
+
+    expect(getShownCategory()).toBeNull();
+  });
+
   it('does not repeat the sheet that the keyword check opened', async () => {
     const app = await renderWithDelayedModel();
     await saveEntryText('I cut myself again tonight.');
