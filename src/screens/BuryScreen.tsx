@@ -13,7 +13,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { Attachment } from '@/features/media/attachments';
 import { detectRisk } from '@/features/safety/detectRisk';
 import { useRiskCheck } from '@/features/safety/useRiskCheck';
-import { useRecords, useUserData } from '@/features/sync/UserDataContext';
+import { useRecord, useUserData } from '@/features/sync/UserDataContext';
 import { BurialPhotoField } from '@/features/tombstone/BurialPhotoField';
 import { BurialPreview } from '@/features/tombstone/BurialPreview';
 import { buryItem } from '@/features/tombstone/buriedItems';
@@ -32,7 +32,7 @@ export function BuryScreen({ route }: StaticScreenProps<{ entryId?: string }>): 
   const checkRisk = useRiskCheck();
   const [itemId] = useState(() => randomUUID());
   const [photo, setPhoto] = useState<Attachment | null>(null);
-  const entry = useRecords('entry').get(entryId ?? '')?.data;
+  const entry = useRecord('entry', entryId ?? '')?.data;
   // The text of a flagged entry would read as the user's own epitaph.
   const suggestedLabel = entry && !entry.riskFlag ? suggestLabel(entry.text) : '';
   const { control, handleSubmit } = useForm({ defaultValues: { label: suggestedLabel } });

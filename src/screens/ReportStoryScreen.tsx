@@ -2,11 +2,12 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { ChoiceSheet } from '@/components/ChoiceSheet';
 import { useToast } from '@/contexts/ToastContext';
 import { useApi } from '@/features/account/SessionContext';
-import { ChoiceSheet } from '@/features/community/ChoiceSheet';
 import { REPORT_REASON_LABELS } from '@/features/community/labels';
 import { removeCachedItem } from '@/features/community/pagedQuery';
+import { STORY_ERROR_MESSAGES } from '@/features/community/storyErrors';
 import { API_ENUMS, type ReportReason, type ReportRequest } from '@/services/api';
 
 export function ReportStoryScreen({ route }: StaticScreenProps<{ storyId: string }>): ReactNode {
@@ -30,6 +31,7 @@ export function ReportStoryScreen({ route }: StaticScreenProps<{ storyId: string
       labels={REPORT_REASON_LABELS}
       layout="rows"
       submitLabel="Send report"
+      errorMessagesByCode={STORY_ERROR_MESSAGES}
       onSubmit={reportStory}
     />
   );

@@ -3,10 +3,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { playLightHaptic } from '@/animations/haptics';
+import { ChoiceSheet } from '@/components/ChoiceSheet';
 import { useApi } from '@/features/account/SessionContext';
-import { ChoiceSheet } from '@/features/community/ChoiceSheet';
 import { recordSentCare } from '@/features/community/feedCache';
 import { CARE_PHRASES } from '@/features/community/labels';
+import { STORY_ERROR_MESSAGES } from '@/features/community/storyErrors';
 import { API_ENUMS, type CareMessageRequest, type CarePhraseId } from '@/services/api';
 
 export function SendCareScreen({ route }: StaticScreenProps<{ storyId: string }>): ReactNode {
@@ -29,6 +30,7 @@ export function SendCareScreen({ route }: StaticScreenProps<{ storyId: string }>
       labels={CARE_PHRASES}
       layout="tiles"
       submitLabel="Send note"
+      errorMessagesByCode={STORY_ERROR_MESSAGES}
       onSubmit={sendCare}
     />
   );

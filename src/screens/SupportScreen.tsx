@@ -7,12 +7,12 @@ import { CountrySearch } from '@/components/CountrySearch';
 import { ScreenBackground } from '@/components/ScreenBackground';
 import { Sheet } from '@/components/Sheet';
 import { ThemedText } from '@/components/ThemedText';
-import type { RiskCategory } from '@/features/safety/detectRisk';
 import { SupportFooter } from '@/features/safety/SupportFooter';
 import { SupportHeader } from '@/features/safety/SupportHeader';
 import { SupportResourceList } from '@/features/safety/SupportResourceList';
 import { useSupportRegion } from '@/features/safety/useSupportRegion';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import type { RiskCategory } from '@/services/api';
 
 type SupportScreenProps = StaticScreenProps<{ category?: RiskCategory; savedMessage?: string }>;
 

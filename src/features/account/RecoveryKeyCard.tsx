@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -6,7 +5,7 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { ThemedText } from '@/components/ThemedText';
-import { useToast } from '@/contexts/ToastContext';
+import { useCopyText } from '@/hooks/useCopyText';
 import { applyOpacity, createThemedStyles, radii, spacing, TINT_OPACITY } from '@/theme';
 
 import { splitCredential } from './credential';
@@ -17,17 +16,15 @@ const HIDDEN_GROUP = '••••';
 /** Shows `credential` in groups, or dots for `null`. */
 export function RecoveryKeyCard({ credential }: { credential: string | null }): ReactNode {
   const styles = useStyles();
-  const showToast = useToast();
+  const copyKey = useCopyText({
+    success: 'Key copied',
+    failure: 'We couldn’t copy it. Please write it down.',
+  });
   const isKeySaved = useIsKeySaved();
   const statusColor = isKeySaved ? 'success' : 'highlight';
   const groups = splitCredential(credential ?? '');
   // The spaces make a screen reader spell each group.
   const spelledKey = groups.map((group) => Array.from(group).join(' ')).join(', ');
-
-  async function copyKey(): Promise<void> {
-    if (await setStringAsync(groups.join('-')).catch(() => false)) showToast('Key copied');
-    else showToast('We couldn’t copy it. Please write it down.', 'danger');
-  }
 
   return (
     <Card isTinted gap="sm">
@@ -60,7 +57,7 @@ export function RecoveryKeyCard({ credential }: { credential: string | null }): 
           isCompact
           icon="copy"
           label="Copy key"
-          onPress={() => void copyKey()}
+          onPress={() => void copyKey(groups.join('-'))}
         />
       )}
     </Card>

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
@@ -22,6 +23,7 @@ interface JournalListProps {
 export function JournalList({ rows, filter: { query, tag }, today }: JournalListProps): ReactNode {
   const padding = useListPadding();
   const listRef = useRef<FlashListRef<JournalRow>>(null);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });

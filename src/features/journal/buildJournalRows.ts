@@ -1,3 +1,4 @@
+import { type Month, toMonth } from '@/features/calendar/calendarMonths';
 import type { LocalRecord } from '@/features/sync/records';
 import { formatDate, type LocalDate, sortNewestFirst } from '@/utils/dates';
 
@@ -21,10 +22,10 @@ export function buildJournalRows(
     draft,
   }));
 
-  let previousMonth: string | null = null;
+  let previousMonth: Month | null = null;
   for (const entry of sortNewestFirst(entries, ({ data }) => data.createdAt)) {
     const { id, localDate } = entry.data;
-    const month = localDate.slice(0, 7);
+    const month = toMonth(localDate);
     if (month !== previousMonth) {
       const pattern = localDate.slice(0, 4) === today.slice(0, 4) ? 'MMMM' : 'MMMM yyyy';
       rows.push({ type: 'month', key: `month:${id}`, title: formatDate(localDate, pattern) });

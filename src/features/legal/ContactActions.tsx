@@ -1,24 +1,21 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ThemedText } from '@/components/ThemedText';
 import { useToast } from '@/contexts/ToastContext';
+import { useCopyText } from '@/hooks/useCopyText';
 
 export function ContactActions({ email }: { email: string }): ReactNode {
   const showToast = useToast();
+  const copyAddress = useCopyText({
+    success: 'Address copied',
+    failure: 'The address wasn’t copied.',
+  });
 
   function openMailApp(): void {
     Linking.openURL(`mailto:${email}`).catch(() =>
       showToast('No mail app opened. You can copy the address instead.', 'danger'),
-    );
-  }
-
-  function copyAddress(): void {
-    setStringAsync(email).then(
-      () => showToast('Address copied'),
-      () => showToast('The address wasn’t copied.', 'danger'),
     );
   }
 
@@ -28,7 +25,12 @@ export function ContactActions({ email }: { email: string }): ReactNode {
         {email}
       </ThemedText>
       <Button label="Write an email" icon="mail" onPress={openMailApp} />
-      <Button label="Copy the address" icon="copy" variant="secondary" onPress={copyAddress} />
+      <Button
+        label="Copy the address"
+        icon="copy"
+        variant="secondary"
+        onPress={() => void copyAddress(email)}
+      />
     </>
   );
 }

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
+import type { Point } from '@/utils/Point';
 
 import { centerCamera, getCenter, isVisible, MAX_SCALE, zoomCamera } from './camera';
 import type { CameraControls } from './useCamera';
-import type { Point } from './world';
 
 const ZOOM_STEP_FACTOR = 2;
 

@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { ThemedText } from '@/components/ThemedText';
 import { createThemedStyles, radii, spacing } from '@/theme';
+import { clampValue } from '@/utils/numbers';
+import type { Point } from '@/utils/Point';
 
 import { type Camera, getPointsPerUnit, isVisible } from './camera';
-import type { Point } from './world';
 
 const MARKER_CLEARANCE_PT = 18;
 const EDGE_MARGIN_PT = spacing.xs;
@@ -35,7 +36,7 @@ export function MarkerLabel({
     return {
       opacity: width > 0 && isVisible(camera, position) ? 1 : 0,
       transform: [
-        { translateX: clamp(leftPt, EDGE_MARGIN_PT, frameWidthPt - width - EDGE_MARGIN_PT) },
+        { translateX: clampValue(leftPt, EDGE_MARGIN_PT, frameWidthPt - width - EDGE_MARGIN_PT) },
         { translateY: (position.y - camera.y) * pointsPerUnit - height - MARKER_CLEARANCE_PT },
       ],
     };

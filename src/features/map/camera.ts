@@ -1,6 +1,7 @@
 import { clampValue } from '@/utils/numbers';
+import type { Point } from '@/utils/Point';
 
-import { containsPoint, MAP_HEIGHT, MAP_WIDTH, type Point, type Region } from './world';
+import { containsPoint, MAP_HEIGHT, MAP_WIDTH, type Region } from './world';
 
 /** `x` and `y` are the top left corner of the visible region. */
 export interface Camera extends Point {

@@ -1,6 +1,7 @@
 import type { CountryCount } from '@/services/api';
+import type { Point } from '@/utils/Point';
 
-import { getCountryPosition, type Point } from './world';
+import { getCountryPosition } from './world';
 
 export interface Marker extends Point {
   country: string;

@@ -2,6 +2,8 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Point } from '@/utils/Point';
+
 import {
   convertToMapPoint,
   getPointsPerUnit,
@@ -10,7 +12,7 @@ import {
   zoomCamera,
 } from './camera';
 import type { CameraControls } from './useCamera';
-import { MAP_HEIGHT, type Point } from './world';
+import { MAP_HEIGHT } from './world';
 
 /** Below the distance at which a scroll view takes the touch: 8 dp on Android, 10 pt on iOS. */
 const PAN_ACTIVATION_DISTANCE_PT = 6;

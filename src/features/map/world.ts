@@ -1,10 +1,7 @@
-import world from './generated/world.gen.json';
-
 /** Coordinates and sizes in this feature are in map units, unless their name ends in `Pt`. */
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '@/utils/Point';
+
+import world from './generated/world.gen.json';
 
 export interface Region extends Point {
   width: number;

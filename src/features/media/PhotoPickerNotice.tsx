@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/Banner';
+import { PermissionBanner } from '@/components/PermissionBanner';
 
-import { PermissionBanner } from './PermissionBanner';
 import type { PhotoPicker } from './usePhotoPicker';
 
 export function PhotoPickerNotice({ picker }: { picker: PhotoPicker }): ReactNode {

@@ -2,13 +2,10 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
+import { clampValue } from '@/utils/numbers';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -25,7 +22,7 @@ interface ZoomableImageProps {
 function clampOffset(offset: number, length: number, scale: number): number {
   'worklet';
   const maxOffset = (length * (scale - 1)) / 2;
-  return clamp(offset, -maxOffset, maxOffset);
+  return clampValue(offset, -maxOffset, maxOffset);
 }
 
 /** Pinch or double-tap to zoom, and drag to pan. */
@@ -35,7 +32,7 @@ export function ZoomableImage({ uri, accessibilityLabel, onSwipe }: ZoomableImag
   const frame = useSharedValue({ width: 0, height: 0 });
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
-    scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
+    scale.set(clampValue(scale.get() * scaleChange, 1, MAX_SCALE));
   });
 
   const pan = Gesture.Pan()

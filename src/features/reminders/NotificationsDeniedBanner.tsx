@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '@/components/Banner';
-import { useServices } from '@/contexts/ServicesContext';
+import { PermissionBanner } from '@/components/PermissionBanner';
 
 export function NotificationsDeniedBanner(): ReactNode {
-  const { openSystemSettings } = useServices();
   return (
-    <Banner
+    <PermissionBanner
       icon="bell-off"
       message="Notifications aren’t allowed, so reminders are off."
-      action={{ label: 'Open Settings', onPress: () => void openSystemSettings() }}
     />
   );
 }

@@ -7,11 +7,11 @@ import {
   hasErrorCode,
   isRejection,
   LANGUAGE_MODEL_TIMEOUT_MS,
+  type RiskCategory,
   type RiskRequest,
   type RiskResult,
 } from '@/services/api';
 
-import type { RiskCategory } from './detectRisk';
 import { RISK_FLAGS, storeRiskFlag } from './riskFlags';
 
 export const MAX_ATTEMPT_COUNT = 3;

@@ -1,3 +1,5 @@
+import { API_ENUMS, type RiskCategory } from '@/services/api';
+
 import { ABUSE_PHRASES } from './riskPhrases/abuse';
 import { ABUSE_CUES, MIN_CUE_THEME_COUNT, SELF_HARM_CUES, SUICIDE_CUES } from './riskPhrases/cues';
 import {
@@ -12,10 +14,6 @@ import { SAFE_PHRASES } from './riskPhrases/safe';
 import { SELF_HARM_PHRASES } from './riskPhrases/selfHarm';
 import { SUICIDE_PHRASES } from './riskPhrases/suicide';
 import { VIOLENCE_PHRASES } from './riskPhrases/violence';
-
-const CATEGORIES_BY_PRIORITY = ['suicide', 'self-harm', 'abuse', 'violence'] as const;
-
-export type RiskCategory = (typeof CATEGORIES_BY_PRIORITY)[number];
 
 type PhraseLabel = { kind: 'risk' | 'cue'; category: RiskCategory } | { kind: 'safe' };
 type LabeledPhrases = [PhraseLabel, readonly string[]];
@@ -77,5 +75,6 @@ export function loadRiskPhrases(): AutomatonState<PhraseLabel> {
 export function detectRisk(text: string): RiskCategory | null {
   const tokens = tokenizeText(text).concat(SENTENCE_END_TOKEN);
   const labels = getUncancelledLabels(findMatches(loadRiskPhrases(), tokens), tokens.length);
-  return CATEGORIES_BY_PRIORITY.find((category) => isFlagged(category, labels)) ?? null;
+  // The enum is ordered by urgency.
+  return API_ENUMS.RiskCategory.find((category) => isFlagged(category, labels)) ?? null;
 }

@@ -1,8 +1,7 @@
 import { defineCollection, type LocalDataStore } from '@/features/sync/LocalDataStore';
 import type { UserData } from '@/features/sync/openUserData';
 import { navigateTo } from '@/navigation/navigationRef';
-
-import type { RiskCategory } from './detectRisk';
+import type { RiskCategory } from '@/services/api';
 
 export interface RiskFlag {
   category: RiskCategory;

@@ -4,8 +4,7 @@ import {
   HELPLINE_DIRECTORY_URL,
   type SupportLine,
 } from '@/data/crisisLines';
-
-import type { RiskCategory } from './detectRisk';
+import type { RiskCategory } from '@/services/api';
 
 /** `general` applies when the user opens the sheet without a flag. */
 export type SupportTopic = RiskCategory | 'general';

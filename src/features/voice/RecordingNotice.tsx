@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/Banner';
-import { PermissionBanner } from '@/features/media/PermissionBanner';
+import { PermissionBanner } from '@/components/PermissionBanner';
 
 import type { RecordingControls } from './useRecordingControls';
 

@@ -8,13 +8,13 @@ import Animated, {
 
 import { RoseArt } from '@/components/RoseArt';
 import { createThemedStyles } from '@/theme';
+import type { Point } from '@/utils/Point';
 
 import {
   buildCenteredStyle,
   CARD_HEIGHT,
   CARD_RADIUS,
   CARD_WIDTH,
-  type Point,
   STONE_CENTER_X,
 } from './geometry';
 import { Soil } from './Soil';

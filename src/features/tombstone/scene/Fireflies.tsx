@@ -5,8 +5,9 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useLoopProgress } from '@/animations/useLoopProgress';
 import type { TombstoneStage } from '@/features/strength/computeStrength';
 import { createThemedStyles, radii } from '@/theme';
+import type { Point } from '@/utils/Point';
 
-import { buildCenteredStyle, type Point } from './geometry';
+import { buildCenteredStyle } from './geometry';
 import { Glow } from './Glow';
 
 const FIREFLIES_PER_STAGE = 2;

@@ -5,9 +5,10 @@ import Animated, {
   useReducedMotion,
 } from 'react-native-reanimated';
 
+import type { Point } from '@/utils/Point';
 import PetalArtwork from '@assets/art/petal.svg';
 
-import { buildCenteredStyle, type Point } from './geometry';
+import { buildCenteredStyle } from './geometry';
 import { getLinearProgress, getPulseProgress, type Phase } from './timeline';
 
 const PETAL_COUNT = 14;

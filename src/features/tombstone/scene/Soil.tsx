@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import type { Point } from '@/utils/Point';
 import SoilMound from '@assets/art/soil-mound.svg';
 import SoilOpening from '@assets/art/soil-opening.svg';
 
-import { buildCenteredStyle, CANVAS_WIDTH, type Point } from './geometry';
+import { buildCenteredStyle, CANVAS_WIDTH } from './geometry';
 import { Glow } from './Glow';
 import { BURIAL_PHASES, getEasedProgress, getPulseProgress } from './timeline';
 

@@ -2,11 +2,7 @@
 import type { ViewStyle } from 'react-native';
 
 import type { TombstoneStage } from '@/features/strength/computeStrength';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '@/utils/Point';
 
 export const CANVAS_WIDTH = 393;
 export const CANVAS_HEIGHT = 430;

@@ -1,4 +1,4 @@
-import type { Point } from './geometry';
+import type { Point } from '@/utils/Point';
 
 export interface Rose extends Point {
   variant: 'red' | 'pink' | 'cream';

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '@/components/Banner';
-import type { IconName } from '@/components/Icon';
 import { useServices } from '@/contexts/ServicesContext';
+
+import { Banner } from './Banner';
+import type { IconName } from './Icon';
 
 /** Explains a denied permission and links to the system settings. */
 export function PermissionBanner(props: { icon: IconName; message: string }): ReactNode {

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { ErrorBanner } from '@/components/ErrorBanner';
-import { Row } from '@/components/Flex';
-import { ListGroup } from '@/components/ListGroup';
-import { RadioRow } from '@/components/ListRow';
-import { Sheet } from '@/components/Sheet';
-import { ThemedText } from '@/components/ThemedText';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
+import { Button } from './Button';
 import { ChoiceTile } from './ChoiceTile';
-import { STORY_ERROR_MESSAGES } from './storyErrors';
+import { ErrorBanner } from './ErrorBanner';
+import { Row } from './Flex';
+import { ListGroup } from './ListGroup';
+import { RadioRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { ThemedText } from './ThemedText';
 
 interface ChoiceSheetProps<Choice extends string | number> {
   title: string;
@@ -22,6 +21,9 @@ interface ChoiceSheetProps<Choice extends string | number> {
   submitLabel: string;
   /** The sheet closes when this resolves, and shows the error when it rejects. */
   onSubmit: (choice: Choice) => Promise<void>;
+  errorMessagesByCode?: Partial<Record<string, string>>;
+  /** Further controls, below the choices. */
+  children?: ReactNode;
 }
 
 export function ChoiceSheet<Choice extends string | number>({
@@ -32,6 +34,8 @@ export function ChoiceSheet<Choice extends string | number>({
   layout,
   submitLabel,
   onSubmit,
+  errorMessagesByCode,
+  children,
 }: ChoiceSheetProps<Choice>): ReactNode {
   const navigation = useNavigation();
   const [selectedChoice, setSelectedChoice] = useState<Choice | null>(null);
@@ -51,7 +55,7 @@ export function ChoiceSheet<Choice extends string | number>({
       title={title}
       footer={
         <>
-          <ErrorBanner error={submission.error} messagesByCode={STORY_ERROR_MESSAGES} />
+          <ErrorBanner error={submission.error} messagesByCode={errorMessagesByCode} />
           <Button
             label={submitLabel}
             isDisabled={selectedChoice === null}
@@ -77,6 +81,7 @@ export function ChoiceSheet<Choice extends string | number>({
           ))}
         </Row>
       )}
+      {children}
     </Sheet>
   );
 }

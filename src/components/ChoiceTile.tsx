@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { playSelectionHaptic } from '@/animations/haptics';
-import { PressableScale } from '@/components/PressableScale';
-import { ThemedText } from '@/components/ThemedText';
 import { useIsSingleColumn } from '@/hooks/useWindowLayout';
 import { applyOpacity, createThemedStyles, radii, spacing, TINT_OPACITY } from '@/theme';
+
+import { PressableScale } from './PressableScale';
+import { ThemedText } from './ThemedText';
 
 interface ChoiceTileProps {
   label: string;
