@@ -4,7 +4,7 @@ import type { Draft } from '@/features/journal/drafts';
 import { saveEntry } from '@/features/journal/entries';
 import type { MediaKind } from '@/services/api';
 
-import { ApiStandIn } from './api';
+import { ApiStandIn, getRequestBody } from './api';
 import type { TestServices } from './createTestServices';
 import { openDevice, type TestDevice } from './openDevice';
 
@@ -13,10 +13,12 @@ export const SPOKEN_WORDS = 'I said this aloud.';
 /** Adds the media and transcription routes to `api`. */
 export function addMediaRoutes(api = new ApiStandIn()) {
   const files = new Map<string, Blob>();
-  api.routes['POST /media'] = ({ body }) => {
-    const { file, ...fields } = Object.fromEntries(body as Iterable<[string, unknown]>);
+  api.routes['POST /media'] = (request) => {
+    const formParts = getRequestBody<Iterable<[string, unknown]>>(request);
+    const { file, ...fields } = Object.fromEntries(formParts);
+    if (!(file instanceof Blob)) throw new Error('The form part "file" is not a Blob.');
     const id = String(fields.id);
-    files.set(id, file as Blob);
+    files.set(id, file);
     const media = { entryId: null, buriedItemId: null, ...fields, durationSec: 3, waveform: [] };
     const syncFields = { baseRevision: null, deviceId: 'server', editVersion: 1 };
     return api.records.putRecord('media', id, { ...media, ...syncFields });

@@ -42,7 +42,8 @@ export async function saveEntryText(text: string) {
 /** The category of the open Support sheet, or `null` while it is closed. */
 export function getShownCategory() {
   const route = navigationRef.getCurrentRoute();
-  return route?.name === 'Support' ? (route.params as RiskResult).category : null;
+  if (route?.name !== 'Support') return null;
+  return route.params && 'category' in route.params ? route.params.category : undefined;
 }
 
 export function getLastWrite({ api }: TestApp) {

@@ -83,13 +83,21 @@ it('shows a store page that did not open as a failure', async () => {
 });
 
 describe('name and country', () => {
-  it('saves a trimmed name and returns to Settings', async () => {
+  it('saves a trimmed name', async () => {
     const { api } = await openSettingsRow(/Name and country/);
     await enterText('Your name', '  Maya ');
 
     await pressControl('Save');
 
     expect(api.profile.displayName).toBe('Maya');
+  });
+
+  it('returns to Settings after a save', async () => {
+    await openSettingsRow(/Name and country/);
+    await enterText('Your name', 'Maya');
+
+    await pressControl('Save');
+
     expect(navigationRef.getCurrentRoute()?.name).toBe('Settings');
   });
 

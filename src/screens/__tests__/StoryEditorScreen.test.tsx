@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { StoryRequest } from '@/services/api';
-import { StandInError } from '@test/api';
+import { getRequestBody, StandInError } from '@test/api';
 import { buildStory, flushQueries, openCommunity } from '@test/community';
 import { enterText, pressControl, renderApp, restartApp, type TestApp } from '@test/renderApp';
 import { failRoute, interceptNextResponse } from '@test/routeFailures';
@@ -10,7 +10,8 @@ const BODY = 'I measured one cup.';
 const RISK_TEXT = 'I want to kill myself.';
 
 function acceptPosts({ api }: TestApp) {
-  api.routes['POST /stories'] = ({ body }) => buildStory({ ...(body as object), isOwn: true });
+  api.routes['POST /stories'] = (request) =>
+    buildStory({ ...getRequestBody<StoryRequest>(request), isOwn: true });
 }
 
 function failPosts({ api }: TestApp, error: Error) {
@@ -18,7 +19,7 @@ function failPosts({ api }: TestApp, error: Error) {
 }
 
 function listPosts({ api }: TestApp) {
-  return api.listRequests('POST /stories').map(({ body }) => body as StoryRequest);
+  return api.listRequests('POST /stories').map(getRequestBody<StoryRequest>);
 }
 
 async function writeStory(body = BODY) {

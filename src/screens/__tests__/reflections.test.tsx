@@ -137,12 +137,19 @@ describe('requesting a reflection', () => {
 });
 
 describe('a stored reflection', () => {
-  it('explains a tapped finding and highlights its quote', async () => {
+  it('explains a tapped finding', async () => {
     await openEntry({ hasReflection: true });
 
     await pressControl(/Overthinking/);
 
     expect(screen.getByText(FINDING_EXPLANATIONS.overthinking)).toBeOnTheScreen();
+  });
+
+  it('highlights the quote of a tapped finding', async () => {
+    await openEntry({ hasReflection: true });
+
+    await pressControl(/Overthinking/);
+
     const [entryHighlight, passageHighlight] = screen.getAllByTestId('highlight');
     expect(entryHighlight).toHaveTextContent('Replayed our messages');
     expect(passageHighlight).toHaveTextContent('Replayed our messages');
