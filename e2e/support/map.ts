@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import countryNames from '@/data/countryNames.json';
-import { getCountryPosition, MAP_WIDTH, type Point } from '@/features/map/world';
+import { getCountryPosition, MAP_WIDTH } from '@/features/map/world';
 import type { HeartMap } from '@/services/api';
+import type { Point } from '@/utils/Point';
 
 import { API_URL } from './environment';
 import { pressControl, type TestAccount } from './fixtures';

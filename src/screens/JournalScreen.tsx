@@ -8,6 +8,7 @@ import { ThemedText } from '@/components/ThemedText';
 import { useBottomInset } from '@/components/useBottomInset';
 import { buildJournalRows } from '@/features/journal/buildJournalRows';
 import { DRAFTS } from '@/features/journal/drafts';
+import { DraftsOnlyState } from '@/features/journal/DraftsOnlyState';
 import { JournalEmptyState } from '@/features/journal/JournalEmptyState';
 import { JournalHeader } from '@/features/journal/JournalHeader';
 import { JournalList } from '@/features/journal/JournalList';
@@ -35,22 +36,36 @@ export function JournalScreen(): ReactNode {
 
   const hasQuery = query !== '';
   const matches = searchEntries(entries, { query, tag });
+  const hasMatches = matches.length > 0;
   const rows = buildJournalRows(matches, hasQuery || tag ? [] : [...drafts.values()], today);
-  const searchSummary =
-    matches.length > 0
-      ? `Found in ${formatCount(matches.length, 'entry', 'entries')}`
-      : 'No matches';
+  const searchSummary = hasMatches
+    ? `Found in ${formatCount(matches.length, 'entry', 'entries')}`
+    : 'No matches';
   useAnnouncement(hasQuery ? searchSummary : null);
+
+  function renderContent(): ReactNode {
+    if (hasMatches) return <JournalList rows={rows} filter={{ query, tag }} today={today} />;
+    const listedDrafts = rows.filter((row) => row.type === 'draft').map((row) => row.draft);
+    if (listedDrafts.length > 0) return <DraftsOnlyState drafts={listedDrafts} />;
+    return (
+      <JournalEmptyState
+        hasQuery={hasQuery}
+        tag={tag}
+        onClearQuery={() => setInputQuery('')}
+        onClearTag={() => setTag(null)}
+      />
+    );
+  }
 
   return (
     <Screen
-      layout={rows.length > 0 ? 'list' : 'scroll'}
+      layout={hasMatches ? 'list' : 'scroll'}
       header={
         <>
           <JournalHeader query={inputQuery} onQueryChange={setInputQuery} />
           {entries.length > 0 && <TagFilter selectedTag={tag} onChange={setTag} />}
           <ConnectionBanner />
-          {hasQuery && matches.length > 0 && (
+          {hasQuery && hasMatches && (
             <ThemedText variant="small" color="textSecondary">
               {searchSummary}
             </ThemedText>
@@ -58,17 +73,8 @@ export function JournalScreen(): ReactNode {
         </>
       }
     >
-      {rows.length > 0 ? (
-        <JournalList rows={rows} filter={{ query, tag }} today={today} />
-      ) : (
-        <JournalEmptyState
-          hasQuery={hasQuery}
-          tag={tag}
-          onClearQuery={() => setInputQuery('')}
-          onClearTag={() => setTag(null)}
-        />
-      )}
-      {rows.length > 0 && !hasQuery && (
+      {renderContent()}
+      {hasMatches && !hasQuery && (
         <Button
           label="Write"
           icon="feather"

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { playSelectionHaptic } from '@/animations/haptics';
 import { Card } from '@/components/Card';
-import { Row } from '@/components/Flex';
 import { PressableScale } from '@/components/PressableScale';
 import { ThemedText } from '@/components/ThemedText';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { useIsSingleColumn } from '@/hooks/useWindowLayout';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
 import { MOODS } from './moods';
 
@@ -17,9 +17,10 @@ interface MoodPickerProps {
 
 export function MoodPicker({ selectedMood, onChange }: MoodPickerProps): ReactNode {
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumn();
   return (
     <Card style={styles.card}>
-      <Row role="radiogroup" aria-label="Mood" align="flex-start">
+      <View role="radiogroup" aria-label="Mood" style={!isSingleColumn && styles.row}>
         {MOODS.map(({ value, label, Face }) => {
           const isSelected = value === selectedMood;
           const faceSize = isSelected ? '88%' : '78%';
@@ -33,9 +34,15 @@ export function MoodPicker({ selectedMood, onChange }: MoodPickerProps): ReactNo
                 playSelectionHaptic();
                 onChange(value);
               }}
-              style={styles.option}
+              style={isSingleColumn ? styles.listOption : styles.option}
             >
-              <View style={[styles.ring, isSelected && styles.selectedRing]}>
+              <View
+                style={[
+                  styles.ring,
+                  isSingleColumn && styles.listRing,
+                  isSelected && styles.selectedRing,
+                ]}
+              >
                 <Face width={faceSize} height={faceSize} />
               </View>
               <ThemedText
@@ -51,14 +58,21 @@ export function MoodPicker({ selectedMood, onChange }: MoodPickerProps): ReactNo
             </PressableScale>
           );
         })}
-      </Row>
+      </View>
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingHorizontal: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
   option: { flex: 1, alignItems: 'center', gap: spacing.xxs },
+  listOption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
   ring: {
     width: '92%',
     aspectRatio: 1,
@@ -69,6 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  listRing: { width: sizes.button },
   selectedRing: { borderColor: colors.primary },
   label: { fontSize: 11.5 },
 }));

@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/Flex';
 import { ThemedText } from '@/components/ThemedText';
 import { detectRisk } from '@/features/safety/detectRisk';
 import { useActiveDates, useStrength } from '@/features/strength/useStrength';
-import { useIsNarrowWindow } from '@/hooks/useWindowLayout';
+import { useIsNarrowWindow, useIsSingleColumn } from '@/hooks/useWindowLayout';
 import { sizes, spacing, useTheme } from '@/theme';
 
 import { BurialCaption } from './BurialCaption';
@@ -40,6 +40,7 @@ export function StoneOverview({ items, burialItem, onBurialEnd }: StoneOverviewP
   const navigation = useNavigation();
   const { colors } = useTheme();
   const isNarrow = useIsNarrowWindow();
+  const isSingleColumn = useIsSingleColumn();
   const isFocused = useIsFocused();
   const { tombstoneStage: stage } = useStrength();
   const activeDayCount = useActiveDates().length;
@@ -49,6 +50,9 @@ export function StoneOverview({ items, burialItem, onBurialEnd }: StoneOverviewP
   const [isStageNew, setIsStageNew] = useState(false);
   const shouldShowMessage = isFocused && (isStageNew || previousStage !== null);
   if (shouldShowMessage !== isStageNew) setIsStageNew(shouldShowMessage);
+
+  // At a large font scale the caption would push Skip under the tab bar, so Skip comes first.
+  const flexDirection = burialItem && isSingleColumn ? 'column-reverse' : 'column';
 
   function renderStatus(): ReactNode {
     if (burialItem) return <BurialCaption />;
@@ -77,7 +81,7 @@ export function StoneOverview({ items, burialItem, onBurialEnd }: StoneOverviewP
         previousStage={previousStage}
         onGrowthEnd={markStageSeen}
       />
-      <Column gap="sm" style={{ paddingTop: spacing.xxs }}>
+      <Column gap="sm" style={{ flexDirection, paddingTop: spacing.xxs }}>
         {renderStatus()}
         {burialItem ? (
           <Button label="Skip" variant="secondary" onPress={onBurialEnd} />

@@ -50,6 +50,18 @@ it('does not ask for a first entry when every entry is buried', async () => {
   expect(screen.getByRole('button', { name: 'Write a new entry' })).toBeOnTheScreen();
 });
 
+it('invites the user back to a draft when there is no entry yet', async () => {
+  await renderApp();
+  await pressControl('Journal', 'tab');
+  await pressControl('Write your first entry');
+  await enterText('Entry text', 'Half a thought');
+  await pressControl('Close');
+
+  await pressControl('Keep writing');
+
+  expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Half a thought');
+});
+
 it('highlights a match as the entry spells it', async () => {
   await openJournal();
 
