@@ -4,7 +4,7 @@ import type { Draft } from '@/features/journal/drafts';
 import { saveEntry } from '@/features/journal/entries';
 import type { MediaKind } from '@/services/api';
 
-import { ApiStandIn, getRequestBody } from './api';
+import { ApiStandIn } from './api';
 import type { TestServices } from './createTestServices';
 import { openDevice, type TestDevice } from './openDevice';
 
@@ -13,9 +13,9 @@ export const SPOKEN_WORDS = 'I said this aloud.';
 /** Adds the media and transcription routes to `api`. */
 export function addMediaRoutes(api = new ApiStandIn()) {
   const files = new Map<string, Blob>();
-  api.routes['POST /media'] = (request) => {
-    const formParts = getRequestBody<Iterable<[string, unknown]>>(request);
-    const { file, ...fields } = Object.fromEntries(formParts);
+  api.routes['POST /media'] = ({ body }) => {
+    // `body` is a FormData, which iterates over its parts.
+    const { file, ...fields } = Object.fromEntries(body as Iterable<[string, unknown]>);
     if (!(file instanceof Blob)) throw new Error('The form part "file" is not a Blob.');
     const id = String(fields.id);
     files.set(id, file);

@@ -3,7 +3,7 @@ import { hash, randomUUID } from 'node:crypto';
 import type { RecordData } from '@/features/sync/records';
 import type { ReflectionRequest } from '@/services/api';
 
-import { type ApiStandIn, getRequestBody, StandInError } from './api';
+import { type ApiStandIn, StandInError } from './api';
 import { writeFromOtherDevice } from './records';
 
 export const REFLECTION_ROUTE = 'POST /reflections';
@@ -35,8 +35,9 @@ export function addReflectionRoute(api: ApiStandIn) {
   const findChange = (id?: string) =>
     api.records.listChanges().find(({ record }) => record.id === id);
 
-  function createReflection(request: { body: unknown }) {
-    const { id, entryId } = getRequestBody<ReflectionRequest>(request);
+  function createReflection({ body }: { body: unknown }) {
+    // The stand-in leaves `body` untyped. The app builds it from this generated type.
+    const { id, entryId } = body as ReflectionRequest;
     const entry = findChange(entryId);
     if (entry?.type !== 'entry') throw new StandInError(404, 'not_found');
     if (!findChange(id)) writeFromOtherDevice(api, buildReflection(entry.record, { id }));

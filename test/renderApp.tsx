@@ -1,6 +1,5 @@
-import { DeviceEventEmitter, Platform } from 'react-native';
-
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { App } from '@/App';
 import { SessionManager } from '@/features/account/SessionManager';

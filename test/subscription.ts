@@ -1,6 +1,6 @@
 import type { SubscriptionUpdate } from '@/services/api';
 
-import { type ApiStandIn, getRequestBody } from './api';
+import type { ApiStandIn } from './api';
 
 export const SUBSCRIPTION_ROUTE = 'PUT /me/subscription';
 export const ACTIVE_PROFILE = { isSubscriber: true, subscriptionExpiresAt: '2027-02-02T12:00:00' };
@@ -8,8 +8,9 @@ export const LAPSED_PROFILE = { isSubscriber: false, subscriptionExpiresAt: '202
 
 /** Makes `api` treat the proof `active` as a paid period and any other as an expired one. */
 export function addSubscriptionRoute(api: ApiStandIn) {
-  api.routes[SUBSCRIPTION_ROUTE] = (request) => {
-    const { proof } = getRequestBody<SubscriptionUpdate>(request);
+  api.routes[SUBSCRIPTION_ROUTE] = ({ body }) => {
+    // The stand-in leaves `body` untyped. The app builds it from this generated type.
+    const { proof } = body as SubscriptionUpdate;
     return Object.assign(api.profile, proof === 'active' ? ACTIVE_PROFILE : LAPSED_PROFILE);
   };
 }

@@ -58,7 +58,10 @@ export const browserFiles: FileStore = {
     await (await caches.open(CACHE_NAME)).delete(`/${path}`);
   },
 
-  deleteTemporaryFile: (uri) => Promise.resolve(URL.revokeObjectURL(uri)),
+  deleteTemporaryFile(uri) {
+    URL.revokeObjectURL(uri);
+    return Promise.resolve();
+  },
 
   async eraseAll() {
     await caches.delete(CACHE_NAME);

@@ -47,7 +47,7 @@ export function useRecordingControls(
   async function requestDiscard(): Promise<boolean> {
     const isConfirmed = await confirm({
       title: 'Go on without this recording?',
-      message: 'This phone couldn’t save it. Anything you typed stays as it is.',
+      message: 'This phone couldn’t save it. Your text stays as it is.',
       confirmLabel: 'Discard it',
       cancelLabel: 'Not yet',
       isDestructive: true,

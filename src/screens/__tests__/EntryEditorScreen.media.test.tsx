@@ -146,7 +146,10 @@ it('keeps the recording in the draft when the editor is closed', async () => {
 describe('a recording that cannot be stored', () => {
   const defaultWindow = Dimensions.get('window');
 
-  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+  afterEach(() => {
+    screen.unmount();
+    Dimensions.set({ window: defaultWindow });
+  });
 
   async function recordOnFullDisk() {
     const app = await openEditor();

@@ -1,6 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
-
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildBuriedItem, buildCheckIn, buildEntry, type SeedRecord } from '@test/records';
 import { enterText, pressControl, renderApp } from '@test/renderApp';

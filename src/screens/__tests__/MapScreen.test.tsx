@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { HeartMap, HeartRequest, Profile } from '@/services/api';
-import { getRequestBody, StandInError } from '@test/api';
+import { StandInError } from '@test/api';
 import { emitEvent, flushQueries } from '@test/community';
 import {
   enterText,
@@ -28,8 +28,9 @@ function renderWithMap(profile: Partial<Profile>, ownCountry: string | null = nu
     profile,
     prepare: ({ api }) => {
       api.routes['GET /map'] = () => buildHeartMap(ownCountry);
-      api.routes[PUT_ROUTE] = (request) => {
-        ownCountry = getRequestBody<HeartRequest>(request).country;
+      api.routes[PUT_ROUTE] = ({ body }) => {
+        // The stand-in leaves `body` untyped. The app builds it from this generated type.
+        ownCountry = (body as HeartRequest).country;
         return buildHeartMap(ownCountry);
       };
       api.routes['DELETE /map/heart'] = () => buildHeartMap(null);

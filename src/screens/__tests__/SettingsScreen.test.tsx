@@ -1,9 +1,7 @@
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { Toast } from '@/components/Toast';
-import { ACTIVE_PROFILE } from '@test/subscription';
-import { act, screen } from '@testing-library/react-native';
-
 import { CONTENT_ERROR_MESSAGES } from '@/features/community/storyErrors';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { Profile } from '@/services/api';
@@ -18,6 +16,7 @@ import {
   restartApp,
 } from '@test/renderApp';
 import { failRoute } from '@test/routeFailures';
+import { ACTIVE_PROFILE } from '@test/subscription';
 
 async function openSettingsRow(name: string | RegExp, profile: Partial<Profile> = {}) {
   const app = await renderApp({ profile });

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { StoryRequest } from '@/services/api';
-import { getRequestBody, StandInError } from '@test/api';
+import { StandInError } from '@test/api';
 import { buildStory, flushQueries, openCommunity } from '@test/community';
 import { enterText, pressControl, renderApp, restartApp, type TestApp } from '@test/renderApp';
 import { failRoute, interceptNextResponse } from '@test/routeFailures';
@@ -9,9 +9,14 @@ import { failRoute, interceptNextResponse } from '@test/routeFailures';
 const BODY = 'I measured one cup.';
 const RISK_TEXT = 'I want to kill myself.';
 
+function getStoryRequest({ body }: { body: unknown }) {
+  // The stand-in leaves `body` untyped. The app builds it from this generated type.
+  return body as StoryRequest;
+}
+
 function acceptPosts({ api }: TestApp) {
   api.routes['POST /stories'] = (request) =>
-    buildStory({ ...getRequestBody<StoryRequest>(request), isOwn: true });
+    buildStory({ ...getStoryRequest(request), isOwn: true });
 }
 
 function failPosts({ api }: TestApp, error: Error) {
@@ -19,7 +24,7 @@ function failPosts({ api }: TestApp, error: Error) {
 }
 
 function listPosts({ api }: TestApp) {
-  return api.listRequests('POST /stories').map(getRequestBody<StoryRequest>);
+  return api.listRequests('POST /stories').map(getStoryRequest);
 }
 
 async function writeStory(body = BODY) {
