@@ -14,9 +14,11 @@ export const SPOKEN_WORDS = 'I said this aloud.';
 export function addMediaRoutes(api = new ApiStandIn()) {
   const files = new Map<string, Blob>();
   api.routes['POST /media'] = ({ body }) => {
+    // `body` is a FormData, which iterates over its parts.
     const { file, ...fields } = Object.fromEntries(body as Iterable<[string, unknown]>);
+    if (!(file instanceof Blob)) throw new Error('The form part "file" is not a Blob.');
     const id = String(fields.id);
-    files.set(id, file as Blob);
+    files.set(id, file);
     const media = { entryId: null, buriedItemId: null, ...fields, durationSec: 3, waveform: [] };
     const syncFields = { baseRevision: null, deviceId: 'server', editVersion: 1 };
     return api.records.putRecord('media', id, { ...media, ...syncFields });

@@ -36,6 +36,7 @@ export function addReflectionRoute(api: ApiStandIn) {
     api.records.listChanges().find(({ record }) => record.id === id);
 
   function createReflection({ body }: { body: unknown }) {
+    // The stand-in leaves `body` untyped. The app builds it from this generated type.
     const { id, entryId } = body as ReflectionRequest;
     const entry = findChange(entryId);
     if (entry?.type !== 'entry') throw new StandInError(404, 'not_found');

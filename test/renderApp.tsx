@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { App } from '@/App';
 import { SessionManager } from '@/features/account/SessionManager';
@@ -57,12 +58,17 @@ export async function restartApp({ services }: TestApp, whileClosed?: () => unkn
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const platformRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
+  fireEvent.press(await screen.findByRole(platformRole, { name }));
   await flushUpdates();
 }
 
 export async function pressControls(...names: (string | RegExp)[]) {
   for (const name of names) await pressControl(name);
+}
+
+export function pressHardwareBack() {
+  return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 export async function enterText(label: string, text: string) {

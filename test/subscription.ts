@@ -9,6 +9,7 @@ export const LAPSED_PROFILE = { isSubscriber: false, subscriptionExpiresAt: '202
 /** Makes `api` treat the proof `active` as a paid period and any other as an expired one. */
 export function addSubscriptionRoute(api: ApiStandIn) {
   api.routes[SUBSCRIPTION_ROUTE] = ({ body }) => {
+    // The stand-in leaves `body` untyped. The app builds it from this generated type.
     const { proof } = body as SubscriptionUpdate;
     return Object.assign(api.profile, proof === 'active' ? ACTIVE_PROFILE : LAPSED_PROFILE);
   };

@@ -58,6 +58,11 @@ export const browserFiles: FileStore = {
     await (await caches.open(CACHE_NAME)).delete(`/${path}`);
   },
 
+  deleteTemporaryFile(uri) {
+    URL.revokeObjectURL(uri);
+    return Promise.resolve();
+  },
+
   async eraseAll() {
     await caches.delete(CACHE_NAME);
   },

@@ -8,6 +8,7 @@ import { ThemedText } from '@/components/ThemedText';
 import { useBottomInset } from '@/components/useBottomInset';
 import { buildJournalRows } from '@/features/journal/buildJournalRows';
 import { DRAFTS } from '@/features/journal/drafts';
+import { DraftsOnlyState } from '@/features/journal/DraftsOnlyState';
 import { JournalEmptyState } from '@/features/journal/JournalEmptyState';
 import { JournalHeader } from '@/features/journal/JournalHeader';
 import { JournalList } from '@/features/journal/JournalList';
@@ -16,6 +17,7 @@ import { TagFilter } from '@/features/journal/TagFilter';
 import { useJournalEntries } from '@/features/journal/useJournalEntries';
 import { ConnectionBanner } from '@/features/sync/ConnectionBanner';
 import { useCollection } from '@/features/sync/UserDataContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToday } from '@/hooks/useClock';
 import { useDeferredWhileHidden } from '@/hooks/useDeferredWhileHidden';
 import type { Emotion } from '@/services/api';
@@ -34,36 +36,46 @@ export function JournalScreen(): ReactNode {
 
   const hasQuery = query !== '';
   const matches = searchEntries(entries, { query, tag });
+  const hasMatches = matches.length > 0;
   const rows = buildJournalRows(matches, hasQuery || tag ? [] : [...drafts.values()], today);
+  const searchSummary = hasMatches
+    ? `Found in ${formatCount(matches.length, 'entry', 'entries')}`
+    : 'No matches';
+  useAnnouncement(hasQuery ? searchSummary : null);
+
+  function renderContent(): ReactNode {
+    if (hasMatches) return <JournalList rows={rows} filter={{ query, tag }} today={today} />;
+    const listedDrafts = rows.filter((row) => row.type === 'draft').map((row) => row.draft);
+    if (listedDrafts.length > 0) return <DraftsOnlyState drafts={listedDrafts} />;
+    return (
+      <JournalEmptyState
+        hasQuery={hasQuery}
+        tag={tag}
+        onClearQuery={() => setInputQuery('')}
+        onClearTag={() => setTag(null)}
+      />
+    );
+  }
 
   return (
     <Screen
       hasTextInput
-      layout={rows.length > 0 ? 'list' : 'scroll'}
+      layout={hasMatches ? 'list' : 'scroll'}
       header={
         <>
           <JournalHeader query={inputQuery} onQueryChange={setInputQuery} />
           {entries.length > 0 && <TagFilter selectedTag={tag} onChange={setTag} />}
           <ConnectionBanner />
-          {hasQuery && matches.length > 0 && (
-            <ThemedText variant="small" color="textSecondary" aria-live="polite">
-              Found in {formatCount(matches.length, 'entry', 'entries')}
+          {hasQuery && hasMatches && (
+            <ThemedText variant="small" color="textSecondary">
+              {searchSummary}
             </ThemedText>
           )}
         </>
       }
     >
-      {rows.length > 0 ? (
-        <JournalList rows={rows} filter={{ query, tag }} today={today} />
-      ) : (
-        <JournalEmptyState
-          hasQuery={hasQuery}
-          tag={tag}
-          onClearQuery={() => setInputQuery('')}
-          onClearTag={() => setTag(null)}
-        />
-      )}
-      {rows.length > 0 && !hasQuery && (
+      {renderContent()}
+      {hasMatches && !hasQuery && (
         <Button
           label="Write"
           icon="feather"

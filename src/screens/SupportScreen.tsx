@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -7,11 +7,12 @@ import { CountrySearch } from '@/components/CountrySearch';
 import { ScreenBackground } from '@/components/ScreenBackground';
 import { Sheet } from '@/components/Sheet';
 import { ThemedText } from '@/components/ThemedText';
-import type { RiskCategory } from '@/features/safety/detectRisk';
 import { SupportFooter } from '@/features/safety/SupportFooter';
 import { SupportHeader } from '@/features/safety/SupportHeader';
 import { SupportResourceList } from '@/features/safety/SupportResourceList';
 import { useSupportRegion } from '@/features/safety/useSupportRegion';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import type { RiskCategory } from '@/services/api';
 
 type SupportScreenProps = StaticScreenProps<{ category?: RiskCategory; savedMessage?: string }>;
 
@@ -19,6 +20,8 @@ export function SupportScreen({ route }: SupportScreenProps): ReactNode {
   const { category: topic = 'general', savedMessage } = route.params;
   const [countryCode, selectRegion] = useSupportRegion();
   const [isPickingRegion, setIsPickingRegion] = useState(false);
+  const isFocused = useIsFocused();
+  useHardwareBack(() => setIsPickingRegion(false), isPickingRegion && isFocused);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

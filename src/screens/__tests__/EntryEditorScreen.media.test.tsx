@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
 
@@ -6,7 +7,14 @@ import { StandInError } from '@test/api';
 import { changeAppState } from '@test/appState';
 import { getLatestRecorder } from '@test/fakes/expoAudio';
 import { addMediaRoutes, SPOKEN_WORDS } from '@test/media';
-import { enterText, openScreen, pressControl, renderApp, restartApp } from '@test/renderApp';
+import {
+  enterText,
+  openScreen,
+  pressControl,
+  pressControls,
+  renderApp,
+  restartApp,
+} from '@test/renderApp';
 import { failRoute } from '@test/routeFailures';
 
 async function openEditor({ hasAiConsent = true } = {}) {
@@ -33,6 +41,18 @@ function findButton(name: string) {
   return screen.findByRole('button', { name });
 }
 
+type SetKeyboardVisible = (isVisible: boolean) => Promise<void>;
+
+function runWithKeyboard(runTest: (setKeyboardVisible: SetKeyboardVisible) => Promise<void>) {
+  const useIsKeyboardVisible = create(() => false);
+  return jest.mocked(useKeyboardState).withImplementation(
+    function useKeyboardVisibility() {
+      return useIsKeyboardVisible();
+    },
+    () => runTest((isVisible) => act(async () => useIsKeyboardVisible.setState(isVisible))),
+  );
+}
+
 it('adds a transcript after the words that were typed while it was awaited', async () => {
   const { api } = await openEditor();
   let sendReply: (reply: object) => void;
@@ -46,23 +66,17 @@ it('adds a transcript after the words that were typed while it was awaited', asy
 });
 
 it('holds a transcript until the keyboard closes', async () => {
-  const useIsKeyboardVisible = create(() => false);
-  await jest.mocked(useKeyboardState).withImplementation(
-    function useKeyboardVisibility() {
-      return useIsKeyboardVisible();
-    },
-    async () => {
-      await openEditor();
-      await startRecording();
-      act(() => useIsKeyboardVisible.setState(true));
-      await pressControl('Stop at 0:03');
-      await enterText('Entry text', 'Typed meanwhile.');
+  await runWithKeyboard(async (setKeyboardVisible) => {
+    await openEditor();
+    await startRecording();
+    await setKeyboardVisible(true);
+    await pressControl('Stop at 0:03');
+    await enterText('Entry text', 'Typed meanwhile.');
 
-      await act(async () => useIsKeyboardVisible.setState(false));
+    await setKeyboardVisible(false);
 
-      expect(screen.getByDisplayValue(`Typed meanwhile.\n\n${SPOKEN_WORDS}`)).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByDisplayValue(`Typed meanwhile.\n\n${SPOKEN_WORDS}`)).toBeOnTheScreen();
+  });
 });
 
 it('keeps recording beside a saved note when the app becomes inactive', async () => {
@@ -129,15 +143,65 @@ it('keeps the recording in the draft when the editor is closed', async () => {
   expect(await findButton('Play voice note')).toBeEnabled();
 });
 
-it('stores a recording on retry after the disk was full', async () => {
-  const { services } = await openEditor();
-  services.files.isFull = true;
-  await recordNote();
-  services.files.isFull = false;
+describe('a recording that cannot be stored', () => {
+  const defaultWindow = Dimensions.get('window');
 
-  await pressControl('Retry');
+  afterEach(() => {
+    screen.unmount();
+    Dimensions.set({ window: defaultWindow });
+  });
 
-  expect(await findButton('Play voice note')).toBeOnTheScreen();
+  async function recordOnFullDisk() {
+    const app = await openEditor();
+    await enterText('Entry text', 'Typed first.');
+    app.services.files.isFull = true;
+    await recordNote();
+    return app;
+  }
+
+  it('is stored on retry', async () => {
+    const { services } = await recordOnFullDisk();
+    services.files.isFull = false;
+
+    await pressControl('Retry');
+
+    expect(await findButton('Play voice note')).toBeOnTheScreen();
+  });
+
+  it('keeps its notice above the keyboard in a short window', async () => {
+    Dimensions.set({ window: { ...defaultWindow, height: 568 } });
+    await runWithKeyboard(async (setKeyboardVisible) => {
+      await recordOnFullDisk();
+
+      await setKeyboardVisible(true);
+
+      expect(screen.getByText(/Your recording isn’t saved yet/)).toBeOnTheScreen();
+    });
+  });
+
+  it('does not block saving the text once the user discards it', async () => {
+    const { api } = await recordOnFullDisk();
+
+    await pressControls('Save', 'Discard it');
+
+    expect(api.records.listChanges()).toMatchObject([{ record: { text: 'Typed first.' } }]);
+  });
+
+  it('is kept when the user declines to save without it', async () => {
+    await recordOnFullDisk();
+
+    await pressControls('Save', 'Not yet');
+
+    expect(screen.getByText(/Your recording isn’t saved yet/)).toBeOnTheScreen();
+  });
+
+  it('is deleted from the cache when it is discarded', async () => {
+    const { services } = await recordOnFullDisk();
+
+    await pressControls('Discard recording', 'Discard it');
+
+    expect(services.files.deleteTemporaryFile).toHaveBeenCalledWith(getLatestRecorder().uri);
+  });
 });
 
 it('transcribes a note on retry after a failure', async () => {
@@ -161,6 +225,31 @@ it('sends audio only after the user consents', async () => {
 
   expect(await screen.findByDisplayValue(SPOKEN_WORDS)).toBeOnTheScreen();
 });
+
+it('says so when consent to a transcription cannot be stored', async () => {
+  const { services } = await openEditor({ hasAiConsent: false });
+  await recordNote();
+  services.storage.isFull = true;
+
+  await pressControls('Turn on', 'Allow AI');
+
+  expect(await screen.findByText(/This phone couldn’t save that/)).toBeOnTheScreen();
+});
+
+it.each(['PUT /entries/:id', 'POST /media'])(
+  'says so when the retry of a refused %s cannot be stored',
+  async (route) => {
+    const { api, services } = await openEditor();
+    failRoute(api, route, new StandInError(422, 'invalid_request'));
+    await pressControls('Choose a photo', 'Save');
+    await findButton('Retry');
+    services.storage.isFull = true;
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText(/This phone couldn’t save that/)).toBeOnTheScreen();
+  },
+);
 
 it('flags an entry whose late transcript has a risk phrase', async () => {
   const { api, services } = await openEditor();
@@ -196,6 +285,26 @@ it('plays one note at a time', async () => {
   await pressControl('Play voice note 2');
 
   expect(screen.getByRole('button', { name: /^Pause/ })).toHaveAccessibleName('Pause voice note 2');
+});
+
+it('lets a screen reader adjust the playback position', async () => {
+  await openEditor();
+  await recordNote();
+  const seekBar = await screen.findByRole('adjustable');
+
+  fireEvent(seekBar, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  expect(seekBar).toHaveAccessibilityValue({ now: 3 });
+});
+
+it('pauses a note when the earphones disconnect', async () => {
+  const { services } = await openEditor();
+  await recordNote();
+  await pressControl('Play voice note');
+
+  act(() => services.audioOutput.emitDisconnect());
+
+  expect(screen.getByRole('button', { name: 'Play voice note' })).toBeOnTheScreen();
 });
 
 it('links to the system settings when the microphone is denied', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildBuriedItem, buildCheckIn, buildEntry, type SeedRecord } from '@test/records';
 import { enterText, pressControl, renderApp } from '@test/renderApp';
@@ -48,12 +49,35 @@ it('does not ask for a first entry when every entry is buried', async () => {
   expect(screen.getByRole('button', { name: 'Write a new entry' })).toBeOnTheScreen();
 });
 
+it('invites the user back to a draft when there is no entry yet', async () => {
+  await renderApp();
+  await pressControl('Journal', 'tab');
+  await pressControl('Write your first entry');
+  await enterText('Entry text', 'Half a thought');
+  await pressControl('Close');
+
+  await pressControl('Keep writing');
+
+  expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Half a thought');
+});
+
 it('highlights a match as the entry spells it', async () => {
   await openJournal();
 
   await searchJournal('cafe');
 
   expect(screen.getByTestId('highlight')).toHaveTextContent('Café');
+});
+
+it.each([
+  ['cafe', 'Found in 1 entry'],
+  ['zeppelin', 'No matches'],
+])('announces the result of a search for %j', async (query, expected) => {
+  await openJournal();
+
+  await searchJournal(query);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expected);
 });
 
 it('offers to search all entries when the tag hides every match', async () => {
@@ -92,4 +116,13 @@ it('selects the last active day of the previous month', async () => {
   await pressControl('Previous month');
 
   expect(screen.getByRole('radio', { name: 'Friday 25 December, 1 entry' })).toBeChecked();
+});
+
+it('announces the month that the calendar moves to', async () => {
+  await openJournal();
+  await pressControl('Calendar');
+
+  await pressControl('Previous month');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('December 2026');
 });

@@ -29,6 +29,7 @@ function renderWithMap(profile: Partial<Profile>, ownCountry: string | null = nu
     prepare: ({ api }) => {
       api.routes['GET /map'] = () => buildHeartMap(ownCountry);
       api.routes[PUT_ROUTE] = ({ body }) => {
+        // The stand-in leaves `body` untyped. The app builds it from this generated type.
         ownCountry = (body as HeartRequest).country;
         return buildHeartMap(ownCountry);
       };

@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
+import { Toast } from '@/components/Toast';
 import { CONTENT_ERROR_MESSAGES } from '@/features/community/storyErrors';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { Profile } from '@/services/api';
@@ -14,6 +16,7 @@ import {
   restartApp,
 } from '@test/renderApp';
 import { failRoute } from '@test/routeFailures';
+import { ACTIVE_PROFILE } from '@test/subscription';
 
 async function openSettingsRow(name: string | RegExp, profile: Partial<Profile> = {}) {
   const app = await renderApp({ profile });
@@ -70,14 +73,30 @@ it('shows the contact address after a retry', async () => {
   expect(screen.getByText('hello@mossrose.test')).toBeOnTheScreen();
 });
 
+it('shows a store page that did not open as a failure', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No app handles the URL.'));
+
+  await openSettingsRow('Manage or cancel subscription', ACTIVE_PROFILE);
+
+  expect(screen.UNSAFE_getByType(Toast).props).toMatchObject({ tone: 'danger' });
+});
+
 describe('name and country', () => {
-  it('saves a trimmed name and returns to Settings', async () => {
+  it('saves a trimmed name', async () => {
     const { api } = await openSettingsRow(/Name and country/);
     await enterText('Your name', '  Maya ');
 
     await pressControl('Save');
 
     expect(api.profile.displayName).toBe('Maya');
+  });
+
+  it('returns to Settings after a save', async () => {
+    await openSettingsRow(/Name and country/);
+    await enterText('Your name', 'Maya');
+
+    await pressControl('Save');
+
     expect(navigationRef.getCurrentRoute()?.name).toBe('Settings');
   });
 

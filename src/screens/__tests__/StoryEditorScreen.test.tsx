@@ -9,8 +9,14 @@ import { failRoute, interceptNextResponse } from '@test/routeFailures';
 const BODY = 'I measured one cup.';
 const RISK_TEXT = 'I want to kill myself.';
 
+function getStoryRequest({ body }: { body: unknown }) {
+  // The stand-in leaves `body` untyped. The app builds it from this generated type.
+  return body as StoryRequest;
+}
+
 function acceptPosts({ api }: TestApp) {
-  api.routes['POST /stories'] = ({ body }) => buildStory({ ...(body as object), isOwn: true });
+  api.routes['POST /stories'] = (request) =>
+    buildStory({ ...getStoryRequest(request), isOwn: true });
 }
 
 function failPosts({ api }: TestApp, error: Error) {
@@ -18,7 +24,7 @@ function failPosts({ api }: TestApp, error: Error) {
 }
 
 function listPosts({ api }: TestApp) {
-  return api.listRequests('POST /stories').map(({ body }) => body as StoryRequest);
+  return api.listRequests('POST /stories').map(getStoryRequest);
 }
 
 async function writeStory(body = BODY) {
