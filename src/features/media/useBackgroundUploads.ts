@@ -1,7 +1,7 @@
+import { useQueueRunner } from '@/features/sync/useQueueRunner';
 import { useUserData } from '@/features/sync/UserDataContext';
 
-import { useQueueRunner } from './useQueueRunner';
-
 export function useBackgroundUploads(): void {
-  useQueueRunner(useUserData().uploads);
+  const { uploads } = useUserData();
+  useQueueRunner(uploads, () => uploads.requestRun());
 }

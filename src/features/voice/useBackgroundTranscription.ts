@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useProfile } from '@/features/account/SessionContext';
-import { useQueueRunner } from '@/features/media/useQueueRunner';
 import { useRiskCheck } from '@/features/safety/useRiskCheck';
+import { useQueueRunner } from '@/features/sync/useQueueRunner';
 import { useUserData } from '@/features/sync/UserDataContext';
 
 import type { TranscriptEvent } from './TranscriptionQueue';
@@ -11,7 +11,7 @@ import type { TranscriptEvent } from './TranscriptionQueue';
 export function useBackgroundTranscription(): void {
   const { transcriptions, records } = useUserData();
   const checkRisk = useRiskCheck();
-  useQueueRunner(transcriptions, useProfile().hasAiConsent);
+  useQueueRunner(transcriptions, () => transcriptions.requestRun(), useProfile().hasAiConsent);
 
   const checkTranscript = useEffectEvent(({ mediaId, entryId, speech }: TranscriptEvent) => {
     // A draft's transcript is checked when the draft is saved.
