@@ -16,8 +16,20 @@ interface Row {
 
 /** One user's synced records in memory, under the server's rules for conflicts and deletion. */
 export class RecordTable {
-  private readonly rows = new Map<string, Row>();
+  private rows = new Map<string, Row>();
   private latestRevision = 0;
+  private epoch = 0;
+
+  createBackup(): ReadonlyMap<string, Row> {
+    return new Map(this.rows);
+  }
+
+  /** Also starts a new epoch, which invalidates every cursor and skips the lost revisions. */
+  restoreBackup(backup: ReadonlyMap<string, Row>, restoreTime = new Date()): void {
+    this.rows = new Map(backup);
+    this.epoch += 1;
+    this.latestRevision = Math.max(this.latestRevision, restoreTime.getTime() * 1000);
+  }
 
   listChanges(): Change[] {
     return [...this.rows.values()]
@@ -54,12 +66,14 @@ export class RecordTable {
     this.rows.set(id, { change: { type: 'deletion', record }, writesByDevice: {} });
   }
 
-  getPage(cursor = '0', limit = 50): ChangePage {
-    const changes = this.listChanges().filter(({ record }) => record.revision > Number(cursor));
+  getPage(cursor = `${this.epoch}:0`, limit = 50): ChangePage {
+    const [epoch, revision = 0] = cursor.split(':').map(Number);
+    if (epoch !== this.epoch) throw new StandInError(409, 'sync_epoch_changed');
+    const changes = this.listChanges().filter(({ record }) => record.revision > revision);
     const items = changes.slice(0, limit);
     return {
       items,
-      nextCursor: String(items.at(-1)?.record.revision ?? cursor),
+      nextCursor: `${epoch}:${items.at(-1)?.record.revision ?? revision}`,
       hasMore: changes.length > limit,
       latestRevision: this.latestRevision,
     };

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { type Attachment, selectUnsentMedia } from '@/features/media/attachments';
 import { defineCollection, type LocalDataStore } from '@/features/sync/LocalDataStore';
-import type { LocalRecord } from '@/features/sync/records';
+import { hasUnsyncedEdit, type LocalRecord } from '@/features/sync/records';
 import type { RecordStore } from '@/features/sync/RecordStore';
 import type { TranscribedText } from '@/features/voice/transcripts';
 import type { Emotion } from '@/services/api';
@@ -33,12 +33,13 @@ export const DRAFTS = defineCollection<Draft>('drafts');
 export async function preserveAsDraft(
   records: RecordStore,
   localData: LocalDataStore,
-  { data: entry, syncState }: LocalRecord<'entry'>,
+  entryRecord: LocalRecord<'entry'>,
 ): Promise<void> {
+  const entry = entryRecord.data;
   const addedMedia = selectUnsentMedia(records.listRecords('media'), entry.id).map(
     (record) => record.data,
   );
-  const isTextSynced = syncState === 'synced';
+  const isTextSynced = !hasUnsyncedEdit(entryRecord);
   if (isTextSynced && addedMedia.length === 0) return;
 
   const { text, noteTranscripts, tags, updatedAt } = entry;

@@ -44,9 +44,17 @@ export function removeReason({ reasons }: NoContactPlan, removedReason: string):
   return { reasons: reasons.filter((reason) => reason !== removedReason) };
 }
 
+/** Drops no reason, even beyond the API's limit: the plan then syncs once the user removes some. */
+export function mergePlans(first: NoContactPlan, second: NoContactPlan): PlanChanges {
+  return {
+    reasons: [...new Set([...first.reasons, ...second.reasons])],
+    longestStreakDays: Math.max(first.longestStreakDays, second.longestStreakDays),
+  };
+}
+
 /**
  * Applies `getChanges` to the user's only plan. It creates none before this device's first download
- * ends: the plan is last-write-wins, so a new one would replace the account's.
+ * ends: `startDate` is last-write-wins, so a new plan would replace the account's.
  */
 export async function savePlan(
   { records, syncEngine }: UserData,

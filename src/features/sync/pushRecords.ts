@@ -1,10 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
 import { selectUnsentMedia } from '@/features/media/attachments';
+import { mergePlans } from '@/features/noContact/plan';
 import { ApiError, hasErrorCode, isRejection, type RecordType } from '@/services/api';
 
 import {
   type Change,
+  isSameOrNewerVersion,
   type LocalRecord,
   PUSHED_TYPES,
   RECORD_ROUTES,
@@ -18,6 +20,15 @@ import type { SyncDependencies } from './syncDependencies';
 export function listPendingRecords(records: RecordStore): LocalRecord[] {
   return PUSHED_TYPES.flatMap((type) => records.listRecords(type)).filter(
     (record) => record.syncState === 'pending',
+  );
+}
+
+/** Makes each rejected record pending again. */
+export function retryRejectedRecords(records: RecordStore): Promise<void> {
+  return records.writeRecords(() =>
+    PUSHED_TYPES.flatMap((type) => records.listRecords(type))
+      .filter((record) => record.syncState === 'rejected')
+      .map((record) => ({ ...record, syncState: 'pending' })),
   );
 }
 
@@ -81,11 +92,17 @@ function toChange(type: RecordType, record: unknown): Change {
   return { type, record } as Change;
 }
 
-/** Keeps both versions of an entry whose texts differ. Any other conflict is last-write-wins. */
+/**
+ * Keeps both texts of an entry and the reasons of both plans. For any other field the last write
+ * wins, and a requeued version does not count as a write.
+ */
 function resolveConflict(records: RecordStore, remote: Change): Promise<void> {
   return records.writeRecords(() => {
     const local = records.findRecord(remote.record.id);
     if (!local || local.type === 'deletion') return [];
+    const { revision } = remote.record;
+    const serverVersion = toSyncedRecord(remote, local);
+    if (local.isRequeued && isSameOrNewerVersion(remote, local)) return [serverVersion];
     if (
       local.type === 'entry' &&
       remote.type === 'entry' &&
@@ -98,9 +115,14 @@ function resolveConflict(records: RecordStore, remote: Change): Promise<void> {
       const movedMedia = selectUnsentMedia(records.listRecords('media'), local.data.id).map(
         (media) => ({ ...media, data: { ...media.data, entryId: data.id } }),
       );
-      return [copy, ...movedMedia, toSyncedRecord(remote, local)];
+      return [copy, ...movedMedia, serverVersion];
     }
-    return [{ ...local, revision: remote.record.revision }];
+    if (local.type === 'noContactPlan' && remote.type === 'noContactPlan') {
+      const { startDate } = local.isRequeued ? remote.record : local.data;
+      const data = { ...local.data, ...mergePlans(remote.record, local.data), startDate };
+      return [{ ...toPendingRecord({ type: 'noContactPlan', data }, local), revision }];
+    }
+    return [local.isRequeued ? serverVersion : { ...local, revision }];
   });
 }
 

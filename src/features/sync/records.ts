@@ -1,5 +1,8 @@
 import type { ChangePage, RecordType } from '@/services/api';
 
+// A restore raises revisions to the Unix time in microseconds, and takes more than a second.
+const MIN_EPOCH_REVISION_GAP = 1_000_000;
+
 export type Change = ChangePage['items'][number];
 
 /** The API's record types and `deletion`, the marker that replaces a deleted record. */
@@ -18,6 +21,8 @@ interface SyncFields {
   revision: number | null;
   /** Counts this phone's edits of the record, so that the server can ignore a repeated request. */
   editVersion: number;
+  /** Set on a version that was synced, and is pending only because the server was restored. */
+  isRequeued?: boolean;
   /** Set on a conflict copy: the entry that two phones edited, and this version's base revision. */
   conflictSource?: { entryId: string; baseRevision: number | null };
   /** Set on media that this phone captured. Only that phone transcribes a voice note. */
@@ -70,7 +75,14 @@ export function toSyncedRecord(change: Change, previous: LocalRecord | undefined
   const { revision, ...data } = change.record;
   // TypeScript loses the link between `type` and `record` when a union member is destructured.
   const content = { type: change.type, data } as RecordContent;
-  return { editVersion: 0, ...previous, ...content, revision, syncState: 'synced' };
+  return {
+    editVersion: 0,
+    ...previous,
+    ...content,
+    revision,
+    syncState: 'synced',
+    isRequeued: undefined,
+  };
 }
 
 /** `content` as the next local edit of `previous`. */
@@ -79,7 +91,29 @@ export function toPendingRecord(
   previous: LocalRecord | undefined,
 ): LocalRecord {
   const editVersion = (previous?.editVersion ?? 0) + 1;
-  return { revision: null, ...previous, ...content, editVersion, syncState: 'pending' };
+  return {
+    revision: null,
+    ...previous,
+    ...content,
+    editVersion,
+    syncState: 'pending',
+    isRequeued: undefined,
+  };
+}
+
+/** Whether the server has never confirmed this version of `record`. */
+export function hasUnsyncedEdit({ syncState, isRequeued }: LocalRecord): boolean {
+  return syncState !== 'synced' && !isRequeued;
+}
+
+/**
+ * Whether `change` is known to be the version that `local` is based on, or a later one. Revisions
+ * order versions only within an epoch: after a restore, another phone can upload an older version.
+ */
+export function isSameOrNewerVersion(change: Change, local: LocalRecord): boolean {
+  if (local.revision === null) return false;
+  const revisionGap = change.record.revision - local.revision;
+  return revisionGap >= 0 && revisionGap < MIN_EPOCH_REVISION_GAP;
 }
 
 /** The pending marker that replaces `record`. */

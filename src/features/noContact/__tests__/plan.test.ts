@@ -3,6 +3,7 @@ import { openDevice, type TestDevice } from '@test/openDevice';
 import {
   countStreakDays,
   DEFAULT_PLAN,
+  type PlanChanges,
   restartCounter,
   savePlan,
   stopCounter,
@@ -77,5 +78,41 @@ describe('on a second phone', () => {
     expect(device.api.records.listChanges()).toMatchObject([
       { record: { reasons: ['First', 'Second'] } },
     ]);
+  });
+});
+
+describe('after two phones change the plan', () => {
+  async function syncConflictingChanges(firstChanges: PlanChanges, secondChanges: PlanChanges) {
+    const firstDevice = await openDevice();
+    const { api } = firstDevice;
+    const secondDevice = await openDevice(api);
+    await firstDevice.syncEngine.requestSync();
+    await secondDevice.syncEngine.requestSync();
+    await savePlan(firstDevice, api.profile.id, TODAY, () => firstChanges);
+    await firstDevice.syncEngine.requestSync();
+    await savePlan(secondDevice, api.profile.id, TODAY, () => secondChanges);
+    await secondDevice.syncEngine.requestSync();
+    return api.records.listChanges()[0]?.record;
+  }
+
+  it('keeps the reasons of both', async () => {
+    const plan = await syncConflictingChanges(
+      { reasons: ['Shared', 'First'] },
+      { reasons: ['Shared', 'Second'] },
+    );
+
+    expect(plan).toMatchObject({ reasons: ['Shared', 'First', 'Second'] });
+  });
+
+  it('keeps the longer streak', async () => {
+    const plan = await syncConflictingChanges({ longestStreakDays: 9 }, { longestStreakDays: 2 });
+
+    expect(plan).toMatchObject({ longestStreakDays: 9 });
+  });
+
+  it('takes the start date of the last write', async () => {
+    const plan = await syncConflictingChanges({ startDate: TODAY }, { startDate: '2027-01-01' });
+
+    expect(plan).toMatchObject({ startDate: '2027-01-01' });
   });
 });

@@ -34,6 +34,7 @@ interface Step {
 const stepArbitrary = fc.record<Step>({
   action: fc.oneof(
     ...Object.entries(ACTION_WEIGHTS).map(([action, weight]) => ({
+      // `Object.entries` widens the keys to `string`.
       arbitrary: fc.constant(action as Step['action']),
       weight,
     })),
