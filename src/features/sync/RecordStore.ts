@@ -151,8 +151,8 @@ export class RecordStore {
   }
 
   /**
-   * Adds stored `records` to `state`, and removes the children of deleted records. As on the
-   * server, a child leaves no marker of its own.
+   * Adds stored `records` to `state`, and removes the children and quarantined values of deleted
+   * records. As on the server, a child leaves no marker of its own.
    */
   private async publishRecords(records: readonly LocalRecord[]): Promise<void> {
     const state = indexRecords(this.state.getState(), records);
@@ -162,9 +162,11 @@ export class RecordStore {
       return parentId !== null && state.deletion.has(parentId);
     });
     this.state.setState(indexRecords(state, [], orphans));
-    // The parent's marker is stored, so the next launch repeats a removal that fails.
+    const orphanIds = orphans.map((record) => record.data.id);
+    // The deletion marker is stored, so the next launch repeats a removal that fails.
     await this.storage
-      .removeValues(orphans.map((record) => KEY_PREFIX + record.data.id))
+      .removeQuarantinedValues((id) => state.deletion.has(id) || orphanIds.includes(id))
+      .then(() => this.storage.removeValues(orphanIds.map((id) => KEY_PREFIX + id)))
       .catch(ignoreError);
   }
 

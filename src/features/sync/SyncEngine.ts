@@ -5,7 +5,8 @@ import type { Connectivity } from '@/services/connectivity';
 import { computeBackoffDelayMs } from '@/utils/backoff';
 
 import { pullChanges } from './pullChanges';
-import { listPendingRecords, pushRecords } from './pushRecords';
+import { listPendingRecords, pushRecords, retryRejectedRecords } from './pushRecords';
+import { registerDeviceId } from './registerDeviceId';
 import { SYNC_METADATA, type SyncDependencies } from './syncDependencies';
 
 export interface SyncStatus {
@@ -19,6 +20,7 @@ export interface SyncStatus {
 export class SyncEngine {
   readonly status = createStore<SyncStatus>(() => ({ failureCount: 0, restoreProgress: 1 }));
   private isStarted = false;
+  private isPrepared = false;
   private isRunRequested = false;
   private activeRun: Promise<void> | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -55,6 +57,7 @@ export class SyncEngine {
   private async runUntilIdle(): Promise<void> {
     clearTimeout(this.retryTimer);
     try {
+      if (!this.isPrepared) await this.prepareFirstRun();
       do {
         this.isRunRequested = false;
         const pushError = await pushRecords(this.dependencies);
@@ -67,6 +70,14 @@ export class SyncEngine {
     } finally {
       this.activeRun = null;
     }
+  }
+
+  private async prepareFirstRun(): Promise<void> {
+    const { records, localData, deviceId } = this.dependencies;
+    // A full disk may have prevented this at launch.
+    await registerDeviceId(localData, deviceId);
+    await retryRejectedRecords(records);
+    this.isPrepared = true;
   }
 
   private hasMoreWork(): boolean {

@@ -1,5 +1,6 @@
 import { type KeyValueStorage, listKeys, STORAGE_KEY_PREFIX } from '@/services/keyValueStorage';
 import { createSerialQueue } from '@/utils/createSerialQueue';
+import { ignoreError } from '@/utils/ignoreError';
 
 const SCHEMA_VERSION = 1;
 const SCHEMA_VERSION_KEY = 'schemaVersion';
@@ -9,7 +10,8 @@ const READ_BATCH_KEY_COUNT = 200;
 
 export interface StorageSnapshot {
   values: Map<string, unknown>;
-  hasCorruptValues: boolean;
+  /** The raw text, by key, of each value that is not JSON or that `isValid` refused. */
+  corruptValues: Map<string, string | null>;
 }
 
 /** JSON values in the device's key-value storage, scoped to one user. */
@@ -17,6 +19,7 @@ export class UserStorage {
   /** Stores run each read-modify-write cycle through this queue, so no two of them interleave. */
   readonly enqueueWrite = createSerialQueue();
   private readonly prefix: string;
+  private readonly quarantineKeys = new Set<string>();
   private isClosed = false;
 
   constructor(
@@ -26,33 +29,46 @@ export class UserStorage {
     this.prefix = `${STORAGE_KEY_PREFIX}user:${userId}:`;
   }
 
-  /**
-   * Reads every value. One that is not JSON, or that `isValid` refuses, moves to a quarantine key,
-   * where its bytes are kept and no longer read.
-   */
   async readSnapshot(isValid: (key: string, value: unknown) => boolean): Promise<StorageSnapshot> {
     const pairs = await this.readPairs();
     const values = new Map<string, unknown>();
-    const corruptPairs: [string, string | null][] = [];
+    const corruptValues = new Map<string, string | null>();
     for (const [storageKey, json] of pairs) {
       const key = storageKey.slice(this.prefix.length);
       const value = parseJson(json);
-      if (value !== undefined && isValid(key, value)) values.set(key, value);
-      else corruptPairs.push([key, json]);
+      if (key.startsWith(QUARANTINE_PREFIX)) this.quarantineKeys.add(key);
+      else if (value !== undefined && isValid(key, value)) values.set(key, value);
+      else corruptValues.set(key, json);
     }
 
     const schemaVersion = values.get(SCHEMA_VERSION_KEY);
     if (schemaVersion === undefined) {
-      await this.writeValues([[SCHEMA_VERSION_KEY, SCHEMA_VERSION]]);
+      // A full disk must not prevent reading. The next launch repeats the write.
+      await this.writeValues([[SCHEMA_VERSION_KEY, SCHEMA_VERSION]]).catch(ignoreError);
     } else if (schemaVersion !== SCHEMA_VERSION) {
       throw new Error(
         `The stored schemaVersion is ${JSON.stringify(schemaVersion)}; this build reads ${SCHEMA_VERSION}.`,
       );
     }
 
-    await this.writeValues(corruptPairs.map(([key, json]) => [QUARANTINE_PREFIX + key, json]));
-    await this.removeValues(corruptPairs.map(([key]) => key));
-    return { values, hasCorruptValues: corruptPairs.length > 0 };
+    return { values, corruptValues };
+  }
+
+  /** Moves each value to a quarantine key, where its text is kept and no longer used. */
+  async quarantineValues(corruptValues: StorageSnapshot['corruptValues']): Promise<void> {
+    const pairs = [...corruptValues].map(([key, text]) => [QUARANTINE_PREFIX + key, text] as const);
+    await this.writeValues(pairs);
+    for (const [key] of pairs) this.quarantineKeys.add(key);
+    await this.removeValues([...corruptValues.keys()]);
+  }
+
+  /** Erases each quarantined value whose id, the last segment of its key, satisfies `isDeleted`. */
+  async removeQuarantinedValues(isDeleted: (id: string) => boolean): Promise<void> {
+    const keys = [...this.quarantineKeys].filter((key) =>
+      isDeleted(key.slice(key.lastIndexOf(':') + 1)),
+    );
+    await this.removeValues(keys);
+    for (const key of keys) this.quarantineKeys.delete(key);
   }
 
   async writeValues(pairs: readonly (readonly [string, unknown])[]): Promise<void> {
@@ -64,6 +80,7 @@ export class UserStorage {
   }
 
   async removeValues(keys: readonly string[]): Promise<void> {
+    if (this.isClosed) throw new Error('UserStorage is closed.');
     if (keys.length === 0) return;
     await this.storage.multiRemove(keys.map((key) => this.prefix + key));
   }

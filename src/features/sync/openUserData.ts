@@ -6,9 +6,11 @@ import { UploadQueue } from '@/features/media/UploadQueue';
 import { TranscriptionQueue } from '@/features/voice/TranscriptionQueue';
 import type { ApiClient } from '@/services/api';
 import type { Services } from '@/services/Services';
+import { ignoreError } from '@/utils/ignoreError';
 
 import { LocalDataStore } from './LocalDataStore';
 import { isValidStoredValue, RecordStore } from './RecordStore';
+import { registerDeviceId } from './registerDeviceId';
 import { SYNC_METADATA } from './syncDependencies';
 import { SyncEngine } from './SyncEngine';
 import { UserStorage } from './UserStorage';
@@ -33,16 +35,19 @@ interface OpenOptions {
 
 export async function openUserData({ services, api, userId }: OpenOptions): Promise<UserData> {
   const storage = new UserStorage(services.storage, userId);
-  const { values, hasCorruptValues } = await storage.readSnapshot(isValidStoredValue);
+  const { values, corruptValues } = await storage.readSnapshot(isValidStoredValue);
   const localData = new LocalDataStore(storage, values);
 
   let deviceId = localData.getItems(SYNC_METADATA).get('deviceId');
-  if (deviceId === undefined || hasCorruptValues) {
+  if (deviceId === undefined || corruptValues.size > 0) {
     // A full pull restores a corrupt record. Its `editVersion` restarts, and the server would ignore
     // those versions from the same `deviceId`.
     deviceId = randomUUID();
-    await localData.setItem(SYNC_METADATA, 'deviceId', deviceId);
-    await localData.removeItem(SYNC_METADATA, 'cursor');
+    // A full disk must not prevent reading. Corrupt values move last, so that the next launch
+    // still finds them after a failure.
+    await registerDeviceId(localData, deviceId)
+      .then(() => storage.quarantineValues(corruptValues))
+      .catch(ignoreError);
   }
 
   const records = new RecordStore(storage, values, services.clock, () => {

@@ -1,3 +1,5 @@
+import { DRAFTS } from '@/features/journal/drafts';
+import { deleteEntry } from '@/features/journal/entries';
 import { ApiStandIn } from '@test/api';
 import { openDevice, type TestDevice } from '@test/openDevice';
 import { buildEntry } from '@test/records';
@@ -45,6 +47,96 @@ it('syncs an edit of a corrupt record after restoring it from the server', async
   await syncEngine.requestSync();
 
   expect(api.records.listChanges()).toMatchObject([{ record: { text: 'edited' } }]);
+});
+
+describe('with a corrupt record and a full disk', () => {
+  async function restartWithFullDisk() {
+    const [corruptEntry, intactEntry] = [buildEntry(), buildEntry()];
+    const device = await openSyncedDevice(corruptEntry, intactEntry);
+    overwriteValue(device, corruptEntry.data.id, '{');
+    device.services.storage.isFull = true;
+    jest.spyOn(device.services.storage, 'multiRemove').mockRejectedValueOnce(new Error('Full'));
+    return { device: await restartDevice(device), corruptId: corruptEntry.data.id, intactEntry };
+  }
+
+  it('opens the other records', async () => {
+    const { device, intactEntry } = await restartWithFullDisk();
+
+    expect(device.records.listRecords('entry')).toMatchObject([intactEntry]);
+  });
+
+  it('downloads the record once there is space', async () => {
+    const { device, corruptId } = await restartWithFullDisk();
+    device.services.storage.isFull = false;
+
+    await device.syncEngine.requestSync();
+
+    expect(device.records.getRecord('entry', corruptId)).toBeDefined();
+  });
+
+  it('syncs an edit of the downloaded record after another restart', async () => {
+    const { device, corruptId } = await restartWithFullDisk();
+    device.services.storage.isFull = false;
+    await device.syncEngine.requestSync();
+    const { records, syncEngine, api } = await restartDevice(device);
+
+    await records.updateRecord('entry', corruptId, () => ({ text: 'edited' }));
+    await syncEngine.requestSync();
+
+    expect(api.records.listChanges().at(-1)).toMatchObject({ record: { text: 'edited' } });
+  });
+});
+
+describe('quarantined text', () => {
+  const CORRUPT_VALUE = '{"text":"private words';
+
+  async function openWithQuarantinedValue(keyPrefix: string) {
+    const entry = buildEntry();
+    const { id } = entry.data;
+    const device = await openSyncedDevice(entry);
+    await device.localData.setItem(DRAFTS, id, { ...entry.data, entryId: id, baseRevision: 1 });
+    overwriteValue(device, `${keyPrefix}:${id}`, CORRUPT_VALUE);
+    const restartedDevice = await restartDevice(device);
+    await restartedDevice.syncEngine.requestSync();
+    return { device: restartedDevice, id };
+  }
+
+  it('is kept while its entry exists', async () => {
+    const { device } = await openWithQuarantinedValue('record');
+
+    expect(device.services.storage.dumpContents()).toContain('private words');
+  });
+
+  it.each(['record', 'drafts'])('from a %s key is erased with its entry', async (keyPrefix) => {
+    const { device, id } = await openWithQuarantinedValue(keyPrefix);
+
+    await deleteEntry(device, id);
+
+    expect(device.services.storage.dumpContents()).not.toContain('private words');
+  });
+
+  it('from an earlier launch is erased when another device deletes its entry', async () => {
+    const { device, id } = await openWithQuarantinedValue('record');
+    const { api, syncEngine, services } = await restartDevice(device);
+    api.records.deleteRecord('entry', id, '2027-01-08');
+
+    await syncEngine.requestSync();
+
+    expect(services.storage.dumpContents()).not.toContain('private words');
+  });
+});
+
+it('writes nothing when it opens an intact store', async () => {
+  const entry = buildEntry();
+  const device = await openSyncedDevice(entry, buildEntry());
+  await deleteEntry(device, entry.data.id);
+  await device.syncEngine.requestSync();
+  const multiSet = jest.spyOn(device.services.storage, 'multiSet');
+  const multiRemove = jest.spyOn(device.services.storage, 'multiRemove');
+
+  await restartDevice(device);
+
+  expect([...multiSet.mock.calls, ...multiRemove.mock.calls]).toEqual([]);
 });
 
 it('reads a large store in batches', async () => {
@@ -101,4 +193,17 @@ it('refuses writes after it is closed', async () => {
   await device.close();
 
   await expect(device.records.saveRecord(buildEntry())).rejects.toThrow('closed');
+});
+
+it('refuses removals after it is closed', async () => {
+  const device = await openDevice();
+  const { data } = buildEntry();
+  await device.localData.setItem(DRAFTS, data.id, {
+    ...data,
+    entryId: data.id,
+    baseRevision: null,
+  });
+  await device.close();
+
+  await expect(device.localData.removeItem(DRAFTS, data.id)).rejects.toThrow('closed');
 });

@@ -2,7 +2,7 @@ import { DRAFTS } from '@/features/journal/drafts';
 import { saveEntry } from '@/features/journal/entries';
 import { StandInError } from '@test/api';
 import { openDevice, type TestDevice } from '@test/openDevice';
-import { buildEntry, writeFromOtherDevice } from '@test/records';
+import { buildCheckIn, buildEntry, writeFromOtherDevice } from '@test/records';
 import { dropNextResponse, failRoute, interceptNextResponse } from '@test/routeFailures';
 
 const PUT_ENTRY = 'PUT /entries/:id';
@@ -110,7 +110,47 @@ describe('pushing', () => {
   );
 });
 
+describe('a rejected record', () => {
+  const PUT_CHECK_IN = 'PUT /check-ins/:id';
+
+  async function restartAfterRejection() {
+    const device = await openDevice();
+    const restoreRoute = failRoute(device.api, PUT_CHECK_IN, new StandInError(422, 'failure'));
+    await device.records.saveRecord(buildCheckIn());
+    await device.syncEngine.requestSync();
+    await device.close();
+    return { device: await openDevice(device.api, device.services), restoreRoute };
+  }
+
+  it('is sent again at the next launch', async () => {
+    const { device, restoreRoute } = await restartAfterRejection();
+    restoreRoute();
+
+    await device.syncEngine.requestSync();
+
+    expect(device.records.listRecords('checkIn')).toMatchObject([{ syncState: 'synced' }]);
+  });
+
+  it('is sent only once per launch', async () => {
+    const { device } = await restartAfterRejection();
+
+    await device.syncEngine.requestSync();
+    await device.syncEngine.requestSync();
+
+    expect(device.api.listRequests(PUT_CHECK_IN)).toHaveLength(2);
+  });
+});
+
 describe('pulling', () => {
+  it('gives a page a longer timeout than other requests', async () => {
+    const { apiClient, syncEngine } = await openDevice();
+    const sendGet = jest.spyOn(apiClient, 'get');
+
+    await syncEngine.requestSync();
+
+    expect(sendGet.mock.lastCall?.[1]?.timeout).toBeGreaterThan(apiClient.defaults.timeout!);
+  });
+
   it('downloads every page', async () => {
     const device = await openDevice();
     for (let index = 0; index < 450; index += 1) writeFromOtherDevice(device.api, buildEntry());
