@@ -1,4 +1,6 @@
-import { type ReactNode, useDeferredValue } from 'react';
+// Fast Refresh reruns effects, which closes the user's data. A remount opens it again.
+// @refresh reset
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 
 import { StorageGate } from '@/components/StorageGate';
 import { useServices } from '@/contexts/ServicesContext';
@@ -17,7 +19,7 @@ import { StrengthProvider } from '@/features/strength/StrengthProvider';
 import { useEntitlementRefresh } from '@/features/subscription/useEntitlement';
 import { openUserData } from '@/features/sync/openUserData';
 import { useBackgroundSync } from '@/features/sync/useBackgroundSync';
-import { UserDataContext } from '@/features/sync/UserDataContext';
+import { UserDataContext, useUserData } from '@/features/sync/UserDataContext';
 import { useOrphanItemCleanup } from '@/features/tombstone/useOrphanItemCleanup';
 import { useStageBaseline } from '@/features/tombstone/useStageGrowth';
 import { useBackgroundTranscription } from '@/features/voice/useBackgroundTranscription';
@@ -46,6 +48,13 @@ function DeferredBackgroundTasks(): ReactNode {
   return isFirstScreenMounted && <BackgroundTasks />;
 }
 
+/** Closes the user's data on unmount, so that a late response cannot overwrite a later mount's. */
+function UserDataCleanup(): null {
+  const userData = useUserData();
+  useEffect(() => () => void userData.close(), [userData]);
+  return null;
+}
+
 export function SignedInApp({ userId }: { userId: string }): ReactNode {
   const services = useServices();
   const api = useApi();
@@ -63,6 +72,8 @@ export function SignedInApp({ userId }: { userId: string }): ReactNode {
               </AppLockProvider>
             </AppearanceProvider>
           </OnlineDataProvider>
+          {/* Siblings unmount in order, so the editor queues its final draft write first. */}
+          <UserDataCleanup />
         </UserDataContext>
       )}
     </StorageGate>
