@@ -1,6 +1,15 @@
+import { openKeyEntry, submitKey } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { enterBirthYear, signUp } from '../support/firstRun';
-import { openApp, pressControl, test, updateDevSettings } from '../support/fixtures';
+import {
+  createAccount,
+  findText,
+  openApp,
+  pressControl,
+  signIn,
+  test,
+  updateDevSettings,
+} from '../support/fixtures';
 
 test('welcome', async ({ page }) => {
   await openApp(page);
@@ -32,4 +41,30 @@ test('onboarding', async ({ page }) => {
   await page.getByLabel('Search countries').fill('Unit');
   await pressControl(page, 'United Kingdom', 'radio');
   await captureScreen(page, 'onboarding-country');
+});
+
+test('interrupted restore', async ({ page }) => {
+  const account = await createAccount();
+  await openKeyEntry(page);
+  await page.route(/\/changes\?/, (route) => route.abort());
+  await submitKey(page, account.credential);
+  await findText(page, 'Your journal is still on its way.').waitFor();
+  await updateDevSettings(page, { network: 'offline' });
+  await captureScreen(page, 'home-restore-pending');
+  await pressControl(page, 'Journal', 'tab');
+  await captureScreen(page, 'journal-restore-pending');
+});
+
+test('refused name', async ({ page }) => {
+  await signIn(page, await createAccount());
+  await updateDevSettings(page, { network: 'offline' });
+  await pressControl(page, 'Settings');
+  await pressControl(page, /^Name and country/);
+  await page.getByLabel('Your name').fill('maya@example.com');
+  await pressControl(page, 'Save');
+  await page.getByLabel('Your name').waitFor({ state: 'detached' });
+  await pressControl(page, 'Back');
+  await updateDevSettings(page, { network: 'online' });
+  await findText(page, 'We couldn’t use that name').waitFor();
+  await captureScreen(page, 'home-name-refused');
 });

@@ -22,6 +22,8 @@ interface SessionState {
   profile: Profile | null;
   authStatus: AuthStatus;
   isKeySaved: boolean;
+  isExistingAccount: boolean;
+  isNameRefused: boolean;
   isAppLockEnabled: boolean;
 }
 
@@ -29,6 +31,8 @@ const SIGNED_OUT_STATE: SessionState = {
   profile: null,
   authStatus: 'valid',
   isKeySaved: false,
+  isExistingAccount: false,
+  isNameRefused: false,
   isAppLockEnabled: false,
 };
 
@@ -54,7 +58,14 @@ export class AccountStore {
   }
 
   startSession(session: IssuedSession, isKeySaved: boolean): Promise<void> {
-    return this.enqueueWrite(() => this.writeSession(session, { pendingUpdate: {}, isKeySaved }));
+    return this.enqueueWrite(() =>
+      this.writeSession(session, {
+        pendingUpdate: {},
+        isKeySaved,
+        isExistingAccount: session.user.hasCompletedOnboarding,
+        isNameRefused: false,
+      }),
+    );
   }
 
   /** Replaces the token and the credential of the signed-in account. */
@@ -119,7 +130,7 @@ export class AccountStore {
 
   private async writeSession(
     { credential, token, user }: IssuedSession,
-    deviceFields: Pick<StoredAccount, 'pendingUpdate' | 'isKeySaved'>,
+    deviceFields: Omit<StoredAccount, 'serverProfile' | 'tokenIssuedAt'>,
   ): Promise<void> {
     const tokenIssuedAt = this.services.clock.getNow().toISOString();
     const account = { ...deviceFields, serverProfile: user, tokenIssuedAt };
@@ -133,7 +144,12 @@ export class AccountStore {
 
   private publishAccount(account: StoredAccount): void {
     this.account = account;
-    const { serverProfile, pendingUpdate, isKeySaved } = account;
-    this.state.setState({ profile: { ...serverProfile, ...pendingUpdate }, isKeySaved });
+    const { serverProfile, pendingUpdate, isKeySaved, isExistingAccount, isNameRefused } = account;
+    this.state.setState({
+      profile: { ...serverProfile, ...pendingUpdate },
+      isKeySaved,
+      isExistingAccount,
+      isNameRefused,
+    });
   }
 }

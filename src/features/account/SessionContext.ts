@@ -40,3 +40,11 @@ export function useHasValidToken(): boolean {
 export function useIsKeySaved(): boolean {
   return useStore(useSession().state, (state) => state.isKeySaved);
 }
+
+export function useIsExistingAccount(): boolean {
+  return useStore(useSession().state, (state) => state.isExistingAccount);
+}
+
+export function useIsNameRefused(): boolean {
+  return useStore(useSession().state, (state) => state.isNameRefused);
+}

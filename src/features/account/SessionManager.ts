@@ -25,7 +25,7 @@ export class SessionManager {
   api: ApiClient;
   private abortController = new AbortController();
   // Session requests run in order, so an older response cannot overwrite a newer one.
-  private readonly requestQueue = createSerialQueue();
+  private readonly enqueueTask = createSerialQueue();
 
   private constructor(
     private readonly services: Services,
@@ -119,6 +119,10 @@ export class SessionManager {
     return this.store.updateAccount(() => ({ isKeySaved: true }));
   }
 
+  dismissNameRefusal(): Promise<void> {
+    return this.store.updateAccount(() => ({ isNameRefused: false }));
+  }
+
   /** Renews an aging token, sends pending profile changes and fetches the profile. */
   refreshProfile(): Promise<void> {
     return this.enqueueRequest(async (api) => {
@@ -139,8 +143,9 @@ export class SessionManager {
 
   /** Applies `changes` on this phone at once, and sends them when the network allows. */
   async updateProfile(changes: ProfileChanges): Promise<void> {
-    await this.store.updateAccount(({ pendingUpdate }) => ({
+    await this.store.updateAccount(({ pendingUpdate, isNameRefused }) => ({
       pendingUpdate: { ...pendingUpdate, ...changes },
+      isNameRefused: isNameRefused && changes.displayName === undefined,
     }));
     // After a failure the changes stay pending for the next `refreshProfile`.
     this.enqueueRequest((api) => pushProfileChanges(api, this.store)).catch(ignoreError);
@@ -161,7 +166,7 @@ export class SessionManager {
   /** Binds `request` to the current client, so that a sign-out also aborts it while it waits. */
   private enqueueRequest<Result>(request: (api: ApiClient) => Promise<Result>): Promise<Result> {
     const { api } = this;
-    return this.requestQueue(() => request(api));
+    return this.enqueueTask(() => request(api));
   }
 
   private async requestRenewal(api: ApiClient): Promise<void> {

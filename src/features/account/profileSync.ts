@@ -14,6 +14,7 @@ export async function pushProfileChanges(api: ApiClient, store: AccountStore): P
     }
     await store.updateAccount((account) => ({
       serverProfile: serverProfile ?? account.serverProfile,
+      isNameRefused: field === 'displayName' ? serverProfile === undefined : account.isNameRefused,
       pendingUpdate: Object.fromEntries(
         Object.entries(account.pendingUpdate).filter(
           ([pendingField, value]) => pendingField !== field || value !== sentValue,

@@ -15,6 +15,10 @@ export interface StoredAccount {
   tokenIssuedAt: string;
   /** Whether the user has a copy of the current recovery key. */
   isKeySaved: boolean;
+  /** Whether the account was in use before this phone signed in, so it may have records. */
+  isExistingAccount: boolean;
+  /** Whether the server refused a `displayName`, until the user responds to the notice. */
+  isNameRefused: boolean;
 }
 
 export type ProfileChanges = Partial<Pick<Profile, keyof ProfileUpdate>>;

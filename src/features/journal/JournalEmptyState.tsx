@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 import { MessageState } from '@/components/MessageState';
 import { Skeleton } from '@/components/Skeleton';
+import { RestorePendingCard } from '@/features/account/RestorePendingCard';
+import { useIsRestorePending } from '@/features/sync/useIsRestorePending';
 import { useIsRestoring } from '@/features/sync/useIsRestoring';
 import { useBuriedEntryIds } from '@/features/tombstone/useBuriedItems';
 import type { Emotion } from '@/services/api';
@@ -22,6 +24,7 @@ export function JournalEmptyState({
 }: JournalEmptyStateProps): ReactNode {
   const navigation = useNavigation();
   const isRestoring = useIsRestoring();
+  const isRestorePending = useIsRestorePending();
   const hasBuriedEntries = useBuriedEntryIds().size > 0;
 
   if (isRestoring) return <Skeleton accessibilityLabel="Opening your journal" />;
@@ -52,6 +55,7 @@ export function JournalEmptyState({
       />
     );
   }
+  if (isRestorePending) return <RestorePendingCard />;
   return (
     <MessageState
       title={'What do you need\nto put down?'}

@@ -61,6 +61,7 @@ describe('recovery after a reinstall that keeps the keychain', () => {
   async function reinstallApp({ api, services }: { api: ApiStandIn; services: TestServices }) {
     const createSession = api.routes['POST /auth/session']!;
     api.routes['POST /auth/session'] = (request) =>
+      // The stand-in types every body as `unknown`; this route receives a `SessionRequest`.
       (request.body as SessionRequest).credential === OTHER_CREDENTIAL
         ? { token: 'other-token', user: { ...api.profile, id: OTHER_USER_ID } }
         : createSession(request);
