@@ -8,12 +8,14 @@ import { Screen, useListPadding } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { ThemedText } from '@/components/ThemedText';
+import { RestorePendingCard } from '@/features/account/RestorePendingCard';
 import { type CalendarRecord, groupRecordsByDate } from '@/features/calendar/calendarDays';
 import { CheckInCard } from '@/features/calendar/CheckInCard';
 import { EmptyDayCard } from '@/features/calendar/EmptyDayCard';
 import { MonthCard } from '@/features/calendar/MonthCard';
 import { EntryCard } from '@/features/journal/EntryCard';
 import { useJournalEntries } from '@/features/journal/useJournalEntries';
+import { useIsRestorePending } from '@/features/sync/useIsRestorePending';
 import { useIsRestoring } from '@/features/sync/useIsRestoring';
 import { useRecords } from '@/features/sync/UserDataContext';
 import { useToday } from '@/hooks/useClock';
@@ -24,6 +26,7 @@ export function CalendarScreen(): ReactNode {
   const today = useToday();
   const padding = useListPadding();
   const isRestoring = useIsRestoring();
+  const isRestorePending = useIsRestorePending();
   const entries = useJournalEntries();
   const checkIns = useRecords('checkIn');
   const [selectedDate, setSelectedDate] = useState(today);
@@ -39,6 +42,12 @@ export function CalendarScreen(): ReactNode {
         )}
       </View>
     );
+  }
+
+  function renderEmptyDay(): React.JSX.Element {
+    if (isRestoring) return <Skeleton accessibilityLabel="Opening your journal" cardCount={1} />;
+    if (isRestorePending) return <RestorePendingCard />;
+    return <EmptyDayCard isToday={selectedDate === today} />;
   }
 
   return (
@@ -74,13 +83,7 @@ export function CalendarScreen(): ReactNode {
             </ThemedText>
           </Entrance>
         }
-        ListEmptyComponent={
-          isRestoring ? (
-            <Skeleton accessibilityLabel="Opening your journal" cardCount={1} />
-          ) : (
-            <EmptyDayCard isToday={selectedDate === today} />
-          )
-        }
+        ListEmptyComponent={renderEmptyDay()}
       />
     </Screen>
   );

@@ -12,6 +12,8 @@ import { Screen, useListPadding } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { ThemedText } from '@/components/ThemedText';
+import { RestorePendingCard } from '@/features/account/RestorePendingCard';
+import { useIsRestorePending } from '@/features/sync/useIsRestorePending';
 import { useIsRestoring } from '@/features/sync/useIsRestoring';
 import { BuriedItemRow } from '@/features/tombstone/BuriedItemRow';
 import type { BuriedItemRecord } from '@/features/tombstone/buriedItems';
@@ -31,6 +33,7 @@ export function TombstoneScreen({ route }: TombstoneScreenProps): ReactNode {
   const items = useBuriedItems();
   const today = useToday();
   const isRestoring = useIsRestoring();
+  const isRestorePending = useIsRestorePending();
   const listPadding = useListPadding();
   const listRef = useRef<FlashListRef<BuriedItemRecord>>(null);
   useScrollToTop(listRef);
@@ -43,10 +46,14 @@ export function TombstoneScreen({ route }: TombstoneScreenProps): ReactNode {
     navigation.dispatch(CommonActions.setParams({ burialItemId: undefined }));
   }
 
-  if (isRestoring) {
+  if (isRestoring || (isRestorePending && items.length === 0)) {
     return (
       <Screen header={<ScreenHeader title="Your stone" leading="none" />}>
-        <Skeleton accessibilityLabel="Opening your stone" />
+        {isRestoring ? (
+          <Skeleton accessibilityLabel="Opening your stone" />
+        ) : (
+          <RestorePendingCard />
+        )}
       </Screen>
     );
   }

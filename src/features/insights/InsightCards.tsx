@@ -5,6 +5,8 @@ import { Entrance } from '@/animations/Entrance';
 import { MessageState } from '@/components/MessageState';
 import { Skeleton } from '@/components/Skeleton';
 import { ThemedText } from '@/components/ThemedText';
+import { RestorePendingCard } from '@/features/account/RestorePendingCard';
+import { useIsRestorePending } from '@/features/sync/useIsRestorePending';
 import { useIsRestoring } from '@/features/sync/useIsRestoring';
 import { spacing } from '@/theme';
 
@@ -17,10 +19,12 @@ import { usePeriodData } from './usePeriodData';
 export function InsightCards({ dayCount }: { dayCount: number }): ReactNode {
   const navigation = useNavigation();
   const isRestoring = useIsRestoring();
+  const isRestorePending = useIsRestorePending();
   const data = usePeriodData(dayCount);
 
   if (isRestoring) return <Skeleton accessibilityLabel="Gathering your patterns" />;
   if (data.entries.length === 0 && data.checkIns.length === 0) {
+    if (isRestorePending) return <RestorePendingCard />;
     return (
       <MessageState
         title="Patterns take a few days."

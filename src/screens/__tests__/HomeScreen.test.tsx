@@ -12,6 +12,7 @@ import {
   setOnline,
 } from '@test/renderApp';
 import { failNextRequest, failRoute } from '@test/routeFailures';
+import { ACTIVE_PROFILE } from '@test/subscription';
 
 describe('after an interrupted restore', () => {
   const PENDING_TITLE = 'Your journal is still on its way.';
@@ -19,6 +20,7 @@ describe('after an interrupted restore', () => {
   async function renderInterruptedRestore() {
     let restoreRoute = () => {};
     const app = await renderApp({
+      profile: ACTIVE_PROFILE,
       records: [buildEntry()],
       prepare: ({ api }) => {
         restoreRoute = failRoute(api, 'GET /changes');
@@ -27,14 +29,28 @@ describe('after an interrupted restore', () => {
     return { app, restoreRoute };
   }
 
-  it.each(['Home', 'Journal'])('%s says that the journal is on its way', async (tabName) => {
-    await renderInterruptedRestore();
+  it.each(['Home', 'Journal', 'Tombstone'])(
+    '%s says that the journal is on its way',
+    async (tabName) => {
+      await renderInterruptedRestore();
 
-    await pressControl(tabName, 'tab');
+      await pressControl(tabName, 'tab');
 
-    expect(screen.getByText(PENDING_TITLE)).toBeOnTheScreen();
-    expect(screen.queryByText('Write your first entry')).toBeNull();
-  });
+      expect(screen.getByText(PENDING_TITLE)).toBeOnTheScreen();
+      expect(screen.queryByText('Write your first entry')).toBeNull();
+    },
+  );
+
+  it.each(['Calendar', 'Insights'] as const)(
+    '%s says that the journal is on its way',
+    async (name) => {
+      await renderInterruptedRestore();
+
+      await openScreen(name);
+
+      expect(screen.getByText(PENDING_TITLE)).toBeOnTheScreen();
+    },
+  );
 
   it('still says so after an offline restart', async () => {
     const { app } = await renderInterruptedRestore();
