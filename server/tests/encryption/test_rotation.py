@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import text
 
 from dev.environment import derive_secret
 from mossrose.encryption import rotation
@@ -34,3 +35,26 @@ async def test_rotation_skips_values_under_the_active_key(user):
 
     assert "database values: 1" in first_result.output
     assert "database values: 0" in second_result.output
+
+
+@pytest.fixture
+async def corrupt_record_id(user, sync_engine):
+    """The first of three records in the order of rotation."""
+    record_id = min([(await create_entry(user))["id"] for _ in range(3)])
+    with sync_engine.begin() as connection:
+        statement = text("UPDATE records SET document = 'corrupt' WHERE id = :id")
+        connection.execute(statement, {"id": record_id})
+    return record_id
+
+
+async def test_rotation_continues_after_an_undecryptable_value(corrupt_record_id):
+    result = await run_command("rotate-keys")
+
+    assert "database values: 2" in result.output
+
+
+async def test_command_fails_with_the_id_of_an_undecryptable_row(corrupt_record_id):
+    result = await run_command("rotate-keys")
+
+    assert result.exit_code == 1
+    assert f"records.document {corrupt_record_id}" in result.output

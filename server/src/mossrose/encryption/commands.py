@@ -1,5 +1,3 @@
-import sys
-
 import typer
 
 from mossrose.core.resources import run_with_resources
@@ -14,13 +12,16 @@ cli = typer.Typer()
 def rotate_keys() -> None:
     """Re-encrypt all stored data under the first key of ENCRYPTION_KEYS."""
     settings = initialize_process()
-    value_count = run_with_resources(settings, reencrypt_database)
-    typer.echo(f"Re-encrypted database values: {value_count}")
-    result = run_with_resources(settings, reencrypt_files)
-    typer.echo(f"Re-encrypted media files: {result.reencrypted_count}")
-    if result.failed_file_ids:
-        file_names = "\n".join(file_id.hex for file_id in result.failed_file_ids)
-        sys.exit(
-            "These files in MEDIA_DIRECTORY are missing, corrupt or inaccessible, "
-            f"and may still need an old key:\n{file_names}"
-        )
+    values = run_with_resources(settings, reencrypt_database)
+    typer.echo(f"Re-encrypted database values: {values.reencrypted_count}")
+    for value_name in values.failed_value_names:
+        typer.echo(f"Undecryptable database value: {value_name}", err=True)
+
+    files = run_with_resources(settings, reencrypt_files)
+    typer.echo(f"Re-encrypted media files: {files.reencrypted_count}")
+    for file_id in files.failed_file_ids:
+        typer.echo(f"Missing, corrupt or inaccessible in MEDIA_DIRECTORY: {file_id.hex}", err=True)
+
+    if values.failed_value_names or files.failed_file_ids:
+        typer.echo("The listed items may still need an old key.", err=True)
+        raise typer.Exit(code=1)

@@ -1,6 +1,7 @@
 """Re-encrypts stored values under the active key while the server keeps running."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass, field
 from typing import Any
 
 from sqlalchemy import Column, LargeBinary, Row, func, select, tuple_, type_coerce, update
@@ -9,9 +10,16 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from mossrose.core.database import load_metadata
 from mossrose.core.resources import Resources
 from mossrose.encryption.columns import EncryptedType
-from mossrose.encryption.key_ring import KEY_ID_SIZE_BYTES, KeyRing
+from mossrose.encryption.key_ring import KEY_ID_SIZE_BYTES, DecryptionError, KeyRing
 
 BATCH_ROW_COUNT = 200
+
+
+@dataclass
+class DatabaseRotationResult:
+    reencrypted_count: int = 0
+    # Each is `table.column` and the row's primary key.
+    failed_value_names: list[str] = field(default_factory=list)
 
 
 def find_encrypted_columns() -> list[Column[Any]]:
@@ -23,14 +31,14 @@ def find_encrypted_columns() -> list[Column[Any]]:
     ]
 
 
-async def reencrypt_batch(
+async def lock_batch(
     connection: AsyncConnection,
     *,
     column: Column[Any],
     key_ring: KeyRing,
     after_primary_key: Sequence[object] | None,
 ) -> Sequence[Row[Any]]:
-    """Re-encrypt the next rows that use an old key. Return them as `(ciphertext, *primary key)`."""
+    """Lock the next rows that use an old key. Return them as `(ciphertext, *primary key)`."""
     key_columns = column.table.primary_key.columns
     raw_column = type_coerce(column, LargeBinary)
     query = (
@@ -43,33 +51,40 @@ async def reencrypt_batch(
     )
     if after_primary_key is not None:
         query = query.where(tuple_(*key_columns) > tuple(after_primary_key))
-    rows = (await connection.execute(query)).all()
-    for ciphertext, *primary_key in rows:
-        await connection.execute(
-            update(column.table)
-            .where(tuple_(*key_columns) == tuple(primary_key))
-            .values({column: type_coerce(key_ring.reencrypt_bytes(ciphertext), LargeBinary)})
-        )
-    return rows
+    return (await connection.execute(query)).all()
 
 
-async def reencrypt_column(resources: Resources, column: Column[Any]) -> int:
-    row_count = 0
+async def reencrypt_column(
+    resources: Resources, column: Column[Any], result: DatabaseRotationResult
+) -> None:
+    key_ring = resources.key_ring
     last_primary_key: Sequence[object] | None = None
     while True:
         async with resources.session_factory.begin() as session:
-            rows = await reencrypt_batch(
-                await session.connection(),
-                column=column,
-                key_ring=resources.key_ring,
-                after_primary_key=last_primary_key,
+            connection = await session.connection()
+            rows = await lock_batch(
+                connection, column=column, key_ring=key_ring, after_primary_key=last_primary_key
             )
+            for ciphertext, *primary_key in rows:
+                try:
+                    new_ciphertext = key_ring.reencrypt_bytes(ciphertext)
+                except DecryptionError:
+                    result.failed_value_names.append(" ".join(map(str, [column, *primary_key])))
+                    continue
+                await connection.execute(
+                    update(column.table)
+                    .where(tuple_(*column.table.primary_key.columns) == tuple(primary_key))
+                    .values({column: type_coerce(new_ciphertext, LargeBinary)})
+                )
+                result.reencrypted_count += 1
         if not rows:
-            return row_count
-        row_count += len(rows)
+            return
         last_primary_key = rows[-1][1:]
 
 
-async def reencrypt_database(resources: Resources) -> int:
-    """Return the number of re-encrypted values. An interrupted run can be repeated."""
-    return sum([await reencrypt_column(resources, column) for column in find_encrypted_columns()])
+async def reencrypt_database(resources: Resources) -> DatabaseRotationResult:
+    """Continue after an undecryptable value. An interrupted run can be repeated."""
+    result = DatabaseRotationResult()
+    for column in find_encrypted_columns():
+        await reencrypt_column(resources, column, result)
+    return result
