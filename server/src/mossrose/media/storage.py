@@ -1,8 +1,8 @@
 """Stores opaque bytes by id. Callers encrypt them."""
 
+import os
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
-from os import fsync
 from pathlib import Path
 from typing import Protocol
 from uuid import UUID
@@ -41,6 +41,14 @@ def translate_os_errors(file_id: UUID) -> Iterator[None]:
         raise MediaStorageUnavailableError from error
 
 
+def sync_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
 class DirectoryStorage:
     def __init__(self, directory: Path) -> None:
         self._directory = directory
@@ -57,8 +65,11 @@ class DirectoryStorage:
             async with aiofiles.open(partial_path, "wb") as file:
                 await file.write(content)
                 await file.flush()
-                await run_in_threadpool(fsync, file.fileno())
+                await run_in_threadpool(os.fsync, file.fileno())
             await aiofiles.os.replace(partial_path, path)
+            # A power loss could otherwise undo the rename, or the creation of the subdirectory.
+            for directory in (path.parent, self._directory):
+                await run_in_threadpool(sync_directory, directory)
 
     async def read_file(self, file_id: UUID) -> bytes:
         with translate_os_errors(file_id):
