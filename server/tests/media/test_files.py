@@ -3,8 +3,9 @@ from datetime import timedelta
 import pytest
 
 from mossrose.core.clock import get_current_time
+from mossrose.media.models import MediaFile
 from mossrose.media.tasks import delete_orphaned_files
-from tests.support.clients import purge_users
+from tests.support.clients import count_rows, purge_users
 from tests.support.media import create_media, encode_audio, list_stored_files, post_media
 from tests.support.records import create_record
 from tests.support.task_queue import run_enqueued_tasks
@@ -85,3 +86,27 @@ async def test_cleanup_removes_the_file_of_an_unfinished_upload(
 
     assert response.status_code == 410
     assert list_stored_files(settings) == []
+
+
+@pytest.fixture
+async def undeletable_file(user, entry, settings, monkeypatch):
+    """Orphan three files, and replace one with a directory. It fills a batch of its own."""
+    monkeypatch.setattr("mossrose.media.tasks.BATCH_FILE_COUNT", 1)
+    for _ in range(3):
+        await create_media(user, entry)
+    await user.client.delete(f"/entries/{entry['id']}")
+    path = min(list_stored_files(settings))
+    path.unlink()
+    path.mkdir()
+
+
+async def test_cleanup_continues_after_an_undeletable_file(resources, settings, undeletable_file):
+    await delete_orphaned_files(resources)
+
+    assert list_stored_files(settings) == []
+
+
+async def test_undeletable_file_keeps_its_row_for_the_next_cleanup(resources, undeletable_file):
+    await delete_orphaned_files(resources)
+
+    assert await count_rows(resources, MediaFile) == 1
