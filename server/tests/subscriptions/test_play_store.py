@@ -173,6 +173,19 @@ async def test_failed_scheduled_refresh_revokes_nobody(
     assert await get_entitlement(user) == (True, get_time(20))
 
 
+async def test_rejected_proof_is_skipped_by_the_next_refresh(
+    user, play_api, resources, time_machine
+):
+    await put_play_proof(user)
+    play_api.subscription_route.respond(410).reset()
+    time_machine.move_to(get_time(2))
+
+    await refresh_play_purchases(resources)
+    await refresh_play_purchases(resources)
+
+    assert play_api.subscription_route.call_count == 1
+
+
 @pytest.mark.usefixtures("environment")
 def test_service_account_key_is_read_as_json(monkeypatch):
     monkeypatch.setenv("PLAY_SERVICE_ACCOUNT_KEY", json.dumps(SERVICE_ACCOUNT_KEY))

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import structlog
 from apscheduler.triggers.interval import IntervalTrigger
-from sqlmodel import col, select
+from sqlmodel import col, select, update
 
 from mossrose.core.clock import get_current_time
 from mossrose.core.resources import Resources
@@ -16,6 +16,14 @@ MAX_VERIFICATION_AGE = timedelta(days=1)
 MAX_PURCHASES_PER_RUN = 1000
 
 logger = structlog.get_logger()
+
+
+async def postpone_refresh(resources: Resources, purchase: StorePurchase) -> None:
+    """Keep the entitlement, and query Play again after `MAX_VERIFICATION_AGE` unless it expired."""
+    async with resources.session_factory.begin() as session:
+        await session.exec(
+            update(StorePurchase).filter_by(id=purchase.id).values(issued_at=get_current_time())
+        )
 
 
 async def refresh_play_purchases(resources: Resources) -> None:
@@ -38,6 +46,7 @@ async def refresh_play_purchases(resources: Resources) -> None:
             verified = await verifier.verify_proof(purchase.proof)
         except InvalidProofError:
             logger.warning("stored_proof_rejected", store_purchase_id=str(purchase.id))
+            await postpone_refresh(resources, purchase)
             continue
         except StoreUnavailableError:
             return
