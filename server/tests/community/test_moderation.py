@@ -3,9 +3,12 @@ from uuid import uuid4
 import pytest
 from sqlmodel import select
 
+from mossrose.accounts.models import User
+from mossrose.community.stories import hide_user_stories
 from mossrose.moderation.models import ModerationAction
 from tests.support.clients import get_error
 from tests.support.commands import run_command
+from tests.support.locks import start_blocked_request
 from tests.support.records import create_entry, edit_entry, list_records
 from tests.support.stories import (
     add_reports,
@@ -171,3 +174,17 @@ class TestCommands:
 
     async def test_find_users_ignores_case(self, author):
         assert str(author.id) in (await run_command("find-users", "JO")).output
+
+
+@pytest.mark.parametrize("action", ["restore", "suspend-author", "lift-suspension"])
+async def test_action_does_not_deadlock_with_the_authors_deletion(
+    resources, author, moderator, story_id, action
+):
+    await apply_action(moderator, story_id, "suspend-author")
+
+    async with resources.session_factory.begin() as session:
+        await session.get(User, author.id, with_for_update=True)
+        request = await start_blocked_request(resources, apply_action(moderator, story_id, action))
+        await hide_user_stories(session, user_id=author.id)
+
+    assert get_error(await request) == (404, "not_found")

@@ -1,10 +1,15 @@
 import json
+from datetime import date
+from uuid import UUID
 
 import pytest
 
+from mossrose.entries.schemas import Entry
 from mossrose.reflections.models import ReflectionReport
+from mossrose.sync.service import delete_record
 from tests.support.clients import count_rows, get_error
 from tests.support.commands import run_command
+from tests.support.locks import start_blocked_request
 from tests.support.reflections import create_reflection
 
 
@@ -55,3 +60,15 @@ async def test_deleting_the_entry_removes_the_report(resources, subscriber, refl
     await subscriber.client.delete(f"/entries/{reflection['entryId']}")
 
     assert await count_rows(resources, ReflectionReport) == 0
+
+
+async def test_report_during_the_entrys_deletion_is_not_found(resources, subscriber, reflection):
+    entry_id = UUID(reflection["entryId"])
+
+    async with resources.session_factory.begin() as session:
+        await delete_record(
+            session, Entry, user_id=subscriber.id, record_id=entry_id, local_date=date.min
+        )
+        request = await start_blocked_request(resources, put_report(subscriber, reflection))
+
+    assert get_error(await request) == (404, "not_found")

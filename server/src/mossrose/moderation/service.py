@@ -17,6 +17,9 @@ async def record_action(
     session: AsyncSession, kind: ActionKind, *, moderator: User, story_id: UUID
 ) -> Story:
     """Add a row to the audit log, and return the locked story."""
+    # Account deletion also locks the author before the story. The reverse order can deadlock.
+    author_query = select(User.id).join(Story).where(Story.id == story_id)
+    await session.exec(author_query.with_for_update(of=User, key_share=True))
     story = await get_story(session, story_id=story_id, lock=True)
     session.add(ModerationAction(kind=kind, story_id=story_id, moderator_id=moderator.id))
     return story
@@ -54,7 +57,7 @@ async def set_author_suspension(
     kind = ActionKind.SUSPEND_AUTHOR if is_suspended else ActionKind.LIFT_SUSPENSION
     story = await record_action(session, kind, moderator=moderator, story_id=story_id)
     story.has_author_suspension = is_suspended
-    author = await session.get_one(User, story.author_id, with_for_update={"key_share": True})
+    author = await session.get_one(User, story.author_id)
     suspensions = select(Story).where(Story.author_id == author.id, Story.has_author_suspension)
     if await session.scalar(select(suspensions.exists())):
         author.posting_suspended_at = author.posting_suspended_at or get_current_time()

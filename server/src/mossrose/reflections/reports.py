@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from mossrose.accounts.models import User
 from mossrose.core.clock import get_current_time
 from mossrose.core.resources import Resources
 from mossrose.reflections.enums import ReflectionReportReason
@@ -19,6 +20,8 @@ async def save_report(
     session: AsyncSession, *, user_id: UUID, reflection_id: UUID, reason: ReflectionReportReason
 ) -> None:
     """Store one report per reflection. A repeated report replaces `reason`."""
+    # Record deletion takes the same lock, so the entry still exists at the insert.
+    await session.exec(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
     reflection = await get_record(session, Reflection, user_id=user_id, record_id=reflection_id)
     await session.exec(
         insert(ReflectionReport)
