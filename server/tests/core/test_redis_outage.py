@@ -24,6 +24,6 @@ async def test_server_is_ready_but_degraded(client):
 
 def test_enqueue_failure_is_logged_and_not_raised(settings):
     with closing(CeleryTaskQueue(settings)) as task_queue, capture_logs() as events:
-        task_queue.send_task("task", (), {})
+        task_queue.send_task("task")
 
     assert [event["event"] for event in events] == ["task_not_enqueued"]

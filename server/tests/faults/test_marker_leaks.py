@@ -14,7 +14,7 @@ from tests.support.routes import build_request
 MARKER = b"marker7f3a9c"
 # The marker starts at each offset modulo 3, so the base64 of any enclosing value contains its own.
 PRIVATE_TEXT = f"I replayed {b' '.join([MARKER] * 3).decode()} all night."
-# pg_dump writes binary columns in hexadecimal, and Celery writes task arguments in base64.
+# pg_dump writes binary columns in hexadecimal, and Celery writes message bodies in base64.
 MARKER_ENCODINGS = [MARKER, MARKER.hex().encode(), b64encode(MARKER)]
 PRIVATE_TEXT_ROUTES = [
     "PUT /entries/{id}",

@@ -23,7 +23,7 @@ pytestmark = pytest.mark.usefixtures("environment")
 def enqueue_purge(settings):
     """Send the message that the scheduler sends every hour."""
     with closing(CeleryTaskQueue(settings)) as task_queue:
-        task_queue.send_task(get_task_name(purge_deleted_accounts), (), {})
+        task_queue.send_task(get_task_name(purge_deleted_accounts))
 
 
 async def create_deleted_user(app):

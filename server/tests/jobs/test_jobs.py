@@ -14,10 +14,10 @@ from mossrose.jobs.worker import MAX_RETRY_COUNT, create_worker_app, register_ta
 from mossrose.quotas.tasks import delete_expired_counters
 
 RESULT_TIMEOUT_SEC = 60
-CLEANUP_MESSAGE = (get_task_name(delete_expired_counters), (), {})
+CLEANUP_TASK_NAME = get_task_name(delete_expired_counters)
 
 
-@pytest.mark.parametrize(("should_fail", "expected"), [(False, [CLEANUP_MESSAGE]), (True, [])])
+@pytest.mark.parametrize(("should_fail", "expected"), [(False, [CLEANUP_TASK_NAME]), (True, [])])
 async def test_task_is_sent_only_if_the_request_succeeds(
     app, client, adapters, should_fail, expected
 ):
@@ -33,16 +33,16 @@ async def test_task_is_sent_only_if_the_request_succeeds(
 
 
 def test_scheduler_enqueues_the_counter_cleanup(adapters):
-    job = create_scheduler(adapters.task_queue).get_job(get_task_name(delete_expired_counters))
+    job = create_scheduler(adapters.task_queue).get_job(CLEANUP_TASK_NAME)
 
     job.func(*job.args)
 
-    assert adapters.task_queue.sent_tasks == [CLEANUP_MESSAGE]
+    assert adapters.task_queue.sent_tasks == [CLEANUP_TASK_NAME]
 
 
 async def test_queue_is_inside_the_redis_namespace(settings, resources):
     with closing(CeleryTaskQueue(settings)) as task_queue:
-        task_queue.send_task(*CLEANUP_MESSAGE)
+        task_queue.send_task(CLEANUP_TASK_NAME)
 
     assert await resources.redis.llen(f"{settings.redis_namespace}:celery:tasks") == 1
 
@@ -50,17 +50,17 @@ async def test_queue_is_inside_the_redis_namespace(settings, resources):
 def test_worker_runs_an_async_database_task(settings, user):
     results = queue.Queue()
 
-    async def report_birth_year(resources, *, user_id):
+    async def report_birth_year(resources):
         async with resources.session_factory() as session:
-            results.put((user_id, (await session.get(User, user_id)).birth_year))
+            results.put((await session.get(User, user.id)).birth_year)
 
     worker_app = create_worker_app(settings)
     register_task(worker_app, settings, report_birth_year)
     with closing(CeleryTaskQueue(settings)) as task_queue:
-        task_queue.send_task(get_task_name(report_birth_year), (), {"user_id": user.id})
+        task_queue.send_task(get_task_name(report_birth_year))
 
     with start_worker(worker_app, perform_ping_check=False, shutdown_timeout=RESULT_TIMEOUT_SEC):
-        assert results.get(timeout=RESULT_TIMEOUT_SEC) == (user.id, 1990)
+        assert results.get(timeout=RESULT_TIMEOUT_SEC) == 1990
 
 
 def test_failed_task_is_retried(settings, log_stream):

@@ -5,8 +5,8 @@ class RecordingTaskQueue:
     def __init__(self):
         self.sent_tasks = []
 
-    def send_task(self, name, args, kwargs):
-        self.sent_tasks.append((name, args, kwargs))
+    def send_task(self, name):
+        self.sent_tasks.append(name)
 
     def close(self):
         self.sent_tasks.clear()
@@ -17,5 +17,4 @@ async def run_enqueued_tasks(resources):
     tasks = {get_task_name(job.task): job.task for job in find_jobs()}
     sent_tasks = resources.adapters.task_queue.sent_tasks
     while sent_tasks:
-        name, args, kwargs = sent_tasks.pop(0)
-        await tasks[name](resources, *args, **kwargs)
+        await tasks[sent_tasks.pop(0)](resources)

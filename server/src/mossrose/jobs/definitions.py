@@ -2,25 +2,24 @@
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
-from typing import Concatenate
 
 from apscheduler.triggers.base import BaseTrigger
 
 from mossrose.core.discovery import import_feature_modules
 from mossrose.core.resources import Resources
 
-Task = Callable[Concatenate[Resources, ...], Awaitable[None]]
+Task = Callable[[Resources], Awaitable[None]]
 
 
 @dataclass(frozen=True)
 class Job:
-    """A `task` that the worker executes. With a `trigger`, the scheduler enqueues it.
+    """A `task` that the worker executes, and the `trigger` on which the scheduler enqueues it.
 
     A task must be idempotent, because it is retried after a failure and can be delivered twice.
     """
 
     task: Task
-    trigger: BaseTrigger | None = None
+    trigger: BaseTrigger
 
 
 def get_task_name(task: Task) -> str:

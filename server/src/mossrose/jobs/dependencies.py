@@ -1,15 +1,11 @@
-from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
-from typing import Annotated, Concatenate, ParamSpec
+from typing import Annotated
 
 from fastapi import BackgroundTasks, Depends
 
 from mossrose.core.dependencies import AdaptersDep
-from mossrose.core.resources import Resources
-from mossrose.jobs.definitions import get_task_name
+from mossrose.jobs.definitions import Task, get_task_name
 from mossrose.jobs.queue import TaskQueue
-
-TaskParams = ParamSpec("TaskParams")
 
 
 @dataclass(frozen=True)
@@ -17,18 +13,12 @@ class TaskDispatcher:
     task_queue: TaskQueue
     background_tasks: BackgroundTasks
 
-    def enqueue_task(
-        self,
-        task: Callable[Concatenate[Resources, TaskParams], Awaitable[None]],
-        *args: TaskParams.args,
-        **kwargs: TaskParams.kwargs,
-    ) -> None:
+    def enqueue_task(self, task: Task) -> None:
         """Publish `task` after the commit and the response, unless the request fails.
 
-        The task is dropped while Redis is unavailable, so work that must happen also needs a
-        scheduled job. Redis stores the arguments: pass ids, never user text.
+        The task is dropped while Redis is unavailable. Its next scheduled run then does the work.
         """
-        self.background_tasks.add_task(self.task_queue.send_task, get_task_name(task), args, kwargs)
+        self.background_tasks.add_task(self.task_queue.send_task, get_task_name(task))
 
 
 async def create_task_dispatcher(

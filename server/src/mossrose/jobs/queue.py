@@ -1,6 +1,5 @@
 """The producer side of the Celery queue."""
 
-from collections.abc import Mapping, Sequence
 from typing import Protocol
 
 import structlog
@@ -16,7 +15,7 @@ logger = structlog.get_logger()
 
 
 class TaskQueue(Protocol):
-    def send_task(self, name: str, args: Sequence[object], kwargs: Mapping[str, object]) -> None:
+    def send_task(self, name: str) -> None:
         """Publish a task, blocking the thread. A broker failure is logged and not raised."""
 
     def close(self) -> None: ...
@@ -50,9 +49,9 @@ class CeleryTaskQueue:
             max_retries=0, socket_timeout=BROKER_TIMEOUT_SEC
         )
 
-    def send_task(self, name: str, args: Sequence[object], kwargs: Mapping[str, object]) -> None:
+    def send_task(self, name: str) -> None:
         try:
-            self._celery_app.send_task(name, args, dict(kwargs), retry=False)
+            self._celery_app.send_task(name, retry=False)
         except (OperationalError, RedisError):
             logger.warning("task_not_enqueued", task=name)
 

@@ -12,14 +12,13 @@ from mossrose.jobs.queue import TaskQueue
 def create_scheduler(task_queue: TaskQueue) -> BlockingScheduler:
     scheduler = BlockingScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job in find_jobs():
-        if job.trigger is not None:
-            task_name = get_task_name(job.task)
-            scheduler.add_job(
-                task_queue.send_task,
-                job.trigger,
-                args=(task_name, (), {}),
-                id=task_name,
-                # Run times are not persisted, so a restart would otherwise postpone the job.
-                next_run_time=get_current_time(),
-            )
+        task_name = get_task_name(job.task)
+        scheduler.add_job(
+            task_queue.send_task,
+            job.trigger,
+            args=(task_name,),
+            id=task_name,
+            # Run times are not persisted, so a restart would otherwise postpone the job.
+            next_run_time=get_current_time(),
+        )
     return scheduler

@@ -34,11 +34,9 @@ def register_task(
         max_retries=MAX_RETRY_COUNT,
         retry_backoff=INITIAL_RETRY_DELAY_SEC,
     )
-    def run_task(*args: object, **kwargs: object) -> None:
+    def run_task() -> None:
         try:
-            run_with_resources(
-                settings, lambda resources: task(resources, *args, **kwargs), adapter_factory
-            )
+            run_with_resources(settings, task, adapter_factory)
         except Exception as error:
             logger.exception("task_failed", task=task_name)
             raise TaskFailedError(type(error).__name__) from None

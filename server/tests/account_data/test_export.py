@@ -3,21 +3,10 @@ import re
 import pytest
 from sqlalchemy import Engine, event
 
-from tests.support.accounts import PURCHASE_PROOF, create_active_user, list_user_tables
-from tests.support.stories import create_author
+from tests.support.accounts import PURCHASE_PROOF, list_user_tables
 
 # The app exports their content through `GET /changes` and `GET /media/{id}`.
 SYNCED_TABLE_NAMES = {"records", "media_files"}
-
-
-@pytest.fixture
-async def other_author(app):
-    return await create_author(app)
-
-
-@pytest.fixture
-async def user(app, other_author):
-    return await create_active_user(app, other_author)
 
 
 @pytest.fixture

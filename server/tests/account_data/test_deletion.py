@@ -4,22 +4,12 @@ import pytest
 
 from mossrose.deletion.tasks import JOBS
 from mossrose.jobs.queue import CeleryTaskQueue
-from tests.support.accounts import create_active_user, list_user_tables
+from tests.support.accounts import list_user_tables
 from tests.support.clients import get_error, post_session
 from tests.support.media import create_media, list_stored_files
 from tests.support.records import create_entry
-from tests.support.stories import create_author, give_rose, list_ids, list_items
+from tests.support.stories import give_rose, list_ids, list_items
 from tests.support.task_queue import run_enqueued_tasks
-
-
-@pytest.fixture
-async def other_author(app):
-    return await create_author(app)
-
-
-@pytest.fixture
-async def user(app, other_author):
-    return await create_active_user(app, other_author)
 
 
 def read_tables(sync_engine):
@@ -122,7 +112,7 @@ class TestRedisOutage:
     async def test_scheduled_job_purges_the_account(self, user, resources, sync_engine, settings):
         (await user.client.delete("/me")).raise_for_status()
 
-        [scheduled_job] = [job for job in JOBS if job.trigger]
+        [scheduled_job] = JOBS
         await scheduled_job.task(resources)
 
         assert_purged(user, sync_engine, settings)
