@@ -1,6 +1,11 @@
+from dataclasses import replace
+
 import pytest
 
+from mossrose.jobs.queue import CeleryTaskQueue
+from mossrose.media.tasks import JOBS
 from tests.support.clients import post_session
+from tests.support.media import create_media, list_stored_files
 from tests.support.polling import wait_until
 from tests.support.proxy import TcpProxy
 from tests.support.realtime import (
@@ -9,8 +14,8 @@ from tests.support.realtime import (
     serve_app,
     wait_for_close_code,
 )
+from tests.support.records import list_records
 from tests.support.stories import create_story
-from tests.support.writers import list_stored_texts, write_continuously
 
 FAULTS = [TcpProxy.stop_service, TcpProxy.stall_connections]
 
@@ -20,12 +25,41 @@ def settings_overrides(settings_overrides, redis_proxy):
     return settings_overrides | {"redis_url": redis_proxy.url}
 
 
-async def test_writes_succeed_during_an_outage(user, redis_proxy):
-    async with write_continuously(user.client) as writers:
-        redis_proxy.stop_service()
+@pytest.fixture
+def adapters(adapters, settings):
+    return replace(adapters, task_queue=CeleryTaskQueue(settings))
 
-    assert writers.failures == set()
-    assert await list_stored_texts(user) == sorted(writers.acknowledged_texts)
+
+async def test_entry_deletion_succeeds_during_an_outage(user, entry, redis_proxy, log_stream):
+    redis_proxy.stop_service()
+
+    response = await user.client.delete(f"/entries/{entry['id']}")
+
+    assert "task_not_enqueued" in log_stream.getvalue()
+    assert response.status_code == 204
+    assert ["deletedAt" in record for record in await list_records(user)] == [True]
+
+
+async def test_scheduled_job_removes_the_file_of_an_entry_deleted_during_an_outage(
+    user, entry, redis_proxy, resources, settings
+):
+    await create_media(user, entry)
+    redis_proxy.stop_service()
+    await user.client.delete(f"/entries/{entry['id']}")
+
+    [scheduled_job] = JOBS
+    await scheduled_job.task(resources)
+
+    assert list_stored_files(settings) == []
+
+
+async def test_media_upload_succeeds_during_an_outage(user, entry, redis_proxy, log_stream):
+    redis_proxy.stop_service()
+
+    media = await create_media(user, entry)
+
+    assert "rate_limit_unavailable" in log_stream.getvalue()
+    assert (await user.client.get(media["remoteUrl"])).status_code == 200
 
 
 @pytest.mark.parametrize("inject_fault", FAULTS)
