@@ -1,15 +1,20 @@
 import asyncio
+from contextlib import asynccontextmanager
 from tempfile import SpooledTemporaryFile
 from unittest.mock import Mock
 
 import pytest
 
 from mossrose.media import upload_route
+from mossrose.media.router import MediaRoute
 from mossrose.media.schemas import MAX_FILE_SIZE_BYTES
+from mossrose.media.upload_pool import UploadPool
 from tests.support.clients import get_error
 from tests.support.media import post_media, post_streamed_file
 
 UPLOAD_PATHS = ["/media", "/transcribe"]
+# What a body of undeclared size reserves.
+MAX_BODY_SIZE_MIB = 11
 
 
 class StalledBody:
@@ -43,45 +48,72 @@ async def test_largest_upload_is_not_written_to_a_temporary_file(user, path, mon
     rollover.assert_not_called()
 
 
+@pytest.fixture
+def set_pool_limits(monkeypatch):
+    defaults = {"slot_count": 8, "slot_count_per_user": 8, "memory_limit_mib": 100}
+    return lambda **limits: monkeypatch.setattr(MediaRoute, "pool", UploadPool(**defaults | limits))
+
+
+@asynccontextmanager
+async def stall_large_upload(user):
+    body = StalledBody()
+    upload = asyncio.create_task(post_streamed_file(user.client, "/media", body))
+    await body.read_started.wait()
+    yield
+    upload.cancel()
+    await asyncio.wait([upload])
+
+
 @pytest.mark.parametrize(
     ("limit_name", "is_same_user", "expected"),
     [
-        ("MAX_CONCURRENT_UPLOAD_COUNT_PER_USER", True, (429, "rate_limited")),
-        ("MAX_CONCURRENT_UPLOAD_COUNT_PER_USER", False, (200, None)),
-        ("MAX_CONCURRENT_UPLOAD_COUNT", False, (429, "rate_limited")),
+        ("slot_count_per_user", True, (429, "rate_limited")),
+        ("slot_count_per_user", False, (200, None)),
+        ("slot_count", False, (429, "rate_limited")),
     ],
 )
 async def test_concurrent_uploads_are_limited(
-    user, other_user, entry, monkeypatch, limit_name, is_same_user, expected
+    user, other_user, entry, set_pool_limits, limit_name, is_same_user, expected
 ):
-    monkeypatch.setattr(upload_route, limit_name, 1)
-    body = StalledBody()
-    client = (user if is_same_user else other_user).client
-    stalled_upload = asyncio.create_task(post_streamed_file(client, "/media", body))
-    await body.read_started.wait()
+    set_pool_limits(**{limit_name: 1})
 
-    response = await post_media(user, entry)
+    async with stall_large_upload(user if is_same_user else other_user):
+        response = await post_media(user, entry)
 
-    stalled_upload.cancel()
-    await asyncio.wait([stalled_upload])
     assert get_error(response) == expected
 
 
-async def test_stalled_upload_times_out_and_frees_its_slot(user, monkeypatch):
+async def test_stalled_upload_times_out(user, monkeypatch):
     monkeypatch.setattr(upload_route, "UPLOAD_TIMEOUT_SEC", 0)
 
     response = await post_streamed_file(user.client, "/media", StalledBody())
 
     assert get_error(response) == (408, "upload_timeout")
-    assert upload_route.uploading_user_ids == []
 
 
-@pytest.fixture
-def exhausted_semaphore(monkeypatch):
-    monkeypatch.setattr(upload_route, "large_upload_semaphore", asyncio.Semaphore(0))
+async def test_timeout_frees_the_slot_and_the_memory(user, entry, set_pool_limits, monkeypatch):
+    set_pool_limits(slot_count=1, memory_limit_mib=MAX_BODY_SIZE_MIB)
+    with monkeypatch.context() as patch:
+        patch.setattr(upload_route, "UPLOAD_TIMEOUT_SEC", 0)
+        await post_streamed_file(user.client, "/media", StalledBody())
+
+    assert (await post_media(user, entry)).status_code == 200
 
 
-async def test_queued_large_upload_is_not_read(user, exhausted_semaphore, monkeypatch):
+async def test_second_large_upload_waits_unread(user, set_pool_limits, monkeypatch):
+    set_pool_limits()
+    body = StalledBody()
+
+    async with stall_large_upload(user):
+        monkeypatch.setattr(upload_route, "UPLOAD_TIMEOUT_SEC", 0.1)
+        response = await post_streamed_file(user.client, "/media", body)
+
+    assert get_error(response) == (408, "upload_timeout")
+    assert not body.read_started.is_set()
+
+
+async def test_upload_waits_unread_while_its_body_does_not_fit(user, set_pool_limits, monkeypatch):
+    set_pool_limits(memory_limit_mib=MAX_BODY_SIZE_MIB - 1)
     monkeypatch.setattr(upload_route, "UPLOAD_TIMEOUT_SEC", 0.1)
     body = StalledBody()
 
@@ -91,5 +123,8 @@ async def test_queued_large_upload_is_not_read(user, exhausted_semaphore, monkey
     assert not body.read_started.is_set()
 
 
-async def test_small_upload_does_not_wait_for_large_uploads(user, entry, exhausted_semaphore):
-    assert (await post_media(user, entry)).status_code == 200
+async def test_small_upload_does_not_wait_for_a_large_upload(user, entry):
+    async with stall_large_upload(user):
+        response = await post_media(user, entry)
+
+    assert response.status_code == 200

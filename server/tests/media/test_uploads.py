@@ -34,9 +34,11 @@ async def test_concurrent_uploads_of_one_id_return_the_same_record(user, entry):
 @pytest.mark.parametrize(("kind", "max_count"), [("photo", 4), ("voice", 3)])
 async def test_concurrent_uploads_cannot_exceed_the_count_limit(user, entry, kind, max_count):
     content = encode_audio() if kind == "voice" else None
+    for _ in range(max_count - 1):
+        await create_media(user, entry, content, kind=kind)
 
     responses = await asyncio.gather(
-        *(post_media(user, entry, content, kind=kind) for _ in range(max_count + 2))
+        *(post_media(user, entry, content, kind=kind) for _ in range(3))
     )
 
     errors = [get_error(response) for response in responses if response.is_error]

@@ -6,7 +6,7 @@ import pytest
 
 from dev.speech_server import create_stand_in_app
 from tests.support.clients import create_signed_in_user, get_error
-from tests.support.media import create_silent_wav, encode_audio
+from tests.support.media import create_silent_wav, encode_audio, post_media
 
 pytestmark = pytest.mark.settings(
     speech_to_text_url="http://speech.test/v1", rate_limit_ai_calls_per_hour=1
@@ -91,3 +91,21 @@ async def test_transcriptions_are_rate_limited(user):
     await post_audio(user)
 
     assert get_error(await post_audio(user)) == (429, "rate_limited")
+
+
+async def test_media_upload_does_not_wait_for_the_speech_server(
+    user, entry, speech_route, monkeypatch
+):
+    # Every body is large, so each pool admits one at a time.
+    monkeypatch.setattr("mossrose.media.upload_pool.LARGE_UPLOAD_SIZE_BYTES", 0)
+    upload_statuses = []
+
+    async def upload_before_responding(_request):
+        upload_statuses.append((await post_media(user, entry)).status_code)
+        return httpx.Response(200, json={"text": "Private words."})
+
+    speech_route.side_effect = upload_before_responding
+
+    await post_audio(user)
+
+    assert upload_statuses == [200]

@@ -12,7 +12,7 @@ from mossrose.core.errors import PayloadTooLargeError
 from mossrose.media.schemas import MAX_FILE_SIZE_BYTES
 
 # Per process. It bounds the memory that decoded images hold.
-MAX_CONCURRENT_DECODE_COUNT = 2
+MAX_CONCURRENT_DECODE_COUNT = 1
 
 ResultT = TypeVar("ResultT")
 
@@ -26,8 +26,14 @@ class ValidatedFile:
     duration_sec: int | None = None
 
 
+def consume_upload(upload: UploadFile) -> bytes:
+    """Return the content and free the upload's own copy."""
+    with upload.file as file:
+        return file.read()
+
+
 async def decode_upload(upload: UploadFile, decode: Callable[[bytes], ResultT]) -> ResultT:
     if (upload.size or 0) > MAX_FILE_SIZE_BYTES:
         raise PayloadTooLargeError(f"file: exceeds {MAX_FILE_SIZE_BYTES} bytes")
     loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(decoder_pool, lambda: decode(upload.file.read()))
+    return await loop.run_in_executor(decoder_pool, lambda: decode(consume_upload(upload)))

@@ -9,13 +9,19 @@ from mossrose.core.rate_limits import RateLimit
 from mossrose.media.dependencies import FILE_CLEANUP
 from mossrose.media.schemas import Media, MediaUpload
 from mossrose.media.service import read_media, store_media
+from mossrose.media.upload_pool import UploadPool
 from mossrose.media.upload_route import MAX_UPLOAD_BODY_SIZE_BYTES, UploadRoute
 from mossrose.sync.dependencies import MarkerDate, RecordId
 from mossrose.sync.service import delete_record
 
 PRIVATE_FILE_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
 
-router = APIRouter(prefix="/media", tags=["media"], route_class=UploadRoute)
+
+class MediaRoute(UploadRoute):
+    pool = UploadPool(slot_count=64, slot_count_per_user=4, memory_limit_mib=24)
+
+
+router = APIRouter(prefix="/media", tags=["media"], route_class=MediaRoute)
 
 
 @router.post(

@@ -3,11 +3,18 @@ from fastapi import APIRouter, Depends, UploadFile
 from mossrose.accounts.dependencies import limit_user_rate, require_ai_consent
 from mossrose.core.dependencies import AdaptersDep
 from mossrose.core.rate_limits import RateLimit
+from mossrose.media.upload_pool import UploadPool
 from mossrose.media.upload_route import MAX_UPLOAD_BODY_SIZE_BYTES, UploadRoute
 from mossrose.transcription.schemas import Transcription
 from mossrose.transcription.service import transcribe_upload
 
-router = APIRouter(tags=["transcription"], route_class=UploadRoute)
+
+class TranscriptionRoute(UploadRoute):
+    # Separate from the media pool, so that a stalled speech server delays no media upload.
+    pool = UploadPool(slot_count=16, slot_count_per_user=2, memory_limit_mib=12)
+
+
+router = APIRouter(tags=["transcription"], route_class=TranscriptionRoute)
 
 
 @router.post(

@@ -17,7 +17,7 @@ SILENCE_CHECK_STRIDE = SAMPLE_RATE_HZ // 1000
 SOUND_ANNOTATION_PATTERN = re.compile(r"\[[^\[\]]*\]")
 
 # Per process. Each one holds up to 10 MB of decoded audio while it waits for the speech server.
-MAX_CONCURRENT_TRANSCRIPTION_COUNT = 8
+MAX_CONCURRENT_TRANSCRIPTION_COUNT = 2
 
 transcription_semaphore = asyncio.Semaphore(MAX_CONCURRENT_TRANSCRIPTION_COUNT)
 
