@@ -3,12 +3,17 @@
 import asyncio
 import json
 import os
+from contextlib import contextmanager
+from urllib.parse import urlencode
+from uuid import uuid4
 
 import hypothesis
 import pytest
 import schemathesis
+from schemathesis import GenerationMode
 
 from mossrose.app import create_api
+from mossrose.core.database import load_metadata
 from mossrose.settings import Settings
 from tests.support.realtime import serve_app
 from tests.support.routes import build_request, create_entitled_user
@@ -26,6 +31,8 @@ BOUNDARY_VALUES = [
     -1,
     2**63,
     float("nan"),
+    "0001-01-01",
+    "9999-12-31",
     "0001-01-01T00:00:00+23:59",
     "9999-12-31T23:59:59-23:59",
     "00000000-0000-0000-0000-000000000000",
@@ -38,7 +45,15 @@ OPERATIONS = {
     for path, operations in DOCUMENT["paths"].items()
     for method, operation in operations.items()
 }
-ROUTES_WITH_BODY = [route for route, operation in OPERATIONS.items() if "requestBody" in operation]
+QUERY_NAMES_BY_ROUTE = {
+    route: [item["name"] for item in operation.get("parameters", ()) if item["in"] == "query"]
+    for route, operation in OPERATIONS.items()
+}
+ROUTES_WITH_INPUT = [
+    route
+    for route, operation in OPERATIONS.items()
+    if operation.keys() & {"parameters", "requestBody"}
+]
 
 
 @pytest.fixture
@@ -54,16 +69,29 @@ async def owner(app):
 @pytest.fixture
 async def target_ids(app, owned_ids, route):
     """Ids that `route` accepts from `owner`, who cannot react to their own story."""
+    if route == "POST /stories":
+        return owned_ids | {"/stories": str(uuid4())}
     if "{story_id}/" not in route:
         return owned_ids
     return owned_ids | {"/stories": await create_story(await create_author(app))}
 
 
-def generate_cases(route):
-    """Return requests that match the operation's schema, and requests that violate it."""
+@contextmanager
+def snapshot_database(sync_engine):
+    """Yield a function that undoes requests, which can revoke a token or exhaust a quota."""
+    names = [table.name for table in load_metadata().sorted_tables]
+    statements = [f"DELETE FROM {name}" for name in reversed(names)]  # noqa: S608 - table names
+    statements += [f"INSERT INTO {name} TABLE saved_{name}" for name in names]
+    with sync_engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        for name in names:
+            connection.exec_driver_sql(f"CREATE TEMPORARY TABLE saved_{name} AS TABLE {name}")
+        yield lambda: connection.exec_driver_sql(";".join(statements))
+        connection.exec_driver_sql("DISCARD TEMPORARY")
+
+
+def generate_cases(route, modes):
     method, path = route.split()
-    operation = SCHEMA[path][method]
-    strategies = [operation.as_strategy(mode) for mode in schemathesis.GenerationMode]
+    strategies = [SCHEMA[path][method].as_strategy(mode) for mode in modes]
     cases = []
 
     @hypothesis.seed(SEED)
@@ -80,32 +108,84 @@ def generate_cases(route):
     return cases
 
 
-def generate_boundary_requests(route, ids):
-    """Yield valid requests in which one field has a boundary value."""
-    template = build_request(route, ids)
+def encode_text_field(value):
+    items = value if isinstance(value, list) else [value]
+    return [str(item).encode(errors="surrogatepass") for item in items]
+
+
+def get_body(request):
+    return request.get("json") or request.get("data") or {}
+
+
+def replace_body(request, body):
+    """Encode `body` here, because httpx refuses NaN and lone surrogates."""
+    if "files" in request:
+        return request | {"data": {name: encode_text_field(value) for name, value in body.items()}}
+    headers = {"Content-Type": "application/json"}
+    return request | {"json": None, "content": json.dumps(body), "headers": headers}
+
+
+def add_query_parameter(request, name, value):
+    query = urlencode({name: encode_text_field(value)}, doseq=True)
+    return request | {"url": f"{request['url']}?{query}"}
+
+
+def replace_each_field(container, value):
+    """Yield the copies of `container` in which one field or item, at any depth, is `value`."""
+    if not isinstance(container, dict | list):
+        return
+    for key, item in container.items() if isinstance(container, dict) else enumerate(container):
+        for replacement in (value, *replace_each_field(item, value)):
+            copy = container.copy()
+            copy[key] = replacement
+            yield copy
+
+
+def generate_boundary_requests(route, request):
     for value in BOUNDARY_VALUES:
-        for field_name in template.get("json") or ():
-            request = build_request(route, ids)
-            content = json.dumps(request.pop("json") | {field_name: value})
-            yield request | {"content": content, "headers": {"Content-Type": "application/json"}}
-        for field_name in template.get("data", ()):
-            request = build_request(route, ids)
-            request["data"][field_name] = str(value).encode(errors="surrogatepass")
-            yield request
+        for body in replace_each_field(get_body(request), value):
+            yield replace_body(request, body)
+        for name in QUERY_NAMES_BY_ROUTE[route]:
+            yield add_query_parameter(request, name, value)
+
+
+def generate_random_requests(route, request):
+    for case in generate_cases(route, [GenerationMode.POSITIVE]):
+        for name, value in case.body.items() if isinstance(case.body, dict) else ():
+            yield replace_body(request, get_body(request) | {name: value})
+        for name, value in case.query.items():
+            yield add_query_parameter(request, name, value)
 
 
 @pytest.mark.parametrize("route", OPERATIONS)
-async def test_generated_requests_cause_no_server_error(app, owner, route):
+async def test_generated_requests_cause_no_server_error(app, owner, sync_engine, route):
     headers = {"Authorization": f"Bearer {owner.token}"}
     async with serve_app(app) as port:
-        for case in generate_cases(route):
-            response = await asyncio.to_thread(
-                case.call, base_url=f"http://127.0.0.1:{port}", headers=headers
-            )
-            assert response.status_code < 500, case.as_curl_command()
+        with snapshot_database(sync_engine) as restore_database:
+            for case in generate_cases(route, GenerationMode):
+                response = await asyncio.to_thread(
+                    case.call, base_url=f"http://127.0.0.1:{port}", headers=headers
+                )
+                assert response.status_code < 500, case.as_curl_command()
+                restore_database()
 
 
-@pytest.mark.parametrize("route", ROUTES_WITH_BODY)
-async def test_boundary_values_cause_no_server_error(owner, target_ids, route):
-    for request in generate_boundary_requests(route, target_ids):
-        assert (await owner.client.request(**request)).status_code < 500, request
+@pytest.mark.parametrize("route", ROUTES_WITH_INPUT)
+async def test_one_changed_field_of_a_valid_request_causes_no_server_error(
+    owner, target_ids, sync_engine, route
+):
+    valid_request = build_request(route, target_ids)
+    requests = [
+        *generate_boundary_requests(route, valid_request),
+        *generate_random_requests(route, valid_request),
+    ]
+
+    with snapshot_database(sync_engine) as restore_database:
+        for request in requests:
+            response = await owner.client.request(**request)
+            assert response.status_code < 500, request
+            if response.is_success:
+                restore_database()
+
+    # This fails if the token, the ids or a quota kept the requests from reaching the handler.
+    assert (await owner.client.request(**valid_request)).is_success
