@@ -65,7 +65,8 @@ async def reencrypt_column(
             rows = await lock_batch(
                 connection, column=column, key_ring=key_ring, after_primary_key=last_primary_key
             )
-            for ciphertext, *primary_key in rows:
+            for row in rows:
+                ciphertext, *primary_key = list(row)
                 try:
                     new_ciphertext = key_ring.reencrypt_bytes(ciphertext)
                 except DecryptionError:
