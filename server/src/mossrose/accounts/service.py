@@ -1,5 +1,4 @@
 from sqlalchemy import bindparam
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,6 +13,7 @@ from mossrose.accounts.errors import (
 from mossrose.accounts.models import User
 from mossrose.accounts.tokens import TokenClaims
 from mossrose.core.clock import get_local_date
+from mossrose.core.database import insert_if_absent
 
 MIN_AGE_YEARS = 18
 
@@ -30,9 +30,7 @@ async def ensure_account(
     if get_local_date(time_zone).year - birth_year < MIN_AGE_YEARS:
         raise UnderageError
     user = User(auth_id=compute_auth_id(credential), birth_year=birth_year, time_zone=time_zone)
-    await session.exec(
-        insert(User).values(user.model_dump()).on_conflict_do_nothing(index_elements=["auth_id"])
-    )
+    await insert_if_absent(session, user)
 
 
 async def authenticate_credential(session: AsyncSession, *, credential: str) -> User:

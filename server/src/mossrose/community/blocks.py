@@ -15,7 +15,8 @@ from mossrose.community.pagination import (
     parse_cursor,
 )
 from mossrose.community.schemas import BlockedAuthor, BlockedAuthorPage
-from mossrose.community.storage import get_story, insert_if_absent
+from mossrose.community.storage import get_story
+from mossrose.core.database import insert_if_absent
 from mossrose.core.errors import NotFoundError
 
 

@@ -8,7 +8,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from mossrose.community.enums import CarePhraseId, ReportReason, StoryState
 from mossrose.community.errors import OwnStoryError
 from mossrose.community.models import CareMessage, Report, Rose, Story
-from mossrose.community.storage import get_story, insert_if_absent
+from mossrose.community.storage import get_story
+from mossrose.core.database import insert_if_absent
 from mossrose.core.errors import NotFoundError
 
 REPORT_THRESHOLD = 3

@@ -2,19 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import literal
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mossrose.community.models import Story
-from mossrose.core.database import TableModel
 from mossrose.core.errors import NotFoundError
-
-
-async def insert_if_absent(session: AsyncSession, row: TableModel) -> bool:
-    """Insert `row` unless it violates a unique constraint. Return whether it was inserted."""
-    statement = insert(type(row)).values(row.model_dump()).on_conflict_do_nothing()
-    return await session.scalar(statement.returning(literal(1))) is not None
 
 
 async def get_story(session: AsyncSession, *, story_id: UUID, lock: bool = False) -> Story:

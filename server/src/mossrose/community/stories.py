@@ -16,8 +16,8 @@ from mossrose.community.errors import (
 )
 from mossrose.community.models import Story
 from mossrose.community.schemas import StoryRequest
-from mossrose.community.storage import insert_if_absent
 from mossrose.core.clock import get_current_time
+from mossrose.core.database import insert_if_absent
 from mossrose.core.errors import NotFoundError
 from mossrose.quotas.service import DailyQuota, reserve_quota
 

@@ -13,8 +13,10 @@ from sqlalchemy import (
     Executable,
     MetaData,
     event,
+    literal,
     make_url,
 )
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import SQLModel
@@ -64,6 +66,12 @@ async def execute_statement(
     """Return plain rows. This skips the ORM's identity map and flush, and is faster."""
     connection = await session.connection()
     return await connection.execute(statement, parameters)
+
+
+async def insert_if_absent(session: AsyncSession, row: TableModel) -> bool:
+    """Insert `row` unless it violates a unique constraint. Return whether it was inserted."""
+    statement = insert(type(row)).values(row.model_dump()).on_conflict_do_nothing()
+    return await session.scalar(statement.returning(literal(1))) is not None
 
 
 def build_driver_url(database_url: str) -> URL:

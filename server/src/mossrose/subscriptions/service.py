@@ -1,12 +1,12 @@
 from dataclasses import asdict
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mossrose.accounts.errors import InvalidTokenError
 from mossrose.accounts.models import User
+from mossrose.core.database import insert_if_absent
 from mossrose.subscriptions.errors import PurchaseInUseError
 from mossrose.subscriptions.models import StorePurchase
 from mossrose.subscriptions.schemas import SubscriptionUpdate
@@ -25,7 +25,7 @@ async def bind_purchase(
     while (
         purchase := await lock_purchase(session, store=row.store, purchase_id=row.purchase_id)
     ) is None:
-        await session.exec(insert(StorePurchase).values(row.model_dump()).on_conflict_do_nothing())
+        await insert_if_absent(session, row)
 
     users = await lock_users(session, user_ids={user_id, purchase.user_id})
     if users[user_id].deleted_at is not None:
