@@ -9,7 +9,8 @@ from mossrose.media.decoding import ValidatedFile
 from mossrose.media.errors import InvalidMediaError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG")
-MAX_PIXEL_COUNT = 25_000_000
+# Three times what the app sends. Decoded, it takes 50 MB.
+MAX_PIXEL_COUNT = 4096 * 3072
 JPEG_QUALITY = 88
 # Pillow raises the last three for malformed EXIF data.
 DECODING_ERRORS = (OSError, SyntaxError, ValueError, LookupError, TypeError, struct.error)
