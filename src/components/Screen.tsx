@@ -28,7 +28,7 @@ interface ScreenProps {
    * screen. `list` adds no padding, for a virtualized list that applies `useListPadding` itself.
    */
   layout?: 'scroll' | 'form' | 'fixed' | 'list';
-  /** Shrinks the screen above the keyboard. Other screens skip that layout, also while hidden. */
+  /** Shrinks the screen above the keyboard, as `form` does. Other screens skip that layout work. */
   hasTextInput?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
 }
@@ -39,7 +39,7 @@ export function Screen({
   header,
   footer,
   layout = 'scroll',
-  hasTextInput = layout === 'form',
+  hasTextInput = false,
   contentStyle,
 }: ScreenProps): ReactNode {
   const topInset = Math.max(useSafeAreaInsets().top, spacing.sm) + spacing.xxs;
@@ -78,7 +78,7 @@ export function Screen({
   return (
     <View style={[styles.fill, { paddingTop: topInset }]}>
       <ScreenBackground />
-      {hasTextInput ? (
+      {hasTextInput || layout === 'form' ? (
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={spacing.xs - bottomInset}

@@ -1,92 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
-import { ThemedText } from '@/components/ThemedText';
-import { useBottomInset } from '@/components/useBottomInset';
-import { buildJournalRows } from '@/features/journal/buildJournalRows';
 import { DRAFTS } from '@/features/journal/drafts';
-import { DraftsOnlyState } from '@/features/journal/DraftsOnlyState';
-import { JournalEmptyState } from '@/features/journal/JournalEmptyState';
-import { JournalHeader } from '@/features/journal/JournalHeader';
-import { JournalList } from '@/features/journal/JournalList';
-import { searchEntries } from '@/features/journal/searchEntries';
-import { TagFilter } from '@/features/journal/TagFilter';
+import { JournalView } from '@/features/journal/JournalView';
 import { useJournalEntries } from '@/features/journal/useJournalEntries';
-import { ConnectionBanner } from '@/features/sync/ConnectionBanner';
 import { useCollection } from '@/features/sync/UserDataContext';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useToday } from '@/hooks/useClock';
 import { useDeferredWhileHidden } from '@/hooks/useDeferredWhileHidden';
-import type { Emotion } from '@/services/api';
-import { spacing } from '@/theme';
-import { formatCount } from '@/utils/text';
 
+/** Only this component renders at once on a save. A hidden `JournalView` follows later. */
 export function JournalScreen(): ReactNode {
-  const navigation = useNavigation();
-  const today = useToday();
   const entries = useDeferredWhileHidden(useJournalEntries());
   const drafts = useDeferredWhileHidden(useCollection(DRAFTS));
-  const bottomInset = useBottomInset();
-  const [tag, setTag] = useState<Emotion | null>(null);
-  const [inputQuery, setInputQuery] = useState('');
-  const query = useDeferredValue(inputQuery.trim());
-
-  const hasQuery = query !== '';
-  const matches = searchEntries(entries, { query, tag });
-  const hasMatches = matches.length > 0;
-  const rows = buildJournalRows(matches, hasQuery || tag ? [] : [...drafts.values()], today);
-  const searchSummary = hasMatches
-    ? `Found in ${formatCount(matches.length, 'entry', 'entries')}`
-    : 'No matches';
-  useAnnouncement(hasQuery ? searchSummary : null);
-
-  function renderContent(): ReactNode {
-    if (hasMatches) return <JournalList rows={rows} filter={{ query, tag }} today={today} />;
-    const listedDrafts = rows.filter((row) => row.type === 'draft').map((row) => row.draft);
-    if (listedDrafts.length > 0) return <DraftsOnlyState drafts={listedDrafts} />;
-    return (
-      <JournalEmptyState
-        hasQuery={hasQuery}
-        tag={tag}
-        onClearQuery={() => setInputQuery('')}
-        onClearTag={() => setTag(null)}
-      />
-    );
-  }
-
-  return (
-    <Screen
-      hasTextInput
-      layout={hasMatches ? 'list' : 'scroll'}
-      header={
-        <>
-          <JournalHeader query={inputQuery} onQueryChange={setInputQuery} />
-          {entries.length > 0 && <TagFilter selectedTag={tag} onChange={setTag} />}
-          <ConnectionBanner />
-          {hasQuery && hasMatches && (
-            <ThemedText variant="small" color="textSecondary">
-              {searchSummary}
-            </ThemedText>
-          )}
-        </>
-      }
-    >
-      {renderContent()}
-      {hasMatches && !hasQuery && (
-        <Button
-          label="Write"
-          icon="feather"
-          onPress={() => navigation.navigate('EntryEditor', {})}
-          style={[styles.writeButton, { bottom: bottomInset }]}
-        />
-      )}
-    </Screen>
-  );
+  return <JournalView entries={entries} drafts={drafts} />;
 }
-
-const styles = StyleSheet.create({
-  writeButton: { position: 'absolute', right: spacing.gutter, paddingHorizontal: spacing.gutter },
-});

@@ -152,15 +152,14 @@ export class SessionManager {
   }
 
   private createClient(): ApiClient {
-    const api = createApiClient(this.services, {
+    return createApiClient(this.services, {
+      signal: this.abortController.signal,
       getToken: () => this.store.token,
       onTokenRejected: () => {
         const { authStatus } = this.state.getState();
         if (authStatus === 'valid') this.state.setState({ authStatus: 'expired' });
       },
     });
-    api.defaults.signal = this.abortController.signal;
-    return api;
   }
 
   /** Binds `request` to the current client, so that a sign-out also aborts it while it waits. */

@@ -8,19 +8,29 @@ const REQUEST_TIMEOUT_MS = 15_000;
 /** The server's 20-second deadline for the language model, plus time for the network. */
 export const LANGUAGE_MODEL_TIMEOUT_MS = 25_000;
 
-export type ApiClient = AxiosInstance;
+export type ApiClient = Pick<
+  AxiosInstance,
+  'delete' | 'get' | 'patch' | 'post' | 'postForm' | 'put'
+>;
 
-interface Authentication {
+type Transport = Pick<Services, 'apiUrl' | 'httpAdapter'>;
+
+interface SessionOptions {
   getToken: () => string | null;
   onTokenRejected: () => void;
+  signal?: AbortSignal;
 }
 
-/** Creates the client for all API calls. Every failure rejects with an `ApiError`. */
-export function createApiClient(
-  { apiUrl, httpAdapter }: Pick<Services, 'apiUrl' | 'httpAdapter'>,
-  { getToken, onTokenRejected }: Authentication,
-): ApiClient {
-  const client = create({ baseURL: apiUrl, adapter: httpAdapter, timeout: REQUEST_TIMEOUT_MS });
+function createAxiosInstance(
+  { apiUrl, httpAdapter }: Transport,
+  { getToken, onTokenRejected, signal }: SessionOptions,
+): AxiosInstance {
+  const client = create({
+    baseURL: apiUrl,
+    adapter: httpAdapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    signal,
+  });
 
   function getAuthorization(): string | undefined {
     const token = getToken();
@@ -41,4 +51,19 @@ export function createApiClient(
   });
 
   return client;
+}
+
+/** Creates the client for all API calls. Every failure rejects with an `ApiError`. */
+export function createApiClient(transport: Transport, options: SessionOptions): ApiClient {
+  // axios loads with the first request, which follows the first screen.
+  let instance: AxiosInstance | undefined;
+  const getInstance = (): AxiosInstance => (instance ??= createAxiosInstance(transport, options));
+  return {
+    delete: (url, config) => getInstance().delete(url, config),
+    get: (url, config) => getInstance().get(url, config),
+    patch: (url, body, config) => getInstance().patch(url, body, config),
+    post: (url, body, config) => getInstance().post(url, body, config),
+    postForm: (url, body, config) => getInstance().postForm(url, body, config),
+    put: (url, body, config) => getInstance().put(url, body, config),
+  };
 }

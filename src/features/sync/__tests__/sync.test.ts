@@ -142,13 +142,13 @@ describe('a rejected record', () => {
 });
 
 describe('pulling', () => {
-  it('gives a page a longer timeout than other requests', async () => {
+  it('waits two minutes for a page', async () => {
     const { apiClient, syncEngine } = await openDevice();
     const sendGet = jest.spyOn(apiClient, 'get');
 
     await syncEngine.requestSync();
 
-    expect(sendGet.mock.lastCall?.[1]?.timeout).toBeGreaterThan(apiClient.defaults.timeout!);
+    expect(sendGet.mock.lastCall?.[1]?.timeout).toBe(120_000);
   });
 
   it('downloads every page', async () => {
