@@ -25,11 +25,11 @@ test('acceptance 3: an entry saved offline syncs on reconnect and loses its mark
   await context.setOffline(true);
   await writeEntry(page, 'Written above the clouds.');
   await pressControl(page, 'Back');
-  await expect(page.getByTestId('entry-card')).toContainText('Not synced yet');
+  await expect(page.getByTestId('entry-card')).toContainText('Not backed up yet');
 
   await context.setOffline(false);
 
-  await expect(page.getByTestId('entry-card')).not.toContainText('Not synced yet');
+  await expect(page.getByTestId('entry-card')).not.toContainText('Not backed up yet');
   expect(await listServerEntries(account)).toMatchObject([{ text: 'Written above the clouds.' }]);
 });
 

@@ -38,11 +38,11 @@ test('an item buried offline, with the animation skipped, syncs later', async ({
   await startBurial(page, 'our Sunday table');
   await pressControl(page, 'Bury it');
   await pressControl(page, 'Skip');
-  await expect(findText(page, 'Not synced yet')).toBeVisible();
+  await expect(findText(page, 'Not backed up yet')).toBeVisible();
 
   await updateDevSettings(page, { network: 'online' });
 
-  await expect(findText(page, 'Not synced yet')).toBeHidden();
+  await expect(findText(page, 'Not backed up yet')).toBeHidden();
   expect(await listServerChanges(account)).toMatchObject([
     { type: 'buriedItem', record: { label: 'our Sunday table' } },
   ]);

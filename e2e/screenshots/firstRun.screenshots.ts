@@ -65,6 +65,6 @@ test('refused name', async ({ page }) => {
   await page.getByLabel('Your name').waitFor({ state: 'detached' });
   await pressControl(page, 'Back');
   await updateDevSettings(page, { network: 'online' });
-  await findText(page, 'We couldn’t use that name').waitFor();
+  await findText(page, 'Try another name').waitFor();
   await captureScreen(page, 'home-name-refused');
 });

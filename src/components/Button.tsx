@@ -43,6 +43,7 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const labelColor = LABEL_COLORS[variant];
+  const iconColor = variant === 'secondary' ? 'primary' : labelColor;
 
   return (
     <PressableScale
@@ -53,7 +54,7 @@ export function Button({
       style={[styles.base, isCompact && styles.compact, styles[variant], style]}
     >
       {isLoading && <ActivityIndicator color={colors[labelColor]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 16 : 19} color={labelColor} />}
+      {icon && !isLoading && <Icon name={icon} size={isCompact ? 16 : 19} color={iconColor} />}
       <ThemedText
         variant={isCompact ? 'compactButton' : 'button'}
         color={labelColor}
@@ -79,7 +80,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   compact: { minHeight: sizes.touchTarget, minWidth: 76 },
   primary: { backgroundColor: colors.primary },
-  secondary: { backgroundColor: colors.surfaceStrong, borderWidth: 1, borderColor: colors.border },
+  secondary: {
+    backgroundColor: colors.surfaceStrong,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+  },
   danger: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.danger },
   text: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.xxs },
   label: { flexShrink: 1 },

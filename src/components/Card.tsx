@@ -39,14 +39,15 @@ export function Card({
 }: CardProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const cardStyle = [styles.card, { gap: spacing[gap] }, style];
+  const cardStyle = [styles.card, isTinted && styles.tinted, { gap: spacing[gap] }, style];
   const content = (
     <>
       {isTinted && (
         <LinearGradient
           colors={[applyOpacity(colors.primary, 0.14), applyOpacity(colors.primary, 0)]}
+          locations={[0, 0.45]}
           start={{ x: 0.2, y: 0 }}
-          end={{ x: 0.5, y: 0.6 }}
+          end={{ x: 0.7, y: 1 }}
           style={StyleSheet.absoluteFill}
         />
       )}
@@ -91,5 +92,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  tinted: { borderColor: applyOpacity(colors.primary, 0.22) },
   strip: { position: 'absolute', top: 0, left: 0, right: 0, height: 3 },
 }));

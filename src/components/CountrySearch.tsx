@@ -26,7 +26,8 @@ export function CountrySearch({ selectedCode, onSelect }: CountrySearchProps): R
       isCountryCode,
     ),
   );
-  const countryCodes = query.trim() === '' ? suggestedCodes : searchCountries(query);
+  const hasQuery = query.trim() !== '';
+  const countryCodes = hasQuery ? searchCountries(query) : suggestedCodes;
 
   return (
     <Column gap="sm">
@@ -57,6 +58,11 @@ export function CountrySearch({ selectedCode, onSelect }: CountrySearchProps): R
             />
           ))}
         </ListGroup>
+      )}
+      {hasQuery && countryCodes.length > MAX_RESULT_COUNT && (
+        <ThemedText variant="small" color="textSecondary" align="center">
+          Keep typing to see more.
+        </ThemedText>
       )}
     </Column>
   );

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { useIsNarrowWindow } from '@/hooks/useWindowLayout';
+
 import { Card } from './Card';
 import { Column, Row } from './Flex';
-import type { IconName } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { ThemedText } from './ThemedText';
 
@@ -13,11 +15,12 @@ export interface FeatureListItem {
 }
 
 export function FeatureList({ items }: { items: readonly FeatureListItem[] }): ReactNode {
+  const isNarrow = useIsNarrowWindow();
   return (
-    <Card gap="md">
+    <Card gap={isNarrow ? 'sm' : 'md'}>
       {items.map(({ icon, title, description }) => (
         <Row key={title} gap="sm">
-          <IconBadge icon={icon} />
+          {isNarrow ? <Icon name={icon} color="primary" /> : <IconBadge icon={icon} />}
           <Column fill>
             <ThemedText variant="bodyStrong">{title}</ThemedText>
             <ThemedText variant="small" color="textSecondary">

@@ -22,7 +22,7 @@ export function Hero({ title, eyebrow, message }: HeroProps): ReactNode {
   const roseSize = useWindowDimensions().height * ROSE_HEIGHT_RATIO;
   return (
     <Entrance style={styles.hero}>
-      <View style={{ marginVertical: -roseSize * GLOW_MARGIN_RATIO }}>
+      <View style={{ marginTop: -spacing.sm, marginBottom: -roseSize * GLOW_MARGIN_RATIO }}>
         <RoseArt size={roseSize} />
       </View>
       {eyebrow && (

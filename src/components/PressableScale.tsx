@@ -28,9 +28,11 @@ export function PressableScale({
   ...pressableProps
 }: PressableScaleProps): ReactNode {
   const targetScale = useReducedMotion() ? 1 : pressedScale;
+  // A busy control is disabled too, but its label is the status and must stay readable.
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   const progress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: disabled ? DISABLED_OPACITY : 1 - progress.get() * (1 - PRESSED_OPACITY),
+    opacity: isDimmed ? DISABLED_OPACITY : 1 - progress.get() * (1 - PRESSED_OPACITY),
     transform: [{ scale: 1 - progress.get() * (1 - targetScale) }],
   }));
 

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme';
 
+import { Divider } from './Divider';
 import { FormScrollView } from './FormScrollView';
 import { ScreenBackground } from './ScreenBackground';
 import { useBottomInset } from './useBottomInset';
@@ -45,11 +46,18 @@ export function Screen({
   const topInset = Math.max(useSafeAreaInsets().top, spacing.sm) + spacing.xxs;
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentClipped = Math.round(contentHeight - viewportHeight) > spacing.xxs;
   const padding = [styles.content, { paddingBottom: footer ? spacing.xxs : bottomInset }];
   const scrollProps: ScrollViewProps = {
     keyboardShouldPersistTaps: 'handled',
     showsVerticalScrollIndicator: false,
     contentContainerStyle: [styles.scrollContent, padding, contentStyle],
+    ...(Boolean(footer) && {
+      onLayout: (event) => setViewportHeight(event.nativeEvent.layout.height),
+      onContentSizeChange: (_width, height) => setContentHeight(height),
+    }),
   };
 
   const content = (
@@ -69,6 +77,11 @@ export function Screen({
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
+          {isContentClipped && (
+            <View style={styles.footerEdge}>
+              <Divider />
+            </View>
+          )}
           {footer}
         </View>
       )}
@@ -104,4 +117,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   scrollContent: { flexGrow: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  footerEdge: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

@@ -14,9 +14,8 @@ export function UnloadedQueryState({ query }: UnloadedQueryStateProps): ReactNod
   if (query.isPaused) {
     return (
       <MessageState
-        icon="cloud-off"
         title="This needs a connection."
-        message="It will load by itself when you’re back online."
+        message="Your journal still works while you wait."
       />
     );
   }

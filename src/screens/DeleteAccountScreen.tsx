@@ -50,6 +50,12 @@ export function DeleteAccountScreen(): ReactNode {
   const subscription = useSubscription();
 
   const deletion = useAsyncAction(async () => {
+    if (!(await reauthenticate())) return;
+    await requestDeletion(session.api);
+    await session.signOut(userData.close);
+  });
+
+  const confirmation = useAsyncAction(async () => {
     const isConfirmed = await confirm({
       title: 'Delete everything?',
       message:
@@ -58,9 +64,7 @@ export function DeleteAccountScreen(): ReactNode {
       cancelLabel: 'Keep my account',
       isDestructive: true,
     });
-    if (!isConfirmed || !(await reauthenticate())) return;
-    await requestDeletion(session.api);
-    await session.signOut(userData.close);
+    if (isConfirmed) deletion.run();
   });
 
   function renderNotice(): ReactNode {
@@ -84,7 +88,7 @@ export function DeleteAccountScreen(): ReactNode {
             label="Delete everything"
             isDisabled={!isOnline}
             isLoading={deletion.isRunning}
-            onPress={deletion.run}
+            onPress={confirmation.run}
           />
         </>
       }

@@ -94,7 +94,7 @@ export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string
         onSelectQuote={setSelectedQuote}
       />
       <Column justify="flex-end" style={{ flexGrow: 1 }}>
-        <EntryBurialButton entryId={entryId} />
+        <EntryBurialButton entryId={entryId} isFlagged={entry.data.riskFlag} />
       </Column>
     </Screen>
   );

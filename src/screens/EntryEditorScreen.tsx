@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
@@ -25,10 +25,8 @@ import { ConnectionBanner } from '@/features/sync/ConnectionBanner';
 import { RecordingNotice } from '@/features/voice/RecordingNotice';
 import { RecordingPanel } from '@/features/voice/RecordingPanel';
 import { useRecordingControls } from '@/features/voice/useRecordingControls';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
 import { spacing } from '@/theme';
-
-// A shorter window has room only for the text above the keyboard or the recording panel.
-const MIN_TALL_WINDOW_HEIGHT_PT = 700;
 
 export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: string }>): ReactNode {
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -44,7 +42,8 @@ export function EntryEditorScreen({ route }: StaticScreenProps<{ entryId?: strin
 
   const { isNewEntry, isRestored } = editor.draft;
   const { isRecording, isUnstored, isMicrophoneDenied } = recording;
-  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT_PT;
+  // A short window has room only for the text above the keyboard or the recording panel.
+  const isWindowTall = !useIsShortWindow();
   const hasMedia = attachments.length > 0;
   const isIdle = !isTyping && !isRecording;
   const shouldShowNotices = isIdle || isWindowTall || isUnstored;

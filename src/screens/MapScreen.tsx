@@ -16,6 +16,7 @@ import { OwnHeartCard } from '@/features/map/OwnHeartCard';
 import { useHeartMap, useHeartMapEvents } from '@/features/map/useHeartMap';
 import { WorldPreview } from '@/features/map/WorldImage';
 import { OfflineBanner } from '@/features/realtime/OfflineBanner';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
 import { spacing } from '@/theme';
 
 const TOP_COUNTRY_COUNT = 3;
@@ -24,6 +25,7 @@ type MapScreenProps = StaticScreenProps<{ selectedCountry?: string } | undefined
 
 export function MapScreen({ route }: MapScreenProps): ReactNode {
   const navigation = useNavigation();
+  const isWindowShort = useIsShortWindow();
   const query = useHeartMap();
   const heartMap = query.data;
   useHeartMapEvents();
@@ -52,6 +54,7 @@ export function MapScreen({ route }: MapScreenProps): ReactNode {
             />
           </Entrance>
           <Entrance groupIndex={1} style={{ gap: spacing.sm }}>
+            <OwnHeartCard hasHeart={heartMap.ownCountry !== null} />
             {heartMap.countries.length > 0 && (
               <ListGroup>
                 {sortCountries(heartMap.countries)
@@ -61,7 +64,6 @@ export function MapScreen({ route }: MapScreenProps): ReactNode {
                   ))}
               </ListGroup>
             )}
-            <OwnHeartCard hasHeart={heartMap.ownCountry !== null} />
             <ThemedText variant="caption" color="textTertiary" align="center">
               Map made with Natural Earth
             </ThemedText>
@@ -69,7 +71,11 @@ export function MapScreen({ route }: MapScreenProps): ReactNode {
         </>
       ) : (
         <>
-          {query.isLoading && <WorldPreview country={null} />}
+          {(query.isLoading || !isWindowShort) && (
+            <Column style={{ marginHorizontal: -spacing.gutter }}>
+              <WorldPreview country={null} />
+            </Column>
+          )}
           <UnloadedQueryState query={query} />
         </>
       )}

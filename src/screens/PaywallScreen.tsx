@@ -15,14 +15,15 @@ import { SubscribedView } from '@/features/subscription/SubscribedView';
 import { useCheckout } from '@/features/subscription/useCheckout';
 import { useEntitlementCheck } from '@/features/subscription/useEntitlement';
 import { useSubscription } from '@/features/subscription/useSubscription';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
 
-// On a shorter screen the rose would push the benefits out of view.
-const MIN_HERO_SCREEN_HEIGHT_PT = 720;
 // With larger text a fixed footer can be taller than the screen.
 const MAX_FIXED_FOOTER_FONT_SCALE = 1.4;
+const HEADLINE = 'Hear what your own words are telling you.';
 
 export function PaywallScreen(): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const hasHero = !useIsShortWindow();
   const { status } = useSubscription();
   const checkout = useCheckout();
   const checkEntitlement = useEffectEvent(useEntitlementCheck());
@@ -32,7 +33,6 @@ export function PaywallScreen(): ReactNode {
 
   if (status === 'active') return <SubscribedView />;
 
-  const hasHero = height >= MIN_HERO_SCREEN_HEIGHT_PT;
   const hasFixedFooter = fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
   const offer = (
     <Column gap="xs">
@@ -57,8 +57,12 @@ export function PaywallScreen(): ReactNode {
       footer={hasFixedFooter && offer}
       contentStyle={!hasHero && { justifyContent: 'center' }}
     >
-      {hasHero && (
-        <Hero eyebrow="Mossrose Plus" title="Hear what your own words are telling you." />
+      {hasHero ? (
+        <Hero eyebrow="Mossrose Plus" title={HEADLINE} />
+      ) : (
+        <ThemedText variant="quote" align="center">
+          {HEADLINE}
+        </ThemedText>
       )}
       <Entrance groupIndex={1}>
         <Column gap="sm">

@@ -73,8 +73,7 @@ export function ProfileScreen({ route }: ProfileScreenProps): ReactNode {
         />
       </ListGroup>
       <ThemedText variant="small" color="textSecondary">
-        It decides which support lines you see. If your heart is on the map, it moves or leaves with
-        your country.
+        It decides which support lines you see. Your heart on the map follows it.
       </ThemedText>
     </Screen>
   );

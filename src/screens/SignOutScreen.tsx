@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ThemedText } from '@/components/ThemedText';
 import { useConfirm } from '@/contexts/DialogContext';
-import { useAuthStatus, useSession } from '@/features/account/SessionContext';
+import { useAuthStatus, useIsKeySaved, useSession } from '@/features/account/SessionContext';
 import { useSignOutWarnings } from '@/features/account/useSignOutWarnings';
 import { useReauthentication } from '@/features/appLock/useReauthentication';
 import { useUserData } from '@/features/sync/UserDataContext';
@@ -24,19 +24,28 @@ export function SignOutScreen(): ReactNode {
   const confirm = useConfirm();
   const reauthenticate = useReauthentication();
   const hasKey = useAuthStatus() !== 'unknownCredential';
+  const isKeyUnsaved = !useIsKeySaved() && hasKey;
   const warnings = useSignOutWarnings();
   const hasWarnings = warnings.length > 0;
 
+  function describeLoss(): string {
+    if (isKeyUnsaved) return 'Without your key, you can’t open this journal again.';
+    if (hasWarnings) return 'Whatever is only on this phone will be gone for good.';
+    return 'You will need your recovery key to open it again.';
+  }
+
   const signOut = useAsyncAction(async () => {
+    if (await reauthenticate()) await session.signOut(userData.close);
+  });
+
+  const confirmation = useAsyncAction(async () => {
     const isConfirmed = await confirm({
       title: 'Erase your journal from this phone?',
-      message: hasWarnings
-        ? 'Whatever is only on this phone will be gone for good.'
-        : 'You will need your recovery key to open it again.',
+      message: describeLoss(),
       confirmLabel: 'Erase and sign out',
       isDestructive: true,
     });
-    if (isConfirmed && (await reauthenticate())) await session.signOut(userData.close);
+    if (isConfirmed) signOut.run();
   });
 
   return (
@@ -45,11 +54,18 @@ export function SignOutScreen(): ReactNode {
       footer={
         <>
           <ErrorBanner error={signOut.error} />
+          {isKeyUnsaved && (
+            <Button
+              label="Save my key first"
+              icon="key"
+              onPress={() => navigation.navigate('RecoveryKey')}
+            />
+          )}
           <Button
             variant={hasWarnings ? 'danger' : 'primary'}
             label={hasWarnings ? 'Sign out anyway' : 'Sign out of this phone'}
             isLoading={signOut.isRunning}
-            onPress={signOut.run}
+            onPress={confirmation.run}
           />
         </>
       }
@@ -71,7 +87,7 @@ export function SignOutScreen(): ReactNode {
         />
       )}
       <ListGroup title="Before you go">
-        {hasKey && (
+        {hasKey && !isKeyUnsaved && (
           <LinkRow
             icon="key"
             label="See my recovery key"

@@ -52,13 +52,18 @@ export function RecoveryKeyCard({ credential }: { credential: string | null }): 
         ))}
       </Row>
       {credential !== null && (
-        <Button
-          variant="secondary"
-          isCompact
-          icon="copy"
-          label="Copy key"
-          onPress={() => void copyKey(groups.join('-'))}
-        />
+        <>
+          <ThemedText variant="caption" color="textSecondary" align="center">
+            Read each row from left to right.
+          </ThemedText>
+          <Button
+            variant="secondary"
+            isCompact
+            icon="copy"
+            label="Copy key"
+            onPress={() => void copyKey(groups.join('-'))}
+          />
+        </>
       )}
     </Card>
   );

@@ -22,8 +22,8 @@ export function RefusedNameCard(): ReactNode {
   return (
     <ActionCard
       icon="user"
-      title="We couldn’t use that name"
-      description="Your new name wasn’t saved. You can choose another."
+      title="Try another name"
+      description="We couldn’t save that one."
       onPress={openProfile}
     />
   );

@@ -9,7 +9,7 @@ export function RestoreProgress(): ReactNode {
   const entryCount = useRecords('entry').size;
   return (
     <ProgressState
-      title="Bringing it all back."
+      title="Your words are coming home."
       message="Your journal is on its way to this phone."
       progress={progress}
       caption={

@@ -58,7 +58,7 @@ export function DayCell({ date, today, records, isSelected, onSelect }: DayCellP
       style={[styles.cell, isSelected && styles.selectedCell]}
     >
       <View style={styles.marker}>{renderMarker()}</View>
-      <Row style={styles.caption}>
+      <Row>
         <ThemedText
           variant="caption"
           color={date === today || isSelected ? 'primary' : 'textSecondary'}
@@ -86,6 +86,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   marker: { height: FACE_SIZE_PT, justifyContent: 'center' },
   emptyMarker: { width: 20, height: 20, borderRadius: radii.pill, backgroundColor: colors.border },
-  caption: { gap: 3 },
-  entryDot: { width: 4, height: 4, borderRadius: radii.pill, backgroundColor: colors.primary },
+  entryDot: {
+    position: 'absolute',
+    right: -7,
+    width: 4,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
 }));

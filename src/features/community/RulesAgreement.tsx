@@ -5,12 +5,17 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { Hero } from '@/components/Hero';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { ThemedText } from '@/components/ThemedText';
 import { useSession } from '@/features/account/SessionContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
 
 import { CommunityRules } from './CommunityRules';
 
+const MESSAGE = 'Everyone reading is hurting too.';
+
 export function RulesAgreement(): ReactNode {
+  const isWindowShort = useIsShortWindow();
   const session = useSession();
   const agreement = useAsyncAction(() =>
     session.updateProfile({ hasAcceptedCommunityRules: true }),
@@ -25,7 +30,13 @@ export function RulesAgreement(): ReactNode {
         </>
       }
     >
-      <Hero title="Before you share" message="Everyone reading is hurting too." />
+      {isWindowShort ? (
+        <ThemedText variant="quote" align="center">
+          {MESSAGE}
+        </ThemedText>
+      ) : (
+        <Hero title="Before you share" message={MESSAGE} />
+      )}
       <CommunityRules />
     </Screen>
   );

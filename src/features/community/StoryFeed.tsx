@@ -68,7 +68,6 @@ export function StoryFeed(): ReactNode {
           <Button
             label={formatCount(newStoryCount, 'new story', 'new stories')}
             icon="arrow-up"
-            variant="secondary"
             isCompact
             onPress={showNewStories}
           />
@@ -89,8 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pill: {
     position: 'absolute',
-    top: sizes.touchTarget + spacing.sm,
-    backgroundColor: colors.tabBar,
+    top: sizes.touchTarget + spacing.xxs,
     alignSelf: 'center',
     borderRadius: radii.pill,
     boxShadow: `0 6px 18px ${colors.shadow}`,

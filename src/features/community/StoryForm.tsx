@@ -29,6 +29,7 @@ export function StoryForm(): ReactNode {
   const { displayName } = useProfile();
   const { form, storageError } = useStoryDraft();
   const submission = useStorySubmission(form);
+  const isAtDailyLimit = hasErrorCode(submission.error, 'daily_limit_reached');
 
   return (
     <Screen
@@ -38,7 +39,7 @@ export function StoryForm(): ReactNode {
       footer={
         <>
           <ErrorBanner error={storageError} />
-          {hasErrorCode(submission.error, 'daily_limit_reached') ? (
+          {isAtDailyLimit ? (
             <Banner
               icon="moon"
               message="You’ve shared three stories today. This one will wait here for tomorrow."
@@ -46,10 +47,18 @@ export function StoryForm(): ReactNode {
           ) : (
             <ErrorBanner error={submission.error} messagesByCode={STORY_ERROR_MESSAGES} />
           )}
-          <Button label="Share story" isLoading={submission.isRunning} onPress={submission.run} />
+          {isAtDailyLimit ? (
+            <Button label="Keep for tomorrow" onPress={() => navigation.goBack()} />
+          ) : (
+            <Button label="Share story" isLoading={submission.isRunning} onPress={submission.run} />
+          )}
         </>
       }
     >
+      <ThemedText variant="small" color="textSecondary">
+        Everyone in Mossrose can read your story. It is never linked to your journal.
+        {displayName === null && ` Shared as ${ANONYMOUS_NAME}.`}
+      </ThemedText>
       <FormTextField
         control={form.control}
         name="title"
@@ -96,10 +105,6 @@ export function StoryForm(): ReactNode {
           onPress={() => navigation.navigate('CommunityRules')}
         />
       </ListGroup>
-      <ThemedText variant="small" color="textSecondary" align="center">
-        {displayName === null && `Shared as ${ANONYMOUS_NAME}. `}
-        Everyone in Mossrose can read it. It is never linked to your journal.
-      </ThemedText>
     </Screen>
   );
 }

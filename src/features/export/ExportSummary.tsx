@@ -38,9 +38,10 @@ export function ExportSummary({ fileName, data }: ExportResult): ReactNode {
           <ThemedText role="heading" variant="subtitle">
             {title}
           </ThemedText>
+          <ThemedText color="textSecondary">Check your connection, then export again.</ThemedText>
           <Card gap="sm">
             <ThemedText variant="eyebrow" color="highlight">
-              We couldn’t fetch
+              Not in this copy
             </ThemedText>
             {data.omissions.map((omission) => (
               <Row key={omission} gap="sm">

@@ -15,7 +15,7 @@ export function FirstEntryCard(): ReactNode {
           Start with one true sentence.
         </ThemedText>
         <ThemedText variant="small" color="textSecondary" align="center">
-          Your stone grows as you keep coming back.
+          Your stone grows as you return.
         </ThemedText>
       </Column>
       <Button

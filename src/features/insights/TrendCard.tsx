@@ -41,7 +41,7 @@ export function TrendCard({
       <InsightCard
         title={title}
         headline={dateCount > 0 ? 'A line is taking shape.' : 'Nothing to draw yet.'}
-        description={`It takes ${MIN_TREND_DAY_COUNT} days with ${sampleName}. This period has ${dateCount || 'none'} so far.`}
+        description={`${dateCount} of ${MIN_TREND_DAY_COUNT} days with ${sampleName}.`}
       >
         <StepProgress
           completedCount={dateCount}

@@ -1,12 +1,7 @@
 import { API_ENUMS, type Defense, type Emotion } from '@/services/api';
 import { capitalizeText } from '@/utils/text';
 
-import {
-  type JournalData,
-  MIN_PATTERN_RECORD_COUNT,
-  type ReflectedEntry,
-  TOO_LITTLE_DATA_HEADLINE,
-} from './periodData';
+import { type JournalData, MIN_PATTERN_RECORD_COUNT, type ReflectedEntry } from './periodData';
 
 export interface Frequency<Label extends string> {
   label: Label;
@@ -37,6 +32,7 @@ function describeFrequencies(frequencies: Frequency<string>[]): string {
 function rankLabels<Label extends string>(
   labels: readonly Label[],
   labelsByRecord: string[][],
+  fallbackHeadline: string,
 ): Ranking<Label> {
   const frequencies = labels
     .map((label) => ({
@@ -46,7 +42,7 @@ function rankLabels<Label extends string>(
     .filter(({ count }) => count > 0)
     .sort((left, right) => right.count - left.count);
   const hasEnoughData = labelsByRecord.length >= MIN_PATTERN_RECORD_COUNT;
-  const headline = hasEnoughData ? describeFrequencies(frequencies) : TOO_LITTLE_DATA_HEADLINE;
+  const headline = hasEnoughData ? describeFrequencies(frequencies) : fallbackHeadline;
   return { headline, frequencies };
 }
 
@@ -59,12 +55,12 @@ export function rankEmotions(data: JournalData): Ranking<Emotion> {
       ...(data.reflectionsByEntryId.get(id)?.emotions ?? []),
     ]),
   ].filter((emotions) => emotions.length > 0);
-  return rankLabels(API_ENUMS.Emotion, emotionsByRecord);
+  return rankLabels(API_ENUMS.Emotion, emotionsByRecord, 'Too early to see a pattern.');
 }
 
 export function rankDefenses(reflectedEntries: ReflectedEntry[]): Ranking<Defense> {
   const labelsByEntry = reflectedEntries.map(({ quotes }) => quotes.map(({ label }) => label));
-  return rankLabels(API_ENUMS.Defense, labelsByEntry);
+  return rankLabels(API_ENUMS.Defense, labelsByEntry, 'A first glimpse.');
 }
 
 export function listOccurrences(

@@ -5,7 +5,6 @@ import { type LocalDate, shiftDate, sortNewestFirst } from '@/utils/dates';
 
 /** With fewer records than this, a headline claims no pattern. */
 export const MIN_PATTERN_RECORD_COUNT = 3;
-export const TOO_LITTLE_DATA_HEADLINE = 'Too early to see a pattern.';
 
 export interface JournalData {
   entries: RecordData<'entry'>[];

@@ -59,7 +59,7 @@ export function JournalEmptyState({
   return (
     <MessageState
       title={'What do you need\nto put down?'}
-      message={'One sentence is enough,\nand only you will read it.'}
+      message={'One sentence is enough,\nand it stays private.'}
       action={{
         label: hasBuriedEntries ? 'Write a new entry' : 'Write your first entry',
         icon: 'feather',

@@ -13,7 +13,7 @@ export function SyncMarker({ syncState }: { syncState: SyncState }): ReactNode {
     <Row gap="xxs">
       <Icon name={isRejected ? 'alert-circle' : 'cloud-off'} size={13} color={color} />
       <ThemedText variant="caption" color={color}>
-        {isRejected ? 'Couldn’t sync' : 'Not synced yet'}
+        {isRejected ? 'Couldn’t back up' : 'Not backed up yet'}
       </ThemedText>
     </Row>
   );

@@ -25,8 +25,8 @@ export function CountryRow({ country, count, onSelect }: CountryRowProps): React
     >
       <Row gap="xs" style={styles.row}>
         <ThemedText fill>{name}</ThemedText>
-        <Icon name="heart" size={16} color="primary" />
         <ThemedText variant="bodyStrong">{formatNumber(count)}</ThemedText>
+        <Icon name="heart" size={16} color="primary" />
       </Row>
     </PressableScale>
   );

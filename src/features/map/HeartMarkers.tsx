@@ -8,6 +8,7 @@ import type { Marker } from './markers';
 const GLOW_RADIUS_RATIO = 3.6;
 const RING_GAP = 11;
 const RING_WIDTH = 4;
+const RING_OUTLINE_WIDTH = 10;
 /** Markers grow more slowly than the map, so zooming in separates neighbors. */
 const SHRINK_EXPONENT = 0.7;
 
@@ -58,6 +59,14 @@ export function HeartMarkers({
       <Path
         d={markers.map((marker) => buildCirclePath(marker, marker.radius * sizeRatio)).join(' ')}
         fill={colors.primary}
+      />
+      <Path
+        d={highlightedMarkers
+          .map((marker) => buildCirclePath(marker, (marker.radius + RING_GAP) * sizeRatio))
+          .join(' ')}
+        fill="none"
+        stroke={colors.sheet}
+        strokeWidth={RING_OUTLINE_WIDTH / scale}
       />
       {highlightedMarkers.map(({ country, x, y, radius }) => (
         <Circle

@@ -3,11 +3,15 @@ import type { ReactNode } from 'react';
 import { Column, Row } from '@/components/Flex';
 import { ThemedText } from '@/components/ThemedText';
 import type { HeartMap } from '@/services/api';
+import { typography } from '@/theme';
 import { formatNumber } from '@/utils/text';
+
+// The height with a total, so that the map stays in place when the total loads.
+const HEADLINE_HEIGHT_PT = typography.title.lineHeight + typography.display.lineHeight;
 
 function getWording({ total, ownCountry }: HeartMap): { prefix: string; suffix: string } {
   if (ownCountry) return { prefix: 'You are one of', suffix: 'today.' };
-  return { prefix: 'The map holds', suffix: total === 1 ? 'heart today.' : 'hearts today.' };
+  return { prefix: 'The map holds', suffix: total === 1 ? 'heart.' : 'hearts.' };
 }
 
 function getTitleWithoutTotal(heartMap: HeartMap | undefined): string {
@@ -21,7 +25,12 @@ function getTitleWithoutTotal(heartMap: HeartMap | undefined): string {
 export function MapHeadline({ heartMap }: { heartMap: HeartMap | undefined }): ReactNode {
   if (!heartMap || heartMap.total <= (heartMap.ownCountry ? 1 : 0)) {
     return (
-      <ThemedText role="heading" variant="title" align="center">
+      <ThemedText
+        role="heading"
+        variant="title"
+        align="center"
+        style={{ minHeight: HEADLINE_HEIGHT_PT }}
+      >
         {getTitleWithoutTotal(heartMap)}
       </ThemedText>
     );

@@ -22,7 +22,7 @@ export function OwnHeartCard({ hasHeart }: { hasHeart: boolean }): ReactNode {
 
   return (
     <ButtonCard
-      title={hasHeart ? 'Your heart is on the map' : 'Add your heart to the map'}
+      title={hasHeart ? 'Your heart is on the map' : 'Add your heart'}
       description={
         !hasHeart && country
           ? `Only your country is shown: ${getCountryName(country)}.`

@@ -86,5 +86,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomRightRadius: spacing.xxs,
     backgroundColor: colors.primary,
   },
-  options: { flexGrow: 1, gap: spacing.sm },
+  options: { gap: spacing.sm },
 }));

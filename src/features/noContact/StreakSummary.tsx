@@ -29,7 +29,7 @@ export function StreakSummary({ plan }: { plan: NoContactPlan }): ReactNode {
       <ThemedText variant="quote" align="center">
         {describeStreak(streakDays, longestStreakDays)}
       </ThemedText>
-      {longestStreakDays > 0 && (
+      {longestStreakDays > streakDays && (
         <Chip
           icon="sunrise"
           label={`Longest run: ${formatCount(longestStreakDays, 'day')}`}

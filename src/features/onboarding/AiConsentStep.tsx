@@ -5,6 +5,7 @@ import { FeatureList, type FeatureListItem } from '@/components/FeatureList';
 import { Row } from '@/components/Flex';
 import { IconBadge } from '@/components/IconBadge';
 import { ThemedText } from '@/components/ThemedText';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
 
 import { OnboardingStep, type StepProps } from './OnboardingStep';
 
@@ -27,10 +28,11 @@ const AI_USES: FeatureListItem[] = [
 ];
 
 export function AiConsentStep({ header, onComplete }: StepProps): ReactNode {
+  const isWindowShort = useIsShortWindow();
   return (
     <OnboardingStep
       header={header}
-      artwork={<IconBadge icon="reflection" size={72} />}
+      artwork={!isWindowShort && <IconBadge icon="reflection" size={72} />}
       title="Would you like AI to help with your words?"
       message="It runs on Mossrose’s own servers and gets your words without your name or country. You can change this in Settings."
       footer={

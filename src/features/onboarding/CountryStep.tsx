@@ -10,6 +10,7 @@ import { IS_HEART_PENDING } from '@/features/map/useHeartMutation';
 import { WorldPreview } from '@/features/map/WorldImage';
 import { usePreference } from '@/features/sync/preferences';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
 
 import { OnboardingStep, type StepProps } from './OnboardingStep';
 
@@ -17,6 +18,7 @@ export function CountryStep({ header, onComplete }: StepProps): ReactNode {
   const [country, setCountry] = useState(useProfile().country);
   const [, setIsHeartPending] = usePreference(IS_HEART_PENDING);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isWindowShort = useIsShortWindow();
   const showErrorToast = useErrorToast();
 
   // Each visit asks again, so that going back and pressing Skip adds no heart.
@@ -30,8 +32,8 @@ export function CountryStep({ header, onComplete }: StepProps): ReactNode {
   return (
     <OnboardingStep
       header={header}
-      // The search results need the map's space to stay above the keyboard.
-      artwork={!isKeyboardVisible && <WorldPreview country={country} />}
+      // The search results need the map's space to stay in view.
+      artwork={!isKeyboardVisible && !isWindowShort && <WorldPreview country={country} />}
       title={'Add your heart\nto the map?'}
       message={MAP_PRIVACY_MESSAGE}
       footer={

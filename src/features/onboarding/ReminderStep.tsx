@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Row } from '@/components/Flex';
 import { ListGroup } from '@/components/ListGroup';
+import { useServices } from '@/contexts/ServicesContext';
 import { useProfile } from '@/features/account/SessionContext';
 import { NeutralWordingRow } from '@/features/reminders/NeutralWordingRow';
 import { NotificationsDeniedBanner } from '@/features/reminders/NotificationsDeniedBanner';
@@ -19,9 +20,12 @@ export function ReminderStep({ header, onComplete }: StepProps): ReactNode {
   const [reminderTime, setReminderTime] = useState(
     useProfile().reminderTime ?? DEFAULT_REMINDER_TIME,
   );
+  const { openSystemSettings } = useServices();
   const { status, requestPermission } = useReminderPermission();
   const optIn = useAsyncAction(async () => {
     if (await requestPermission()) onComplete({ reminderTime, remindersOn: true });
+    // After a refusal the system shows no prompt.
+    else if (status === 'denied') await openSystemSettings();
   });
 
   return (

@@ -13,7 +13,7 @@ export function NeutralWordingRow(): ReactNode {
     <SwitchRow
       icon="eye-off"
       label="Neutral wording"
-      description={`Only “${NEUTRAL_REMINDER_TEXT}”`}
+      description={`Says only “${NEUTRAL_REMINDER_TEXT}”`}
       isOn={hasNeutralWording}
       onChange={(isOn) => void setHasNeutralWording(isOn).catch(showErrorToast)}
     />

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Flex';
@@ -9,18 +9,17 @@ import { RoseArt } from '@/components/RoseArt';
 import { ThemedText } from '@/components/ThemedText';
 import { usePreference } from '@/features/sync/preferences';
 import { useToday } from '@/hooks/useClock';
+import { useIsShortWindow } from '@/hooks/useWindowLayout';
 import { spacing } from '@/theme';
 import { formatDate, formatTime } from '@/utils/dates';
 
 import { getReminderText, HAS_NEUTRAL_WORDING } from './scheduleReminders';
 
-const MIN_WINDOW_HEIGHT_FOR_CLOCK_PT = 740;
-
 /** Today's reminder as the lock screen would show it at `time` (`HH:mm`). */
 export function ReminderPreview({ time }: { time: string }): ReactNode {
   const today = useToday();
   const [hasNeutralWording] = usePreference(HAS_NEUTRAL_WORDING);
-  const isClockVisible = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_CLOCK_PT;
+  const isClockVisible = !useIsShortWindow();
 
   return (
     <Column gap="md" style={isClockVisible && styles.padded}>

@@ -61,13 +61,13 @@ export function SupportResourceList({
           </ThemedText>
         )}
       </Card>
+      <EmergencyNumbers numbers={resources.emergencyNumbers} />
       <ContactButton
         label="Find more help"
         icon="external-link"
         variant={hasLines ? 'secondary' : 'primary'}
         link={buildPageLink(resources.helpPageUrl)}
       />
-      <EmergencyNumbers numbers={resources.emergencyNumbers} />
       <SecondaryLines title={resources.secondaryTitle} lines={resources.secondaryLines} />
     </>
   );

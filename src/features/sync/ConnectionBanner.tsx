@@ -6,6 +6,7 @@ import { useAuthStatus } from '@/features/account/SessionContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { SIGN_IN_RETRY_MESSAGE } from '@/services/api';
 
+import { useIsRestorePending } from './useIsRestorePending';
 import { useSyncStatus, useUserData } from './UserDataContext';
 
 // A single failure is usually over by the first retry, a second later.
@@ -18,9 +19,10 @@ export function ConnectionBanner(): ReactNode {
   const isOnline = useIsOnline();
   const authStatus = useAuthStatus();
   const isSyncFailing = useSyncStatus((status) => status.failureCount >= REPORTED_FAILURE_COUNT);
+  const reassurance = useIsRestorePending() ? '' : ' Your words are safe on this phone.';
 
   if (!isOnline) {
-    return <Banner icon="cloud-off" message="You’re offline. Your words are safe on this phone." />;
+    return <Banner icon="cloud-off" message={`You’re offline.${reassurance}`} />;
   }
   if (authStatus !== 'valid') {
     return (
@@ -35,7 +37,7 @@ export function ConnectionBanner(): ReactNode {
     return (
       <Banner
         icon="cloud-off"
-        message="We can’t back up right now. Your words are safe on this phone."
+        message={`We can’t back up right now.${reassurance}`}
         action={{ label: 'Retry', onPress: () => void syncEngine.requestSync() }}
       />
     );

@@ -8,7 +8,7 @@ import { PressableScale } from '@/components/PressableScale';
 import { RoseArt } from '@/components/RoseArt';
 import { ThemedText } from '@/components/ThemedText';
 import { SyncMarker } from '@/features/journal/SyncMarker';
-import { useIsSingleColumn } from '@/hooks/useWindowLayout';
+import { useIsNarrowWindow, useIsSingleColumn } from '@/hooks/useWindowLayout';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { formatRelativeDate, type LocalDate } from '@/utils/dates';
 import { collapseWhitespace } from '@/utils/text';
@@ -33,7 +33,8 @@ function formatDetails({ data }: BuriedItemRecord, today: LocalDate): string {
 export function BuriedItemRow({ item, index, itemCount, today }: BuriedItemRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const isSingleColumn = useIsSingleColumn();
+  const isNarrow = useIsNarrowWindow();
+  const isSingleColumn = useIsSingleColumn() || isNarrow;
   const isLast = index === itemCount - 1;
   const details = (
     <ThemedText variant="caption" color="textTertiary" style={!isSingleColumn && styles.details}>

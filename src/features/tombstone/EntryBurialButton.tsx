@@ -6,17 +6,23 @@ import { Button } from '@/components/Button';
 import { RestoreEntryButton } from './RestoreEntryButton';
 import { useBuriedEntryIds } from './useBuriedItems';
 
+interface EntryBurialButtonProps {
+  entryId: string;
+  /** Words that suggest danger get no gravestone below them. */
+  isFlagged: boolean;
+}
+
 /** Entry detail's action: bury the entry, or bring it back when it is buried. */
-export function EntryBurialButton({ entryId }: { entryId: string }): ReactNode {
+export function EntryBurialButton({ entryId, isFlagged }: EntryBurialButtonProps): ReactNode {
   const navigation = useNavigation();
   const isBuried = useBuriedEntryIds().has(entryId);
 
   if (isBuried) return <RestoreEntryButton entryId={entryId} />;
   return (
     <Button
-      label="Bury at the tombstone"
-      icon="tombstone"
-      variant="secondary"
+      label={isFlagged ? 'Put this entry away' : 'Bury at the tombstone'}
+      icon={isFlagged ? undefined : 'tombstone'}
+      variant={isFlagged ? 'text' : 'secondary'}
       onPress={() => navigation.navigate('Bury', { entryId })}
     />
   );

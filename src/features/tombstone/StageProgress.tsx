@@ -14,6 +14,12 @@ interface StageProgressProps {
   activeDayCount: number;
 }
 
+function describeActiveDays(activeDayCount: number): string {
+  if (activeDayCount === 0) return 'It grows day by day';
+  if (activeDayCount === 1) return 'Your first day';
+  return `You came back on ${formatCount(activeDayCount, 'day')}`;
+}
+
 export function StageProgress({ stage, activeDayCount }: StageProgressProps): ReactNode {
   const nextStage = getNextStage(stage, activeDayCount);
   return (
@@ -21,12 +27,12 @@ export function StageProgress({ stage, activeDayCount }: StageProgressProps): Re
       <StageBar stage={stage} nextStageProgress={nextStage?.progress} />
       <Row justify="space-between" wrap style={{ columnGap: spacing.sm }}>
         <ThemedText variant="caption" color="textSecondary">
-          {activeDayCount === 0
-            ? 'It grows day by day'
-            : `You came back on ${formatCount(activeDayCount, 'day')}`}
+          {describeActiveDays(activeDayCount)}
         </ThemedText>
         <ThemedText variant="caption" color="textSecondary">
-          {nextStage ? `${nextStage.remainingDayCount} more to ${nextStage.phrase}` : 'Fully grown'}
+          {nextStage
+            ? `${formatCount(nextStage.remainingDayCount, 'day')} to ${nextStage.phrase}`
+            : 'Fully grown'}
         </ThemedText>
       </Row>
     </Column>

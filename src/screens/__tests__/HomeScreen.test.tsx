@@ -91,7 +91,7 @@ it('asks a new account for its first entry when it goes offline before its first
 });
 
 describe('after the server refuses a name that was changed offline', () => {
-  const REFUSAL_TITLE = /We couldn’t use that name/;
+  const REFUSAL_TITLE = /Try another name/;
 
   async function changeName(name: string) {
     await openScreen('Profile');

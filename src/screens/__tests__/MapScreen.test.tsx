@@ -60,7 +60,7 @@ it('shows the count without a removed heart', async () => {
 
   await pressControl('Remove your heart');
 
-  expect(await screen.findByLabelText('The map holds 100 hearts today.')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('The map holds 100 hearts.')).toBeOnTheScreen();
 });
 
 it('reports a failed removal and keeps the heart', async () => {
@@ -96,7 +96,7 @@ it('removes the heart when a removed profile country reaches the server', async 
 
   await emitEvent(app, { type: 'mapCount', country: 'GB', count: 20, total: 100 });
 
-  expect(await screen.findByText('Add your heart to the map')).toBeOnTheScreen();
+  expect(await screen.findByText('Add your heart')).toBeOnTheScreen();
 });
 
 it('labels a country on the map after it is found in the list', async () => {

@@ -179,3 +179,13 @@ it('explains a refused display name during onboarding', async () => {
 
   expect(await screen.findByText(/has an email address in it/)).toBeOnTheScreen();
 });
+
+it('keeps a story for tomorrow at the daily limit', async () => {
+  failPosts(await writeStory(), new StandInError(429, 'daily_limit_reached'));
+  await submitStory();
+
+  await pressControl('Keep for tomorrow');
+
+  await openScreen('StoryEditor');
+  expect(screen.getByDisplayValue(BODY)).toBeOnTheScreen();
+});

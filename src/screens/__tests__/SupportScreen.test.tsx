@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 
-import { enterText, pressControl, pressHardwareBack, renderApp, restartApp } from '@test/renderApp';
+import { buildEntry } from '@test/records';
+import {
+  enterText,
+  openScreen,
+  pressControl,
+  pressHardwareBack,
+  renderApp,
+  restartApp,
+} from '@test/renderApp';
 
 jest.mock('expo-web-browser', () => ({
   openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
@@ -111,3 +119,22 @@ if (Platform.OS === 'android') {
     expect(screen.getByRole('button', { name: 'Call 116 123' })).toBeOnTheScreen();
   });
 }
+
+it('says that a country search has more matches than it shows', async () => {
+  await openSupportFromHome();
+  await pressControl(/change country$/);
+
+  await enterText('Search countries', 'Mo');
+
+  expect(screen.getByText('Keep typing to see more.')).toBeOnTheScreen();
+});
+
+it('does not name the tombstone below a flagged entry', async () => {
+  const entry = buildEntry({ riskFlag: true });
+  await renderApp({ records: [entry] });
+
+  await openScreen('EntryDetail', { entryId: entry.data.id });
+
+  expect(screen.getByText('Put this entry away')).toBeOnTheScreen();
+  expect(screen.queryByText(/tombstone/)).toBeNull();
+});

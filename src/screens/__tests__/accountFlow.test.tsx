@@ -110,3 +110,23 @@ it('deletes an export at the next launch', async () => {
 
   expect(app.services.sharing.archives.size).toBe(0);
 });
+
+it('offers the unsaved key before a sign-out', async () => {
+  await renderApp();
+  await openScreen('SignOut');
+
+  await pressControls('Save my key first');
+
+  expect(screen.getByText('Show my key')).toBeOnTheScreen();
+});
+
+it('shows no deletion in progress before the confirmation', async () => {
+  await renderApp();
+  await openScreen('DeleteAccount');
+
+  await pressControls('Delete everything');
+
+  expect(
+    screen.getByLabelText('Delete everything', { includeHiddenElements: true }),
+  ).not.toBeBusy();
+});

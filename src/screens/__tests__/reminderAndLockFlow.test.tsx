@@ -58,6 +58,20 @@ describe('reminders', () => {
     expect(screen.getByText(/Notifications aren’t allowed/)).toBeOnTheScreen();
   });
 
+  it('opens the system settings when Onboarding asks again after a refusal', async () => {
+    const { services } = await renderApp({
+      profile: { hasCompletedOnboarding: false },
+      prepare: denyNotifications,
+    });
+    await pressControl('Skip');
+    await pressControl('Skip');
+
+    await pressControl('Remind me');
+    await pressControl('Remind me');
+
+    expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
   it('turns off when the permission is revoked later', async () => {
     const app = await renderApp({ profile: REMINDER_PROFILE });
 

@@ -5,7 +5,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { getEasedProgress, GROWTH_PHASES } from './timeline';
 
 interface StageLayerProps {
-  fade: 'in' | 'out' | 'none';
+  fade: 'in' | 'out' | 'erase' | 'none';
   elapsedMs: SharedValue<number>;
   children: ReactNode;
 }
@@ -16,6 +16,7 @@ export function StageLayer({ fade, elapsedMs, children }: StageLayerProps): Reac
     const opacities = {
       in: getEasedProgress(elapsedMs.get(), GROWTH_PHASES.fadeIn),
       out: 1 - getEasedProgress(elapsedMs.get(), GROWTH_PHASES.fadeOut),
+      erase: 1 - getEasedProgress(elapsedMs.get(), GROWTH_PHASES.erase),
       none: 1,
     };
     return { opacity: opacities[fade] };

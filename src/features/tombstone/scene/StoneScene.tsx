@@ -51,11 +51,13 @@ export function StoneScene({
     return (
       <>
         <StoneArtwork stage={layerStage} />
-        {isBurying ? (
-          <EngravingTransition stage={layerStage} labels={labels} elapsedMs={burialMs} />
-        ) : (
-          <Inscriptions stage={layerStage} labels={labels} />
-        )}
+        <StageLayer fade={layerStage === previousStage ? 'erase' : 'none'} elapsedMs={growthMs}>
+          {isBurying ? (
+            <EngravingTransition stage={layerStage} labels={labels} elapsedMs={burialMs} />
+          ) : (
+            <Inscriptions stage={layerStage} labels={labels} />
+          )}
+        </StageLayer>
       </>
     );
   }

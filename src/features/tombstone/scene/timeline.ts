@@ -16,6 +16,8 @@ export const BURIAL_PHASES = {
 } as const satisfies Record<string, Phase>;
 
 export const GROWTH_PHASES = {
+  // The old inscriptions go first, because the next stage lays them out differently.
+  erase: [100, 500],
   fadeIn: [500, 1700],
   fadeOut: [1300, 1900],
   glow: [200, 2600],
