@@ -82,14 +82,15 @@ test('sharing a story', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Title' }).fill('I changed the sheets');
   await bodyInput.fill('It took five weeks. They smell of nothing now, and I slept anyway.');
   await captureScreen(page, 'community-compose');
+  await bodyInput.fill('If you can’t sleep either, call me on 07700 900123.');
+  await pressControl(page, 'Share story');
+  await captureScreen(page, 'community-refused');
+  await bodyInput.fill('It took five weeks, and I slept anyway.');
   for (let index = 0; index < 3; index += 1) {
     await account.api.delete(`/stories/${(await postStory(account)).id}`);
   }
   await pressControl(page, 'Share story');
   await captureScreen(page, 'community-daily-limit');
-  await bodyInput.fill('If you can’t sleep either, call me on 07700 900123.');
-  await pressControl(page, 'Share story');
-  await captureScreen(page, 'community-refused');
 });
 
 test('own stories', async ({ page }) => {

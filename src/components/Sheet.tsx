@@ -67,13 +67,16 @@ export function Sheet({ title, children, footer, layout = 'scroll' }: SheetProps
             </View>
           </GestureDetector>
           {layout === 'scroll' ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, Boolean(footer) && styles.aboveFooter]}
+            >
               {children}
             </ScrollView>
           ) : (
             <View style={[styles.fill, styles.content]}>{children}</View>
           )}
-          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+          {footer && <View style={styles.content}>{footer}</View>}
         </Animated.View>
       </Entrance>
     </KeyboardAvoidingView>
@@ -99,5 +102,5 @@ const useStyles = createThemedStyles((colors) => ({
     opacity: 0.5,
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  footer: { paddingTop: spacing.sm },
+  aboveFooter: { paddingBottom: spacing.sm },
 }));

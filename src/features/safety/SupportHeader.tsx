@@ -17,11 +17,12 @@ const MAX_MESSAGE_FONT_SCALE = 1.5;
 export function SupportHeader({ topic }: { topic: SupportTopic }): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const { title, message } = SUPPORT_MESSAGES[topic];
+  const hasRose = height / fontScale >= MIN_HEIGHT_FOR_ROSE_PT;
   useAnnouncement(title);
 
   return (
     <>
-      {height / fontScale >= MIN_HEIGHT_FOR_ROSE_PT && (
+      {hasRose && (
         <View style={styles.rose}>
           <RoseArt size={104} />
         </View>
@@ -36,6 +37,7 @@ export function SupportHeader({ topic }: { topic: SupportTopic }): ReactNode {
         {title}
       </ThemedText>
       <ThemedText
+        variant={hasRose ? 'body' : 'small'}
         color="textSecondary"
         align="center"
         maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}

@@ -6,7 +6,7 @@ const BENEFITS: FeatureListItem[] = [
   {
     icon: 'reflection',
     title: 'A reflection on any entry',
-    description: 'From your own words, up to 20 a day.',
+    description: 'From your words, up to 20 a day.',
   },
   {
     icon: 'shield',
@@ -16,7 +16,7 @@ const BENEFITS: FeatureListItem[] = [
   {
     icon: 'trending-up',
     title: 'Watch things change',
-    description: 'Your patterns over 7, 30 and 90 days.',
+    description: 'Patterns over 7, 30 and 90 days.',
   },
 ];
 

@@ -78,7 +78,6 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.xxs,
     paddingRight: spacing.md,
     borderRadius: radii.pill,
-    overflow: 'hidden',
     backgroundColor: applyOpacity(colors.primary, 0.1),
   },
   removable: { paddingRight: 0 },

@@ -3,7 +3,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import type { StoryRequest } from '@/services/api';
 import { StandInError } from '@test/api';
 import { buildStory, flushQueries, openCommunity } from '@test/community';
-import { enterText, pressControl, renderApp, restartApp, type TestApp } from '@test/renderApp';
+import {
+  enterText,
+  openScreen,
+  pressControl,
+  renderApp,
+  restartApp,
+  type TestApp,
+} from '@test/renderApp';
 import { failRoute, interceptNextResponse } from '@test/routeFailures';
 
 const BODY = 'I measured one cup.';
