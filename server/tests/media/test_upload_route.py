@@ -112,15 +112,15 @@ async def test_second_large_upload_waits_unread(user, set_pool_limits, monkeypat
     assert not body.read_started.is_set()
 
 
-async def test_upload_waits_unread_while_its_body_does_not_fit(user, set_pool_limits, monkeypatch):
-    set_pool_limits(memory_limit_mib=MAX_BODY_SIZE_MIB - 1)
-    monkeypatch.setattr(upload_route, "UPLOAD_TIMEOUT_SEC", 0.1)
-    body = StalledBody()
+async def test_upload_waits_until_its_body_fits(user, entry, set_pool_limits):
+    set_pool_limits(memory_limit_mib=MAX_BODY_SIZE_MIB)
 
-    response = await post_streamed_file(user.client, "/media", body)
+    async with stall_large_upload(user):
+        upload = asyncio.create_task(post_media(user, entry))
+        await asyncio.wait([upload], timeout=0.3)
+        assert not upload.done()
 
-    assert get_error(response) == (408, "upload_timeout")
-    assert not body.read_started.is_set()
+    assert (await upload).status_code == 200
 
 
 async def test_small_upload_does_not_wait_for_a_large_upload(user, entry):

@@ -149,14 +149,29 @@ async def execute_for_record(resources, statement, record):
         await session.exec(text(statement), params={"id": record["id"]})
 
 
-async def test_corrupt_record_does_not_hide_later_records(user, entry, resources):
+@pytest.fixture
+async def corrupt_entry(entry, resources):
+    statement = "UPDATE records SET document = document || 'x' WHERE id = :id"
+    await execute_for_record(resources, statement, entry)
+    return entry
+
+
+async def test_corrupt_record_does_not_hide_later_records(user, corrupt_entry):
     later_entry = await create_entry(user)
 
-    await execute_for_record(
-        resources, "UPDATE records SET document = document || 'x' WHERE id = :id", entry
-    )
-
     assert await list_records(user) == [later_entry]
+
+
+async def test_write_replaces_a_corrupt_record(user, corrupt_entry):
+    response = await edit_entry(user, corrupt_entry, editVersion=2)
+
+    assert await list_records(user) == [response.json()]
+
+
+async def test_corrupt_record_can_be_deleted(user, corrupt_entry):
+    await user.client.delete(f"/entries/{corrupt_entry['id']}")
+
+    assert [item["type"] for item in (await get_change_page(user))["items"]] == ["deletion"]
 
 
 async def test_record_under_an_unknown_key_is_not_skipped(user, entry, resources):

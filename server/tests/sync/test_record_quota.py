@@ -75,6 +75,6 @@ async def test_estimate_is_not_below_the_stored_size(user, entry, resources):
     await user.client.delete(f"/entries/{uuid4()}")
 
     async with resources.session_factory() as session:
-        size_query = select(func.sum(quota.ROW_SIZE_BYTES)).where(RecordRow.user_id == user.id)
+        size_query = select(func.sum(quota.ROW_SIZE_EXPRESSION)).where(RecordRow.user_id == user.id)
         stored_user = await session.get(User, user.id)
         assert stored_user.estimated_record_bytes >= await session.scalar(size_query)

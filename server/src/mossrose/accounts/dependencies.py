@@ -30,7 +30,7 @@ BearerClaims = Annotated[TokenClaims, Depends(get_token_claims)]
 
 
 async def get_current_user(claims: BearerClaims, session: SessionDep) -> User:
-    """Load the caller in the request's transaction, which saves changes to its attributes."""
+    """Load the caller in the request's session. Except on GET, it saves changed attributes."""
     return await authenticate_claims(session, claims=claims)
 
 

@@ -21,7 +21,7 @@ from mossrose.community.schemas import CarePhraseCount, FeedPage, FeedStory, Own
 from mossrose.core.database import execute_statement
 
 MAX_REFRESHED_STORY_COUNT = 200
-FEED_STORIES = TypeAdapter(list[FeedStory])
+FEED_STORIES_ADAPTER = TypeAdapter(list[FeedStory])
 
 USER_ID = bindparam("user_id", type_=Uuid())
 
@@ -81,7 +81,7 @@ async def list_feed_stories(
     rows = await execute_statement(session, query, {"user_id": user_id, **parse_cursor(cursor)})
     field_names = list(rows.keys())
     stories = [dict(zip(field_names, row, strict=True)) for row in rows.all()]
-    return FEED_STORIES.validate_python(stories)
+    return FEED_STORIES_ADAPTER.validate_python(stories)
 
 
 async def get_feed_page(session: AsyncSession, *, user_id: UUID, cursor: str | None) -> FeedPage:

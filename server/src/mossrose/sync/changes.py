@@ -4,7 +4,7 @@ from uuid import UUID
 
 import structlog
 from pydantic_core import to_json
-from sqlalchemy import LargeBinary, bindparam, type_coerce
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -14,12 +14,10 @@ from mossrose.core.pagination import decode_cursor, encode_cursor
 from mossrose.core.schemas import ApiModel
 from mossrose.encryption.columns import EncryptedType
 from mossrose.encryption.key_ring import CorruptCiphertextError
-from mossrose.sync.change_schemas import ChangePage
 from mossrose.sync.errors import SyncEpochChangedError
-from mossrose.sync.models import RecordRow
+from mossrose.sync.models import CIPHERTEXT, RecordRow
 from mossrose.sync.schemas import SequenceNumber
 
-CIPHERTEXT = type_coerce(RecordRow.document, LargeBinary)
 CHANGES_QUERY = (
     select(RecordRow.revision, RecordRow.record_type, RecordRow.is_deleted, CIPHERTEXT)
     .where(col(RecordRow.user_id) == bindparam("user_id"))
@@ -68,11 +66,11 @@ async def list_changes(
             # An error response would stop every restore at this page.
             logger.error("record_corrupt", user_id=str(user.id), revision=revision)
         last_revision = revision
-    page = ChangePage(
-        items=[],
-        next_cursor=encode_cursor(ChangeCursor(epoch=user.sync_epoch, revision=last_revision)),
-        has_more=len(rows) > limit,
+    next_cursor = encode_cursor(ChangeCursor(epoch=user.sync_epoch, revision=last_revision))
+    return b'{"items":[%b],"nextCursor":%b,"hasMore":%b,"latestRevision":%d}' % (
+        b",".join(items),
+        to_json(next_cursor),
+        to_json(len(rows) > limit),
         # A write can commit between the query for `user` and the query for `rows`.
-        latest_revision=max(user.revision, last_revision),
+        max(user.revision, last_revision),
     )
-    return to_json(page).replace(b'"items":[]', b'"items":[%b]' % b",".join(items))

@@ -14,7 +14,8 @@ async def start_new_epoch(resources: Resources) -> int:
 
     Devices hold revisions that the backup lacks. The Unix time in microseconds exceeds all of them,
     also when one backup is restored twice, because no user writes once per microsecond. It is a
-    safe JavaScript integer until the year 2255.
+    safe JavaScript integer until the year 2255. The app tells epochs apart by this jump, so the API
+    must accept no write between the restore and this call.
     """
     unix_time_us = time.time_ns() // 1000
     async with resources.session_factory.begin() as session:

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index, UniqueConstraint
+from sqlalchemy import BigInteger, Index, LargeBinary, UniqueConstraint, type_coerce
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 from typing_extensions import TypedDict
@@ -43,3 +43,7 @@ class RecordRow(TableModel, table=True):
     # The record, or a `DeletionMarker` if `is_deleted`. `GET /changes` returns it as stored, so a
     # field that a schema gains later is absent from older documents.
     document: dict[str, Any] = Field(default_factory=dict, sa_type=EncryptedJson, repr=False)
+
+
+# The document as stored, for queries that handle a corrupt one.
+CIPHERTEXT = type_coerce(RecordRow.document, LargeBinary)

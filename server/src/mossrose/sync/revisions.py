@@ -28,18 +28,18 @@ INCREMENT_REVISION = (
 INCREMENT_REVISION_FOR_TOKEN = INCREMENT_REVISION.where(IS_TOKEN_CURRENT)
 
 
-class Allocation(NamedTuple):
+class RevisionAllocation(NamedTuple):
     revision: int
     estimated_record_bytes: int
 
 
 async def allocate_revision(
     session: AsyncSession, *, user_id: UUID, size_bytes: int, token_version: int | None = None
-) -> Allocation:
+) -> RevisionAllocation:
     """Raise 401 for a deleted account, and for a `token_version` that is revoked."""
     statement = INCREMENT_REVISION if token_version is None else INCREMENT_REVISION_FOR_TOKEN
     parameters = {"user_id": user_id, "size_bytes": size_bytes, "claimed_version": token_version}
     row = (await execute_statement(session, statement, parameters)).first()
     if row is None:
         raise InvalidTokenError
-    return Allocation(*row)
+    return RevisionAllocation(*row)

@@ -81,7 +81,7 @@ async def put_record(
     revision = allocation.revision
 
     row = await find_row(session, user_id=user_id, record_type=record_type, record_id=record_id)
-    if row is not None:
+    if row is not None and (row.is_deleted or row.document is not None):
         current = parse_row(row, schema)
         if is_already_applied(row, write):
             return current
@@ -112,7 +112,7 @@ async def delete_record(
     record_id: UUID,
     local_date: date,
 ) -> None:
-    """Replace the record with a deletion marker. `local_date` applies only to an unused id."""
+    """Replace the record with a deletion marker. A stored date overrides `local_date`."""
     record_type = RECORD_TYPE_BY_SCHEMA[schema]
     size_bytes = estimate_row_size_bytes(local_date)
     allocation = await allocate_revision(session, user_id=user_id, size_bytes=size_bytes)
@@ -121,7 +121,8 @@ async def delete_record(
     if row is not None:
         if row.is_deleted:
             return
-        local_date = parse_row(row, schema).local_date
+        if row.document is not None:
+            local_date = parse_row(row, schema).local_date
         # Unlike an update, the deletion cascades to child records and other referencing rows.
         await delete_row(session, record_id=record_id)
 

@@ -1,54 +1,71 @@
 """The row operations that all record writes share."""
 
-from typing import Any, Protocol
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from pydantic_core import from_json
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col, delete, insert, select, update
+from sqlmodel import col, delete, insert, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mossrose.core.database import execute_statement
 from mossrose.core.errors import NotFoundError
+from mossrose.encryption.columns import EncryptedType
+from mossrose.encryption.key_ring import CorruptCiphertextError
 from mossrose.sync.change_schemas import DeletionMarker
 from mossrose.sync.errors import RecordDeletedError
-from mossrose.sync.models import DeviceWrites, RecordRow
+from mossrose.sync.models import CIPHERTEXT, DeviceWrites, RecordRow
 from mossrose.sync.registry import RecordType
 from mossrose.sync.schemas import RecordT, SyncedRecord
 
 # The statements of every write are built once, because building one costs as much as running it.
 IS_REQUESTED_ROW = col(RecordRow.id) == bindparam("record_id")
-SELECT_ROW = select(RecordRow).where(IS_REQUESTED_ROW)
+SELECT_ROW = select(
+    col(RecordRow.user_id),
+    col(RecordRow.record_type),
+    col(RecordRow.is_deleted),
+    col(RecordRow.device_writes),
+    CIPHERTEXT,
+).where(IS_REQUESTED_ROW)
 INSERT_ROW = insert(RecordRow)
 UPDATE_ROW = update(RecordRow).where(IS_REQUESTED_ROW)
 DELETE_ROW = delete(RecordRow).where(IS_REQUESTED_ROW)
 
 
-class StoredRow(Protocol):
-    """The columns of a `RecordRow`, without its ORM state."""
-
-    user_id: UUID
-    record_type: RecordType
+class StoredRow(NamedTuple):
     is_deleted: bool
     device_writes: DeviceWrites
-    document: dict[str, Any]
+    # None for a corrupt document, which a write can replace or delete.
+    document: dict[str, Any] | None
+
+
+def decrypt_document(ciphertext: bytes) -> dict[str, Any] | None:
+    try:
+        document: dict[str, Any] = from_json(EncryptedType.key_ring.decrypt_bytes(ciphertext))
+    except CorruptCiphertextError:
+        return None
+    return document
 
 
 async def find_row(
     session: AsyncSession, *, user_id: UUID, record_type: RecordType, record_id: UUID
 ) -> StoredRow | None:
     """Return None for an unused `record_id`, and raise if another user or record type has it."""
-    rows = await execute_statement(session, SELECT_ROW, {"record_id": record_id})
-    row: StoredRow | None = rows.first()
-    if row is not None and (row.user_id != user_id or row.record_type != record_type):
+    row = (await execute_statement(session, SELECT_ROW, {"record_id": record_id})).first()
+    if row is None:
+        return None
+    if row.user_id != user_id or row.record_type != record_type:
         raise NotFoundError
-    return row
+    return StoredRow(row.is_deleted, row.device_writes, decrypt_document(row.document))
 
 
-def parse_row(row: StoredRow, schema: type[RecordT]) -> RecordT:
-    """Return the record in `row`, and raise if `row` is a deletion marker."""
+def parse_row(row: StoredRow | RecordRow, schema: type[RecordT]) -> RecordT:
+    """Return the record in `row`, and raise if `row` is a deletion marker or corrupt."""
     if row.is_deleted:
         raise RecordDeletedError
+    if row.document is None:
+        raise NotFoundError
     return schema.model_validate(row.document)
 
 
