@@ -22,12 +22,12 @@ import { SignedInApp } from './SignedInApp';
 void preventAutoHideAsync();
 
 // The files load while the providers start. After a failure the system font is still usable.
-const fontsLoaded = loadFonts(fontAssets).catch(ignoreError);
+const fontLoadPromise = loadFonts(fontAssets).catch(ignoreError);
 
 async function openSession(services: Services): Promise<SessionManager> {
   const [session] = await Promise.all([
     SessionManager.open(services),
-    fontsLoaded,
+    fontLoadPromise,
     // An export is kept until now, because its receiver can read it after the share sheet closes.
     Promise.resolve()
       .then(() => services.sharing.deleteArchives())

@@ -1,7 +1,8 @@
 // Fast Refresh reruns effects, which closes the user's data. A remount opens it again.
 // @refresh reset
-import { type ReactNode, useDeferredValue, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
+import { DeferredMount } from '@/components/DeferredMount';
 import { StorageGate } from '@/components/StorageGate';
 import { useServices } from '@/contexts/ServicesContext';
 import { useApi } from '@/features/account/SessionContext';
@@ -42,12 +43,6 @@ function BackgroundTasks(): null {
   return null;
 }
 
-/** Mounts the tasks in a second render, so that the first screen does not wait for their setup. */
-function DeferredBackgroundTasks(): ReactNode {
-  const isFirstScreenMounted = useDeferredValue(true, false);
-  return isFirstScreenMounted && <BackgroundTasks />;
-}
-
 /** Closes the user's data on unmount, so that a late response cannot overwrite a later mount's. */
 function UserDataCleanup(): null {
   const userData = useUserData();
@@ -67,7 +62,9 @@ export function SignedInApp({ userId }: { userId: string }): ReactNode {
               <AppLockProvider>
                 <StrengthProvider>
                   <RootNavigator />
-                  <DeferredBackgroundTasks />
+                  <DeferredMount>
+                    <BackgroundTasks />
+                  </DeferredMount>
                 </StrengthProvider>
               </AppLockProvider>
             </AppearanceProvider>

@@ -19,7 +19,7 @@ function buildStarPath(firstIndex: number, starCount: number): string {
 const SMALL_STARS = buildStarPath(1, 46);
 const LARGE_STARS = buildStarPath(47, 12);
 
-export function SkyGradient(): ReactNode {
+export function BackgroundGradient(): ReactNode {
   const { colors } = useTheme();
   return <LinearGradient colors={colors.backdrop} style={StyleSheet.absoluteFill} />;
 }
@@ -29,7 +29,7 @@ export function ScreenBackground(): ReactNode {
   const glowId = useId();
   return (
     <View style={StyleSheet.absoluteFill} aria-hidden>
-      <SkyGradient />
+      <BackgroundGradient />
       <Svg
         width="100%"
         height="100%"

@@ -5,7 +5,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 import { MessageState } from './MessageState';
 import { Screen } from './Screen';
-import { SkyGradient } from './ScreenBackground';
+import { BackgroundGradient } from './ScreenBackground';
 
 interface StorageGateProps<Resource> {
   openResource: () => Promise<Resource>;
@@ -31,7 +31,7 @@ export function StorageGate<Resource extends object>({
   }, [error]);
 
   if (resource) return children(resource);
-  if (error === null) return <SkyGradient />;
+  if (error === null) return <BackgroundGradient />;
   return (
     <Screen>
       <MessageState

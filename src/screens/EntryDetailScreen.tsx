@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
+import { DeferredMount } from '@/components/DeferredMount';
 import { EmotionChips } from '@/components/EmotionChips';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Column } from '@/components/Flex';
@@ -88,14 +89,16 @@ export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string
       <EntryMedia entry={entry.data} />
       <EmotionChips emotions={tags} />
       {entry.syncState === 'pending' && <SyncMarker syncState="pending" />}
-      <ReflectionSection
-        entry={entry.data}
-        selectedQuote={selectedQuote}
-        onSelectQuote={setSelectedQuote}
-      />
-      <Column justify="flex-end" style={{ flexGrow: 1 }}>
-        <EntryBurialButton entryId={entryId} isFlagged={entry.data.riskFlag} />
-      </Column>
+      <DeferredMount>
+        <ReflectionSection
+          entry={entry.data}
+          selectedQuote={selectedQuote}
+          onSelectQuote={setSelectedQuote}
+        />
+        <Column justify="flex-end" style={{ flexGrow: 1 }}>
+          <EntryBurialButton entryId={entryId} isFlagged={entry.data.riskFlag} />
+        </Column>
+      </DeferredMount>
     </Screen>
   );
 }

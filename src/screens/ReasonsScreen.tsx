@@ -10,12 +10,15 @@ import { PlanLoadingState } from '@/features/noContact/PlanLoadingState';
 import { ReasonList } from '@/features/noContact/ReasonList';
 import { useNoContactPlan } from '@/features/noContact/useNoContactPlan';
 import { API_LIMITS } from '@/services/api';
+import { formatCount } from '@/utils/text';
 
 const MAX_REASON_COUNT = API_LIMITS.NoContactPlanWrite.reasons.maxItems;
 
 export function ReasonsScreen(): ReactNode {
   const navigation = useNavigation();
   const { plan, isLoaded } = useNoContactPlan();
+  // The merged reasons of two phones can exceed the limit.
+  const excessCount = plan.reasons.length - MAX_REASON_COUNT;
   const header = <ScreenHeader title="Remind me why" />;
   const addAction = {
     label: 'Add a reason',
@@ -46,7 +49,9 @@ export function ReasonsScreen(): ReactNode {
           <Button variant="secondary" {...addAction} />
         ) : (
           <ThemedText variant="small" color="textSecondary" align="center">
-            Your list holds {MAX_REASON_COUNT} reasons. Tap one to change or remove it.
+            {excessCount > 0
+              ? `Remove ${formatCount(excessCount, 'reason')} so we can back up this list.`
+              : `Your list holds ${MAX_REASON_COUNT} reasons. Tap one to change or remove it.`}
           </ThemedText>
         )
       }

@@ -30,8 +30,10 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Formats a non-negative integer: "1,234". */
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
+  // Each `toLocaleString` call creates an Intl formatter, which a small integer does not need.
+  return value < 1000 ? String(value) : value.toLocaleString('en-US');
 }
 
 /** Formats `count` with its noun: "1 day", "2 days". */

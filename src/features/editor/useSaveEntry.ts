@@ -26,12 +26,14 @@ export function useSaveEntry(
 
   const save = useAsyncAction(async () => {
     const isRecordingStored = await recording.recorder.stopRecording();
-    if (!isRecordingStored && !(await recording.requestDiscard())) return;
-    const values = editor.values.getState();
-    if (validateEntry(values.text, editor.listAttachments().length > 0) !== true) {
+    if (
+      validateEntry(editor.values.getState().text, editor.listAttachments().length > 0) !== true
+    ) {
       setHasFailedValidation(true);
       return;
     }
+    if (!isRecordingStored && !(await recording.requestDiscard())) return;
+    const values = editor.values.getState();
     const entryId = await editor.finishDraft(() =>
       saveEntry(userData, { ...editor.draft, ...values }, clock),
     );

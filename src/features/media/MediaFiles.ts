@@ -23,8 +23,8 @@ interface MediaFilesDependencies extends Pick<Services, 'files' | 'clock'> {
 /** One user's photo and voice files. A file is kept while a record or a draft refers to it. */
 export class MediaFiles {
   private readonly directory: string;
-  /** A store without a cursor may have been reset, and would not know which files are in use. */
-  private readonly hadCursorAtLaunch: boolean;
+  /** A store that was reset or only partly downloaded would not know which files are in use. */
+  private readonly wasRestoredAtLaunch: boolean;
   /** A form holds a new capture before any record or draft refers to it. */
   private readonly capturedIds = new Set<string>();
   private readonly activeLoads = new Map<string, Promise<string>>();
@@ -33,7 +33,7 @@ export class MediaFiles {
   constructor(private readonly dependencies: MediaFilesDependencies) {
     const { records, localData, userId } = dependencies;
     this.directory = `media/${userId}`;
-    this.hadCursorAtLaunch = localData.getItems(SYNC_METADATA).has('cursor');
+    this.wasRestoredAtLaunch = localData.getItems(SYNC_METADATA).has('isRestored');
 
     let previousMedia = this.listReferencedMedia();
     const deleteDroppedFiles = (): void => {
@@ -103,7 +103,7 @@ export class MediaFiles {
 
   /** Deletes the unreferenced files of earlier launches. */
   async deleteOrphanedFiles(): Promise<void> {
-    if (!this.hadCursorAtLaunch) return;
+    if (!this.wasRestoredAtLaunch) return;
     const fileNames = await this.dependencies.files.listFiles(this.directory);
     const activeIds = [...this.capturedIds, ...this.activeLoads.keys()];
     await this.deleteUnreferencedFiles(

@@ -66,7 +66,7 @@ function isFlagged(category: RiskCategory, labels: PhraseLabel[]): boolean {
 }
 
 /** Compiles the phrases on the first call, which keeps that work out of the app's cold start. */
-export function loadRiskPhrases(): AutomatonState<PhraseLabel> {
+function loadRiskPhrases(): AutomatonState<PhraseLabel> {
   startState ??= buildStartState();
   return startState;
 }
@@ -77,4 +77,9 @@ export function detectRisk(text: string): RiskCategory | null {
   const labels = getUncancelledLabels(findMatches(loadRiskPhrases(), tokens), tokens.length);
   // The enum is ordered by urgency.
   return API_ENUMS.RiskCategory.find((category) => isFlagged(category, labels)) ?? null;
+}
+
+/** Builds the states that follow the most frequent first words, which nearly every text visits. */
+export function compileCommonPhrases(): void {
+  detectRisk('I am. I was. I have. I feel. I do not. My. He. She. They. It. The. To.');
 }

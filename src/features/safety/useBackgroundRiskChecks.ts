@@ -9,7 +9,7 @@ import { createSerialQueue } from '@/utils/createSerialQueue';
 import { ignoreError } from '@/utils/ignoreError';
 
 import { PENDING_AI_CHECKS, runPendingAiChecks } from './aiRiskChecks';
-import { loadRiskPhrases } from './detectRisk';
+import { compileCommonPhrases } from './detectRisk';
 import { reconcileRiskFlags, RISK_FLAGS } from './riskFlags';
 import { useLateFlagDelivery } from './useLateFlagDelivery';
 
@@ -47,7 +47,7 @@ function useFlagReconciliation(): void {
 /** Finishes the work that `useRiskCheck` starts, whichever screen is open and across restarts. */
 export function useBackgroundRiskChecks(): void {
   // Right after the first screen, so that neither a keystroke nor a save waits for the compilation.
-  useIdleEffect(() => loadRiskPhrases());
+  useIdleEffect(() => compileCommonPhrases());
   useAiCheckQueue();
   useFlagReconciliation();
   useLateFlagDelivery();

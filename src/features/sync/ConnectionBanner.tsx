@@ -19,10 +19,10 @@ export function ConnectionBanner(): ReactNode {
   const isOnline = useIsOnline();
   const authStatus = useAuthStatus();
   const isSyncFailing = useSyncStatus((status) => status.failureCount >= REPORTED_FAILURE_COUNT);
-  const reassurance = useIsRestorePending() ? '' : ' Your words are safe on this phone.';
+  const messageSuffix = useIsRestorePending() ? '' : ' Your words are safe on this phone.';
 
   if (!isOnline) {
-    return <Banner icon="cloud-off" message={`You’re offline.${reassurance}`} />;
+    return <Banner icon="cloud-off" message={`You’re offline.${messageSuffix}`} />;
   }
   if (authStatus !== 'valid') {
     return (
@@ -37,7 +37,7 @@ export function ConnectionBanner(): ReactNode {
     return (
       <Banner
         icon="cloud-off"
-        message={`We can’t back up right now.${reassurance}`}
+        message={`We can’t back up right now.${messageSuffix}`}
         action={{ label: 'Retry', onPress: () => void syncEngine.requestSync() }}
       />
     );

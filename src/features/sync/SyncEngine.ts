@@ -29,8 +29,8 @@ export class SyncEngine {
     private readonly dependencies: SyncDependencies,
     private readonly connectivity: Connectivity,
   ) {
-    const hasCursor = dependencies.localData.getItems(SYNC_METADATA).has('cursor');
-    if (!hasCursor) this.status.setState({ restoreProgress: 0 });
+    const isRestored = dependencies.localData.getItems(SYNC_METADATA).has('isRestored');
+    if (!isRestored) this.status.setState({ restoreProgress: 0 });
   }
 
   start(): void {

@@ -60,6 +60,9 @@ async function pullPage(dependencies: SyncDependencies): Promise<ChangePage> {
   );
   // The cursor is stored after its records, so an interruption repeats a page and skips none.
   if (page.nextCursor !== cursor) await localData.setItem(SYNC_METADATA, 'cursor', page.nextCursor);
+  if (!page.hasMore && !localData.getItems(SYNC_METADATA).has('isRestored')) {
+    await localData.setItem(SYNC_METADATA, 'isRestored', 'true');
+  }
   return page;
 }
 

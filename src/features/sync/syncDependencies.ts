@@ -4,7 +4,7 @@ import { defineCollection, type LocalDataStore } from './LocalDataStore';
 import type { LocalRecord } from './records';
 import type { RecordStore } from './RecordStore';
 
-/** Holds the items `cursor` and `deviceId`. */
+/** Holds the items `cursor`, `deviceId` and, once a pull has reached its last page, `isRestored`. */
 export const SYNC_METADATA = defineCollection<string>('sync');
 
 export interface SyncDependencies {

@@ -60,6 +60,24 @@ describe('after an interrupted restore', () => {
     expect(screen.getByText(PENDING_TITLE)).toBeOnTheScreen();
   });
 
+  it('still says so after a restart when only the first page arrived', async () => {
+    const app = await renderApp({
+      records: Array.from({ length: 201 }, () => buildEntry()),
+      prepare: ({ api }) => {
+        const listChanges = api.routes['GET /changes']!;
+        api.routes['GET /changes'] = (request) => {
+          failRoute(api, 'GET /changes');
+          return listChanges(request);
+        };
+      },
+    });
+
+    await restartApp(app);
+
+    expect(screen.getByTestId('strength-value')).toBeOnTheScreen();
+    expect(screen.getByText(PENDING_TITLE)).toBeOnTheScreen();
+  });
+
   it('downloads the journal on a retry', async () => {
     const { restoreRoute } = await renderInterruptedRestore();
     restoreRoute();

@@ -63,3 +63,18 @@ it('shows the strength on Home while every request is pending', async () => {
   expect(httpAdapter).toHaveBeenCalled();
   expect(screen.getByTestId('strength-value')).toHaveTextContent('6');
 });
+
+it.each([
+  ['EntryEditor', 1],
+  ['Feedback', 1],
+  ['Settings', 0],
+] as const)('%s has %d views that follow the keyboard', async (route, expectedCount) => {
+  await renderApp();
+
+  await openScreen(route, {});
+
+  const views = screen.UNSAFE_root.findAll(
+    ({ type, props }) => typeof type === 'string' && props.behavior === 'padding',
+  );
+  expect(views).toHaveLength(expectedCount);
+});
