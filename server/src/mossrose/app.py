@@ -1,6 +1,5 @@
 """The ASGI application."""
 
-import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -16,13 +15,12 @@ from mossrose.core.cache_control import NoStoreMiddleware
 from mossrose.core.discovery import import_feature_modules
 from mossrose.core.error_handling import register_error_handler
 from mossrose.core.logs import RequestLogMiddleware
+from mossrose.core.memory import configure_memory_management
 from mossrose.core.resources import open_resources
 from mossrose.core.schemas import ErrorResponse
 from mossrose.core.startup import initialize_process
 from mossrose.realtime.openapi import realtime_webhooks
 from mossrose.settings import Settings
-
-GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
@@ -62,7 +60,5 @@ def create_production_app() -> FastAPI:
     settings = initialize_process()
     app = create_app(settings, create_adapters(settings))
     structlog.configure(cache_logger_on_first_use=True)
-    # Later collections skip the imported modules, and most request objects are freed before one.
-    gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    configure_memory_management()
     return app
