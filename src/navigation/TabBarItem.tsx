@@ -43,6 +43,7 @@ export function TabBarItem({ label, icon, isSelected, onPress }: TabBarItemProps
         variant="caption"
         color={isSelected ? 'primary' : 'textSecondary'}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.15}
         style={styles.label}
       >
